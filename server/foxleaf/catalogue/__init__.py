@@ -1,0 +1,1 @@
+"""Book search and ISBN look-up."""

@@ -1,0 +1,81 @@
+"""The JSON error format, and the mapping from exceptions to it."""
+
+from http import HTTPStatus
+
+import sqlalchemy.exc
+from apiflask import APIFlask, HTTPError
+from flask import Response, current_app, jsonify
+from pydantic import Field
+
+from foxleaf.schemas import ApiModel
+
+MAX_DETAIL_COUNT = 20
+DEFAULT_ERROR_CODES = {
+    400: "bad_request",
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "body_too_large",
+    422: "validation_failed",
+    429: "rate_limited",
+    500: "internal_error",
+    503: "service_unavailable",
+}
+
+
+class FieldError(ApiModel):
+    field: str = Field(description="Dotted path of the invalid field, such as books.3.title.")
+    message: str
+
+
+class ErrorBody(ApiModel):
+    code: str = Field(description="Stable identifier, such as share_not_found.")
+    message: str
+    details: list[FieldError] = Field(default_factory=list)
+
+
+class ErrorResponse(ApiModel):
+    error: ErrorBody
+
+
+class ApiError(HTTPError):
+    """An error response whose `code` tells the client more than `status_code` does."""
+
+    def __init__(self, status_code: int, code: str, message: str) -> None:
+        super().__init__(status_code, message)
+        self.code = code
+
+
+def get_error_code(error: HTTPError) -> str:
+    if isinstance(error, ApiError):
+        return error.code
+    return DEFAULT_ERROR_CODES.get(error.status_code, HTTPStatus(error.status_code).name.lower())
+
+
+def list_field_errors(error: HTTPError) -> list[FieldError]:
+    """Flatten APIFlask's `detail`, which maps location to field to messages."""
+    return [
+        FieldError(field=field, message=messages[0])
+        for messages_by_field in error.detail.values()
+        for field, messages in list(messages_by_field.items())[:MAX_DETAIL_COUNT]
+    ]
+
+
+def render_error(error: HTTPError) -> Response:
+    body = ErrorBody(
+        code=get_error_code(error), message=str(error.message), details=list_field_errors(error)
+    )
+    response = jsonify(ErrorResponse(error=body).model_dump(exclude_defaults=True))
+    response.status_code = error.status_code
+    response.headers.update(error.headers)
+    return response
+
+
+def handle_database_outage(error: Exception) -> Response:
+    current_app.logger.error("PostgreSQL is unavailable: %s", error)
+    return render_error(ApiError(503, "service_unavailable", "The database is unavailable."))
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.error_processor(render_error)
+    app.register_error_handler(sqlalchemy.exc.OperationalError, handle_database_outage)
+    app.register_error_handler(sqlalchemy.exc.TimeoutError, handle_database_outage)

@@ -1,0 +1,1 @@
+"""Uploaded quote cards and recaps."""

@@ -1,0 +1,1 @@
+"""Shared shelves: the owner's routes, the public snapshot, its web page and live events."""
