@@ -1,0 +1,19 @@
+import type { BookFormat, BookStatus } from './book';
+
+export const STATUS_LABELS: Record<BookStatus, string> = {
+  wishlist: 'Wishlist',
+  tbr: 'TBR',
+  reading: 'Reading',
+  finished: 'Finished',
+  dnf: 'Did not finish',
+};
+
+export const FORMAT_LABELS: Record<BookFormat, string> = {
+  print: 'Print',
+  ebook: 'E-book',
+  audio: 'Audiobook',
+};
+
+export function formatAuthors(authors: readonly string[]): string {
+  return authors.length === 0 ? 'Unknown author' : authors.join(', ');
+}

@@ -1,0 +1,4 @@
+/** Returns the file path of a photographed cover, or null for a catalogue URL or no cover. */
+export function getCoverPath(coverUri: string | null): string | null {
+  return coverUri === null || /^https?:\/\//.test(coverUri) ? null : coverUri;
+}

@@ -1,0 +1,66 @@
+import { createEmptyTotals, type ReadingTotals } from './reading-totals';
+import type { ReadThrough, Session } from './session';
+import type { Book } from '../books/book';
+import type { LocalDate } from '../local-date';
+
+/** The null key holds the finishes that have no date. */
+export type TotalsByDate = Map<LocalDate | null, ReadingTotals>;
+
+/** Decides which day each page, minute and finish counts on. Every statistic derives from it. */
+export function calculateDailyTotals(books: readonly Book[]): TotalsByDate {
+  const totalsByDate: TotalsByDate = new Map();
+  for (const book of books) {
+    for (const session of book.sessions) {
+      countSession(totalsByDate, book, session);
+    }
+    for (const readThrough of book.readThroughs) {
+      if (readThrough.outcome === 'finished') {
+        const totals = getOrCreateTotals(totalsByDate, readThrough.endedOn);
+        totals.finishedCount += 1;
+        totals.unloggedPages += countUnloggedPages(book, readThrough);
+      }
+    }
+  }
+  return totalsByDate;
+}
+
+/** Audiobooks count toward books, minutes and streaks, never pages. */
+export function countSessionPages(book: Book, session: Session): number {
+  return book.format === 'audio' ? 0 : session.endPage - session.startPage;
+}
+
+function countSession(totalsByDate: TotalsByDate, book: Book, session: Session): void {
+  const pages = countSessionPages(book, session);
+  const minutes = session.minutes ?? 0;
+  if (pages === 0 && minutes === 0) return;
+
+  const totals = getOrCreateTotals(totalsByDate, session.startLocalDate);
+  totals.loggedPages += pages;
+  totals.minutes += minutes;
+  totals.streakSessionCount += 1;
+  if (pages > 0 && minutes > 0) {
+    totals.timedPages += pages;
+    totals.timedMinutes += minutes;
+  }
+  if (session.endLocalDate !== session.startLocalDate) {
+    getOrCreateTotals(totalsByDate, session.endLocalDate).streakSessionCount += 1;
+  }
+}
+
+function countUnloggedPages(book: Book, readThrough: ReadThrough): number {
+  if (book.format === 'audio' || book.pageCount === null) return 0;
+  let lastPage = readThrough.startPage;
+  for (const session of book.sessions) {
+    if (session.readThroughId === readThrough.id) lastPage = session.endPage;
+  }
+  return Math.max(0, book.pageCount - lastPage);
+}
+
+function getOrCreateTotals(totalsByDate: TotalsByDate, date: LocalDate | null): ReadingTotals {
+  let totals = totalsByDate.get(date);
+  if (totals === undefined) {
+    totals = createEmptyTotals();
+    totalsByDate.set(date, totals);
+  }
+  return totals;
+}

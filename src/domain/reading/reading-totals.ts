@@ -1,0 +1,52 @@
+/** The additive figures of a day, a period or all time. */
+export interface ReadingTotals {
+  finishedCount: number;
+  loggedPages: number;
+  /** Pages of finished read-throughs that no session covers. */
+  unloggedPages: number;
+  minutes: number;
+  /** The pages of sessions that have both pages and minutes. */
+  timedPages: number;
+  /** The minutes of sessions that have both pages and minutes. */
+  timedMinutes: number;
+  /** Sessions of at least a page or a minute. One that crosses midnight counts on both days. */
+  streakSessionCount: number;
+}
+
+export function createEmptyTotals(): ReadingTotals {
+  return {
+    finishedCount: 0,
+    loggedPages: 0,
+    unloggedPages: 0,
+    minutes: 0,
+    timedPages: 0,
+    timedMinutes: 0,
+    streakSessionCount: 0,
+  };
+}
+
+/** Adds `addend` to `totals`, or subtracts it when `sign` is -1. */
+export function addTotals(
+  totals: ReadingTotals,
+  addend: ReadingTotals,
+  sign: 1 | -1 = 1,
+): ReadingTotals {
+  return {
+    finishedCount: totals.finishedCount + sign * addend.finishedCount,
+    loggedPages: totals.loggedPages + sign * addend.loggedPages,
+    unloggedPages: totals.unloggedPages + sign * addend.unloggedPages,
+    minutes: totals.minutes + sign * addend.minutes,
+    timedPages: totals.timedPages + sign * addend.timedPages,
+    timedMinutes: totals.timedMinutes + sign * addend.timedMinutes,
+    streakSessionCount: totals.streakSessionCount + sign * addend.streakSessionCount,
+  };
+}
+
+export function countTotalPages(totals: ReadingTotals): number {
+  return totals.loggedPages + totals.unloggedPages;
+}
+
+/** Returns null when no session has both pages and minutes. */
+export function calculatePagesPerHour(totals: ReadingTotals): number | null {
+  return totals.timedMinutes === 0 ? null : (totals.timedPages * 60) / totals.timedMinutes;
+}

@@ -1,0 +1,78 @@
+// Each function writes to storage first and then updates the state, so the screen never shows an
+// unsaved change. A failed write throws StorageWriteError.
+
+import type { Book } from '@/domain/books/book';
+import type { LibraryRecords } from '@/domain/library-records';
+import { updateActivity } from '@/domain/reading/activity';
+
+import { indexBooksById, type LibraryState, selectBook } from './library-state';
+import type { LibraryStore } from './library-store';
+import { getBookKey, getQuarantineKey } from './storage-keys';
+
+export function writeRecord<Key extends keyof LibraryRecords>(
+  store: LibraryStore,
+  key: Key,
+  value: LibraryRecords[Key],
+): void {
+  preserveUnreadableValue(store, key);
+  store.storage.set(key, JSON.stringify(value));
+  store.setState({ [key]: value });
+}
+
+/** Inserts or replaces `books`. After a failed write, the state holds those written before it. */
+export function writeBooks(store: LibraryStore, books: readonly Book[]): void {
+  const writtenBooks: Book[] = [];
+  try {
+    for (const book of books) {
+      store.storage.set(getBookKey(book.id), JSON.stringify(book));
+      writtenBooks.push(book);
+    }
+  } finally {
+    if (writtenBooks.length > 0) store.setState((state) => upsertBooks(state, writtenBooks));
+  }
+}
+
+/** After a failed removal, the state lacks only the books removed before it. */
+export function removeBooks(store: LibraryStore, bookIds: readonly string[]): void {
+  const removedIds = new Set<string>();
+  try {
+    for (const bookId of bookIds) {
+      store.storage.remove(getBookKey(bookId));
+      removedIds.add(bookId);
+    }
+  } finally {
+    if (removedIds.size > 0) store.setState((state) => excludeBooks(state, removedIds));
+  }
+}
+
+function upsertBooks(state: LibraryState, nextBooks: readonly Book[]): Partial<LibraryState> {
+  const previousBooks = nextBooks.flatMap((book) => selectBook(state, book.id) ?? []);
+  const books = state.books.slice();
+  for (const book of nextBooks) {
+    books[state.bookIndexById.get(book.id) ?? books.length] = book;
+  }
+  const hasNewBooks = books.length > state.books.length;
+  return {
+    books,
+    bookIndexById: hasNewBooks ? indexBooksById(books) : state.bookIndexById,
+    activity: updateActivity(state.activity, previousBooks, nextBooks),
+  };
+}
+
+function excludeBooks(state: LibraryState, bookIds: ReadonlySet<string>): Partial<LibraryState> {
+  const removedBooks = state.books.filter((book) => bookIds.has(book.id));
+  const books = state.books.filter((book) => !bookIds.has(book.id));
+  return {
+    books,
+    bookIndexById: indexBooksById(books),
+    activity: updateActivity(state.activity, removedBooks, []),
+  };
+}
+
+function preserveUnreadableValue({ storage, getState }: LibraryStore, key: string): void {
+  if (!getState().unreadableKeys.includes(key)) return;
+  const quarantineKey = getQuarantineKey(key);
+  if (storage.getString(quarantineKey) === undefined) {
+    storage.set(quarantineKey, storage.getString(key) ?? '');
+  }
+}
