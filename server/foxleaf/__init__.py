@@ -4,18 +4,26 @@ from apiflask import APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from foxleaf import health
-from foxleaf.auth import models as auth_models
+from foxleaf.auth import routes as auth_routes
 from foxleaf.catalogue import routes as catalogue_routes
 from foxleaf.config import Settings, build_flask_config, load_settings
 from foxleaf.errors import register_error_handlers
 from foxleaf.extensions import init_extensions
-from foxleaf.media import models as media_models
+from foxleaf.json_provider import StrictJsonProvider
+from foxleaf.media import routes as media_routes
 from foxleaf.openapi import configure_openapi
-from foxleaf.shares import models as share_models
+from foxleaf.response_headers import add_privacy_headers
+from foxleaf.shares import routes as share_routes
+from foxleaf.shares.events import init_socketio
+from foxleaf.task_queue import init_celery
 
-__all__ = ["auth_models", "create_app", "media_models", "share_models"]
-
-BLUEPRINTS = (health.blueprint, catalogue_routes.blueprint)
+BLUEPRINTS = (
+    health.blueprint,
+    auth_routes.blueprint,
+    catalogue_routes.blueprint,
+    share_routes.blueprint,
+    media_routes.blueprint,
+)
 
 
 def create_app(settings: Settings | None = None) -> APIFlask:
@@ -24,10 +32,14 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     # docs_path is None because the documentation page loads scripts from a CDN.
     app = APIFlask(__name__, title="Foxleaf API", version="1.0.0", docs_path=None)
     app.config.from_mapping(build_flask_config(settings))
+    app.json = StrictJsonProvider(app)
 
     init_extensions(app, settings)
+    init_celery(app, settings)
+    init_socketio(app, settings)
     register_error_handlers(app)
     configure_openapi(app)
+    app.after_request(add_privacy_headers)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
 

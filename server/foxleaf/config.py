@@ -54,6 +54,7 @@ class Settings(BaseSettings):
     cors_origins: Annotated[list[str], NoDecode, BeforeValidator(split_on_commas)] = []
     trusted_proxy_count: int = Field(default=0, ge=0)
     redis_key_prefix: str = "foxleaf"
+    cover_url_template: str | None = None
 
     max_shares_per_account: int = Field(default=20, ge=1)
     max_uploads_per_account: int = Field(default=100, ge=1)
@@ -82,6 +83,7 @@ def get_settings() -> Settings:
 def build_flask_config(settings: Settings) -> dict[str, object]:
     return {
         "SETTINGS": settings,
+        "COVER_URL_TEMPLATE": settings.cover_url_template,
         "MAX_CONTENT_LENGTH": DEFAULT_MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
@@ -101,4 +103,6 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         },
         # While Redis is down each process counts for itself, and viewers still get the shelf.
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        # Requests in flight when Redis fails miss that fallback; they are logged and served.
+        "RATELIMIT_SWALLOW_ERRORS": True,
     }

@@ -1,12 +1,15 @@
 """The JSON error format, and the mapping from exceptions to it."""
 
+import time
 from http import HTTPStatus
 
 import sqlalchemy.exc
 from apiflask import APIFlask, HTTPError
 from flask import Response, current_app, jsonify
+from flask_limiter import RateLimitExceeded
 from pydantic import Field
 
+from foxleaf.extensions import limiter
 from foxleaf.schemas import ApiModel
 
 MAX_DETAIL_COUNT = 20
@@ -75,7 +78,15 @@ def handle_database_outage(error: Exception) -> Response:
     return render_error(ApiError(503, "service_unavailable", "The database is unavailable."))
 
 
+def handle_rate_limit(_error: RateLimitExceeded) -> Response:
+    response = render_error(HTTPError(429, "Too many requests. Try again later."))
+    if limiter.current_limit:
+        response.retry_after = max(1, limiter.current_limit.reset_at - int(time.time()))
+    return response
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(render_error)
+    app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(sqlalchemy.exc.OperationalError, handle_database_outage)
     app.register_error_handler(sqlalchemy.exc.TimeoutError, handle_database_outage)

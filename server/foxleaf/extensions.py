@@ -3,17 +3,17 @@
 from datetime import datetime
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, request
 from flask_cors import CORS
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
-from flask_limiter.util import get_remote_address
 from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from foxleaf.client_address import get_client_key
 from foxleaf.config import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -34,7 +34,8 @@ class Base(DeclarativeBase):
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 jwt = JWTManager()
-limiter = Limiter(get_remote_address)
+# Flask-Limiter exempts a request without an identifier, and a Socket.IO request has no endpoint.
+limiter = Limiter(get_client_key, request_identifier=lambda: request.endpoint or "socket")
 mail = Mail()
 migrate = Migrate()
 

@@ -16,6 +16,16 @@ PARENT_NAME_IN_REFERENCE = re.compile(r"(?<=#/components/schemas/)\w+\.")
 OpenApiDocument = dict[str, Any]
 
 
+def list_operations(document: OpenApiDocument) -> list[dict[str, Any]]:
+    return [operation for path in document["paths"].values() for operation in path.values()]
+
+
+def require_request_bodies(document: OpenApiDocument) -> None:
+    for operation in list_operations(document):
+        if "requestBody" in operation:
+            operation["requestBody"]["required"] = True
+
+
 def describe_errors(document: OpenApiDocument) -> None:
     """Replace APIFlask's two error schemas with ErrorResponse in every operation."""
     schemas = document["components"]["schemas"]
@@ -24,12 +34,11 @@ def describe_errors(document: OpenApiDocument) -> None:
     error_schema = ErrorResponse.model_json_schema(ref_template="#/components/schemas/{model}")
     schemas.update(error_schema.pop("$defs"), ErrorResponse=error_schema)
 
-    for operations in document["paths"].values():
-        for operation in operations.values():
-            operation["responses"]["default"] = {"description": "Any other error"}
-            for status, response in operation["responses"].items():
-                if not status.startswith(("2", "3")):
-                    response["content"] = ERROR_CONTENT
+    for operation in list_operations(document):
+        operation["responses"]["default"] = {"description": "Any other error"}
+        for status, response in operation["responses"].items():
+            if not status.startswith(("2", "3")):
+                response["content"] = ERROR_CONTENT
 
 
 def flatten_schema_names(document: OpenApiDocument) -> OpenApiDocument:
@@ -44,12 +53,14 @@ def flatten_schema_names(document: OpenApiDocument) -> OpenApiDocument:
 
 def process_document(document: OpenApiDocument | str) -> OpenApiDocument:
     assert isinstance(document, dict)
+    require_request_bodies(document)
     describe_errors(document)
     return flatten_schema_names(document)
 
 
 def configure_openapi(app: APIFlask) -> None:
     app.openapi_version = "3.1.0"
+    app.config["AUTH_ERROR_DESCRIPTION"] = "unauthorized"
     app.security_schemes = {
         BEARER_SECURITY_SCHEME: {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
     }

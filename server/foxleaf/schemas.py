@@ -1,4 +1,4 @@
-"""The base class of every request and response schema."""
+"""The base classes of every request and response schema."""
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
@@ -13,3 +13,9 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         extra="forbid",
     )
+
+
+class RequestModel(ApiModel):
+    """A request body, in which a field's snake_case name counts as an unknown field."""
+
+    model_config = ConfigDict(validate_by_name=False)

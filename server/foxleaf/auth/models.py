@@ -24,10 +24,11 @@ class SignInCode(Base):
 
     email: Mapped[str] = mapped_column(primary_key=True)
     request_id: Mapped[UUID] = mapped_column(unique=True)
+    requested_at: Mapped[datetime] = mapped_column(index=True)
     # NULL until the worker generates the code, and again once the code is used.
     code_hash: Mapped[bytes | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
-    expires_at: Mapped[datetime] = mapped_column(index=True)
+    expires_at: Mapped[datetime | None]
 
 
 class AuthSession(Base):

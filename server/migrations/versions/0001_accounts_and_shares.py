@@ -25,9 +25,10 @@ def upgrade() -> None:
         "sign_in_codes",
         sa.Column("email", sa.Text, primary_key=True),
         sa.Column("request_id", sa.Uuid, nullable=False, unique=True),
+        sa.Column("requested_at", TIMESTAMP, nullable=False, index=True),
         sa.Column("code_hash", sa.LargeBinary),
         sa.Column("attempt_count", sa.Integer, nullable=False),
-        sa.Column("expires_at", TIMESTAMP, nullable=False, index=True),
+        sa.Column("expires_at", TIMESTAMP),
     )
     op.create_table(
         "auth_sessions",

@@ -1,0 +1,42 @@
+"""Public look-up by share code, under one rate limit for the API, the page and the socket."""
+
+from typing import NamedTuple, NoReturn
+
+from sqlalchemy import select
+
+from foxleaf.config import get_settings
+from foxleaf.errors import ApiError
+from foxleaf.extensions import db, limiter
+from foxleaf.shares.codes import parse_share_code
+from foxleaf.shares.models import Share
+
+UNKNOWN_CODE_SCOPE = "unknown-share-code"
+
+
+class StoredSnapshot(NamedTuple):
+    code: str
+    etag: str
+    snapshot_gzip: bytes
+
+
+def get_unknown_code_limit() -> str:
+    return get_settings().rate_limit_unknown_share_per_ip
+
+
+@limiter.shared_limit(get_unknown_code_limit, UNKNOWN_CODE_SCOPE)
+def reject_unknown_code() -> NoReturn:
+    raise ApiError(404, "share_not_found", "This shelf is no longer shared.")
+
+
+# Checks the limit without counting. A client over the limit is refused for valid codes too,
+# because it could otherwise keep guessing and tell a 200 from a 429.
+@limiter.shared_limit(get_unknown_code_limit, UNKNOWN_CODE_SCOPE, deduct_when=lambda _: False)
+def get_stored_snapshot(code: str) -> StoredSnapshot:
+    row = db.session.execute(
+        select(Share.code, Share.etag, Share.snapshot_gzip).where(
+            Share.code == parse_share_code(code)
+        )
+    ).one_or_none()
+    if row is None:
+        reject_unknown_code()
+    return StoredSnapshot(*row)
