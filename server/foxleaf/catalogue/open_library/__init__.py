@@ -1,0 +1,1 @@
+"""Converts Open Library dump files to catalogue records."""

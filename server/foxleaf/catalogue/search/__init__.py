@@ -1,0 +1,1 @@
+"""Finds catalogue works by text, ISBN, series, author and genre."""
