@@ -13,6 +13,7 @@ from foxleaf.json_provider import StrictJsonProvider
 from foxleaf.media import routes as media_routes
 from foxleaf.openapi import configure_openapi
 from foxleaf.response_headers import add_privacy_headers
+from foxleaf.shares import page as share_page
 from foxleaf.shares import routes as share_routes
 from foxleaf.shares.events import init_socketio
 from foxleaf.task_queue import init_celery
@@ -22,6 +23,7 @@ BLUEPRINTS = (
     auth_routes.blueprint,
     catalogue_routes.blueprint,
     share_routes.blueprint,
+    share_page.blueprint,
     media_routes.blueprint,
 )
 
