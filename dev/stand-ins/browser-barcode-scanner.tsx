@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import type { BarcodeScanner, ScannerViewProps } from '@/services/barcode-scanner/barcode-scanner';
+
+import { createBrowserPermission } from './browser-permission';
+import { CameraScene } from './camera-scene';
+
+function ScannerView({ isTorchOn, onScan, style }: ScannerViewProps): ReactElement {
+  const [text, setText] = useState('');
+
+  function emitScan(): void {
+    onScan(text);
+    setText('');
+  }
+
+  return (
+    <View style={[styles.container, style]}>
+      <CameraScene />
+      {isTorchOn && <View style={[StyleSheet.absoluteFill, styles.torch]} />}
+      <TextInput
+        aria-label="Simulated barcode"
+        placeholder="Simulated barcode"
+        placeholderTextColor="#b8b8b8"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={emitScan}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+export function createBrowserBarcodeScanner(): BarcodeScanner {
+  return { ...createBrowserPermission('preview.cameraPermission'), ScannerView };
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden', alignItems: 'center', backgroundColor: '#000000' },
+  torch: { backgroundColor: '#fff4d61f' },
+  input: {
+    position: 'absolute',
+    top: 8,
+    width: 140,
+    height: 24,
+    borderRadius: 12,
+    backgroundColor: '#00000080',
+    color: '#ffffff',
+    fontSize: 11,
+    textAlign: 'center',
+  },
+});

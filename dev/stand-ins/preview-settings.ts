@@ -1,0 +1,28 @@
+import type { PurchaseResult } from '@/services/billing/billing';
+import type { PermissionStatus } from '@/services/permission-status';
+
+/**
+ * The localStorage keys that preset the browser preview's stand-ins, with their values:
+ * `localStorage.setItem('preview.cameraPermission', 'blocked')`.
+ */
+export interface PreviewSettings {
+  /**
+   * Read at page load. `owned` grants Pro, `notOwned` refunds it, `noResponse` never answers, and
+   * any other value is the outcome of every call. By default a purchase succeeds.
+   */
+  'preview.billing': PurchaseResult['status'] | 'noResponse';
+  /** For the scanner and for taking photos. Default: `granted`. */
+  'preview.cameraPermission': PermissionStatus;
+  /** Default: `granted`. */
+  'preview.notificationPermission': PermissionStatus;
+  /** The lines recognised in any photo, separated by newlines; '' for none. Default: a page. */
+  'preview.recognizedText': string;
+  /** Read at page load. `memory` holds a library beyond the localStorage quota, until a reload. */
+  'preview.storage': 'memory';
+}
+
+export function getPreviewSetting<Key extends keyof PreviewSettings>(
+  key: Key,
+): PreviewSettings[Key] | null {
+  return localStorage.getItem(key) as PreviewSettings[Key] | null;
+}

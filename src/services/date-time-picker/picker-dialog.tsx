@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
+
+// iOS system colours, so that the dialog matches the native picker inside it.
+const SYSTEM_COLORS = {
+  light: { backdrop: '#00000066', background: '#ffffff', label: '#000000' },
+  dark: { backdrop: '#00000099', background: '#1c1c1e', label: '#ffffff' },
+};
+
+interface DialogButtonProps {
+  label: string;
+  color: string;
+  fontWeight: '400' | '600';
+  onPress: () => void;
+}
+
+function DialogButton({ label, color, fontWeight, onPress }: DialogButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      <Text style={[styles.buttonLabel, { color, fontWeight }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+interface PickerDialogProps {
+  colorScheme: 'light' | 'dark';
+  onCancel: () => void;
+  onDone: () => void;
+  children: ReactNode;
+}
+
+export function PickerDialog(props: PickerDialogProps): ReactElement {
+  const { colorScheme, onCancel, onDone, children } = props;
+  const colors = SYSTEM_COLORS[colorScheme];
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onCancel}
+    >
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <View
+          onAccessibilityEscape={onCancel}
+          style={[styles.dialog, { backgroundColor: colors.background }]}
+        >
+          {children}
+          <View style={styles.actions}>
+            <DialogButton label="Cancel" color={colors.label} fontWeight="400" onPress={onCancel} />
+            <DialogButton label="Done" color={colors.label} fontWeight="600" onPress={onDone} />
+          </View>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: { borderRadius: 20, padding: 12 },
+  actions: { flexDirection: 'row', justifyContent: 'space-between' },
+  button: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 12 },
+  pressed: { opacity: 0.5 },
+  buttonLabel: { fontSize: 17 },
+});

@@ -1,0 +1,14 @@
+import type { LiveActivity } from '@/services/live-activity/live-activity';
+
+export class FakeLiveActivity implements LiveActivity {
+  /** What the lock screen shows. */
+  state: { title: string; elapsedMs: number; isRunning: boolean } | null = null;
+
+  async show(title: string, elapsedMs: number, isRunning: boolean) {
+    this.state = { title, elapsedMs, isRunning };
+  }
+
+  async end() {
+    this.state = null;
+  }
+}
