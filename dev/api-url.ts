@@ -1,0 +1,12 @@
+import Constants from 'expo-constants';
+
+/**
+ * Returns EXPO_PUBLIC_API_URL if it is set. Otherwise the API is on Metro's host, at Metro's port
+ * plus 1. `localhost` would not do, because on a phone it is the phone.
+ */
+export function getDevApiUrl(): string {
+  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  // hostUri is undefined in the browser preview, where Metro serves the page itself.
+  const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? window.location.host}`);
+  return `http://${metroUrl.hostname}:${Number(metroUrl.port) + 1}`;
+}
