@@ -22,3 +22,12 @@ export function createBrowserPermission(
     },
   };
 }
+
+/** Stands in for a visit to the system settings in which the reader allows everything. */
+export function grantBrowserPermissions(): Promise<void> {
+  localStorage.setItem('preview.cameraPermission', 'granted');
+  localStorage.setItem('preview.notificationPermission', 'granted');
+  // AppState reports this event as a return to the foreground.
+  document.dispatchEvent(new Event('visibilitychange'));
+  return Promise.resolve();
+}

@@ -8,7 +8,7 @@ export interface Reminder {
 
 /** Local notifications. No server is involved. */
 export interface Notifications {
-  /** Reads the permission without prompting. */
+  /** Does not prompt. Android reports `denied`, not `undetermined`, before the first request. */
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Replaces all scheduled reminders, skipping past dates. iOS keeps at most 64. */

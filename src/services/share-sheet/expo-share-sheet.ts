@@ -15,7 +15,7 @@ function sanitizeFileName(name: string): string {
   return Array.from(safeStem).slice(0, MAX_STEM_LENGTH).join('') + extension;
 }
 
-// The receiving app may read the file after the sheet closes, so the system deletes it, not we.
+// The receiving app may read the file after the sheet closes, so deletion is left to the system.
 function prepareCacheFile(name: string): File {
   const directory = new Directory(Paths.cache, 'shared');
   directory.create({ idempotent: true });

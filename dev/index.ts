@@ -1,0 +1,31 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+
+import type * as NativeServices from '@/services/create-native-services';
+import type { Services } from '@/services/services';
+
+import { getDevApiUrl } from './api-url';
+import { DevApp } from './dev-app';
+import { FakeBilling } from './fake-billing';
+import type * as BrowserPreview from './stand-ins/browser-preview';
+
+const billing = new FakeBilling(createMMKV({ id: 'fake-billing' }));
+
+function registerDevApp(platformServices: Omit<Services, 'billing'>): void {
+  const services = { ...platformServices, billing };
+  registerRootComponent(() => createElement(DevApp, { services, billing }));
+}
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Each platform's modules throw when loaded
+   on the other, and a phone must register its root component synchronously. */
+if (Platform.OS === 'web') {
+  const preview = require('./stand-ins/browser-preview') as typeof BrowserPreview;
+  preview.installTextInputShim();
+  preview.applyBillingSetting(billing);
+  void preview.createBrowserServices(getDevApiUrl()).then(registerDevApp);
+} else {
+  const native = require('@/services/create-native-services') as typeof NativeServices;
+  registerDevApp(native.createNativeServices(getDevApiUrl()));
+}

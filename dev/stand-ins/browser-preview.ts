@@ -1,0 +1,63 @@
+import { randomUUID } from 'expo-crypto';
+import { TextInput } from 'react-native';
+
+import { createApiClient } from '@/lib/api/api-client';
+import { createSocketShareEvents } from '@/lib/api/share-events';
+import { createExpoClipboard } from '@/services/clipboard/expo-clipboard';
+import type { Services } from '@/services/services';
+import { createMmkvStorage } from '@/services/storage/mmkv-storage';
+
+import type { FakeBilling } from '../fake-billing';
+import { createBrowserBarcodeScanner } from './browser-barcode-scanner';
+import { createBrowserDateTimePicker } from './browser-date-time-picker';
+import { createBrowserFilePicker } from './browser-file-picker';
+import { loadBrowserFiles } from './browser-files';
+import { createBrowserNetwork } from './browser-network';
+import { createBrowserLiveActivity, createBrowserNotifications } from './browser-notifications';
+import { grantBrowserPermissions } from './browser-permission';
+import { createBrowserPhotos } from './browser-photos';
+import { createBrowserShareSheet } from './browser-share-sheet';
+import { createBrowserTextRecognizer } from './browser-text-recognizer';
+import { createBrowserTokenStorage } from './browser-token-storage';
+import { createBrowserViewCapture } from './browser-view-capture';
+import { MemoryStorage } from './memory-storage';
+import { getPreviewSetting } from './preview-settings';
+
+/** BottomSheetTextInput calls `currentlyFocusedInput` on blur, and react-native-web lacks it. */
+export function installTextInputShim(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
+}
+
+export function applyBillingSetting(billing: FakeBilling): void {
+  const setting = getPreviewSetting('preview.billing');
+  if (setting === 'owned') billing.grant();
+  else if (setting === 'notOwned') billing.refuse();
+  else if (setting === 'noResponse') billing.delay(Infinity);
+  else billing.setOutcome(setting);
+}
+
+export async function createBrowserServices(apiUrl: string): Promise<Omit<Services, 'billing'>> {
+  const usesMemoryStorage = getPreviewSetting('preview.storage') === 'memory';
+  return {
+    api: createApiClient({ baseUrl: apiUrl }),
+    barcodeScanner: createBrowserBarcodeScanner(),
+    clipboard: createExpoClipboard(),
+    createId: randomUUID,
+    dateTimePicker: createBrowserDateTimePicker(),
+    filePicker: createBrowserFilePicker(),
+    files: await loadBrowserFiles(),
+    liveActivity: createBrowserLiveActivity(),
+    network: createBrowserNetwork(),
+    notifications: createBrowserNotifications(),
+    openSettings: grantBrowserPermissions,
+    photos: createBrowserPhotos(),
+    shareEvents: createSocketShareEvents(apiUrl),
+    shareSheet: createBrowserShareSheet(),
+    storage: usesMemoryStorage ? new MemoryStorage() : createMmkvStorage(),
+    textRecognizer: createBrowserTextRecognizer(),
+    tokenStorage: createBrowserTokenStorage(),
+    viewCapture: createBrowserViewCapture(),
+  };
+}

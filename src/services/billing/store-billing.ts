@@ -1,0 +1,73 @@
+import type { Billing, EntitlementResult, PurchaseResult } from './billing';
+import type { StoreBillingModule, StorePurchase } from '../../../modules/store-billing';
+import { hasErrorCode } from '../has-error-code';
+import type { Network } from '../network/network';
+
+/** A non-consumable product with this ID must exist in both stores. */
+const PRO_PRODUCT_ID = 'foxleaf_pro';
+
+type FailureResult = { status: 'offline' } | { status: 'unavailable' };
+
+export function createStoreBilling(store: StoreBillingModule, network: Network): Billing {
+  function toFailureResult(error: unknown): FailureResult {
+    // Without a connection, both stores also give errors that do not name the network.
+    if (hasErrorCode(error, 'ERR_STORE_OFFLINE') || !network.isOnline()) {
+      return { status: 'offline' };
+    }
+    console.warn('Store request failed', error);
+    return { status: 'unavailable' };
+  }
+
+  function toPromptFailureResult(error: unknown): PurchaseResult {
+    if (hasErrorCode(error, 'ERR_STORE_CANCELLED')) return { status: 'cancelled' };
+    return toFailureResult(error);
+  }
+
+  // Google Play refunds a purchase that is unacknowledged after three days. A failure leaves the
+  // purchase owned, and the next query retries.
+  function acknowledgePurchase(token: string): void {
+    store
+      .acknowledgePurchase?.(token)
+      .catch((error: unknown) => console.warn('Purchase acknowledgement failed', error));
+  }
+
+  function processPurchase(purchase: StorePurchase): EntitlementResult {
+    if (purchase.state === 'none') return { status: 'notOwned' };
+    if (purchase.state === 'pending') return { status: 'pending' };
+    if (purchase.unacknowledgedToken) acknowledgePurchase(purchase.unacknowledgedToken);
+    return { status: 'owned', purchasedAt: new Date(purchase.purchasedAtMs).toISOString() };
+  }
+
+  function getEntitlement(): Promise<EntitlementResult> {
+    return store.getPurchase(PRO_PRODUCT_ID).then(processPurchase, toFailureResult);
+  }
+
+  return {
+    getEntitlement,
+    purchasePro: () =>
+      store.purchaseProduct(PRO_PRODUCT_ID).then(processPurchase, toPromptFailureResult),
+    async restore() {
+      try {
+        await store.syncPurchases?.();
+      } catch (error) {
+        return toPromptFailureResult(error);
+      }
+      const result = await getEntitlement();
+      // Offline, Google Play answers from a cache that can lack a purchase made on another device.
+      return result.status === 'notOwned' && !network.isOnline() ? { status: 'offline' } : result;
+    },
+    async getPrice() {
+      try {
+        return { status: 'available', localizedPrice: await store.getPrice(PRO_PRODUCT_ID) };
+      } catch (error) {
+        return toFailureResult(error);
+      }
+    },
+    subscribe(listener) {
+      const subscription = store.addListener('onPurchasesChanged', () => {
+        void getEntitlement().then(listener);
+      });
+      return () => subscription.remove();
+    },
+  };
+}
