@@ -31,11 +31,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
       backgroundColor: PRIMARY_COLOR,
     },
-    // The template and libraries declare these. The system pickers need no storage permission,
-    // and every notification is local.
+    // Unused permissions that the template and libraries declare. WRITE_EXTERNAL_STORAGE stays,
+    // because expo-image-picker needs it to take a photo on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',

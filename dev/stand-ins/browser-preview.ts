@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { TextInput } from 'react-native';
 
-import { createApiClient } from '@/lib/api/api-client';
 import { createSocketShareEvents } from '@/lib/api/share-events';
 import { createExpoClipboard } from '@/services/clipboard/expo-clipboard';
 import type { Services } from '@/services/services';
 import { createMmkvStorage } from '@/services/storage/mmkv-storage';
 
+import { createBrowserApiClient } from '../browser-api-client';
 import type { FakeBilling } from '../fake-billing';
 import { createBrowserBarcodeScanner } from './browser-barcode-scanner';
 import { createBrowserDateTimePicker } from './browser-date-time-picker';
@@ -41,7 +41,7 @@ export function applyBillingSetting(billing: FakeBilling): void {
 export async function createBrowserServices(apiUrl: string): Promise<Omit<Services, 'billing'>> {
   const usesMemoryStorage = getPreviewSetting('preview.storage') === 'memory';
   return {
-    api: createApiClient({ baseUrl: apiUrl }),
+    api: createBrowserApiClient(apiUrl),
     barcodeScanner: createBrowserBarcodeScanner(),
     clipboard: createExpoClipboard(),
     createId: randomUUID,

@@ -1,0 +1,42 @@
+import { FakeBilling } from '../fake-billing';
+import { MemoryStorage } from '../stand-ins/memory-storage';
+
+it('remembers a purchase across a restart', async () => {
+  const storage = new MemoryStorage();
+
+  await new FakeBilling(storage).purchasePro();
+
+  expect(await new FakeBilling(storage).getEntitlement()).toMatchObject({ status: 'owned' });
+});
+
+it('notifies subscribers of a refund', () => {
+  const billing = new FakeBilling();
+  const listener = jest.fn();
+  billing.grant();
+  billing.subscribe(listener);
+
+  billing.refuse();
+
+  expect(listener).toHaveBeenCalledWith({ status: 'notOwned' });
+});
+
+it('does not record a cancelled purchase', async () => {
+  const billing = new FakeBilling();
+  billing.setOutcome('cancelled');
+
+  await billing.purchasePro();
+
+  expect(await billing.getEntitlement()).toEqual({ status: 'notOwned' });
+});
+
+it('never answers with an infinite delay', async () => {
+  jest.useFakeTimers();
+  const billing = new FakeBilling();
+  const onResult = jest.fn();
+  billing.delay(Infinity);
+
+  billing.getEntitlement().then(onResult);
+  await jest.runAllTimersAsync();
+
+  expect(onResult).not.toHaveBeenCalled();
+});
