@@ -1,10 +1,9 @@
+import type * as NativeServices from '@/services/create-native-services';
+import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
-
-import type * as NativeServices from '@/services/create-native-services';
-import type { Services } from '@/services/services';
 
 import { getDevApiUrl } from './api-url';
 import { DevApp } from './dev-app';

@@ -1,6 +1,7 @@
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 const { cp } = require('node:fs/promises');
 const path = require('node:path');
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 async function copyRules(modConfig) {
   const { platformProjectRoot } = modConfig.modRequest;

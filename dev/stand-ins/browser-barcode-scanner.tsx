@@ -1,7 +1,6 @@
+import type { BarcodeScanner, ScannerViewProps } from '@/services/barcode-scanner/barcode-scanner';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-
-import type { BarcodeScanner, ScannerViewProps } from '@/services/barcode-scanner/barcode-scanner';
 
 import { createBrowserPermission } from './browser-permission';
 import { CameraScene } from './camera-scene';

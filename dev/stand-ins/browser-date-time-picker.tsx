@@ -1,12 +1,11 @@
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
-import { type ReactElement, useRef } from 'react';
-
 import type {
   DateTimePicker,
   DateTimePickerViewProps,
 } from '@/services/date-time-picker/date-time-picker';
 import { PickerDialog } from '@/services/date-time-picker/picker-dialog';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { type ReactElement, useRef } from 'react';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

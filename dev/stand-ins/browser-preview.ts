@@ -1,10 +1,9 @@
-import { randomUUID } from 'expo-crypto';
-import { TextInput } from 'react-native';
-
 import { createSocketShareEvents } from '@/lib/api/share-events';
 import { createExpoClipboard } from '@/services/clipboard/expo-clipboard';
 import type { Services } from '@/services/services';
 import { createMmkvStorage } from '@/services/storage/mmkv-storage';
+import { randomUUID } from 'expo-crypto';
+import { TextInput } from 'react-native';
 
 import { createBrowserApiClient } from '../browser-api-client';
 import type { FakeBilling } from '../fake-billing';

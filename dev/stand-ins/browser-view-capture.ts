@@ -1,8 +1,11 @@
+import type { ViewCapture } from '@/services/view-capture/view-capture';
 import html2canvas from 'html2canvas';
 
-import type { ViewCapture } from '@/services/view-capture/view-capture';
-
-/** On the web, react-native-view-shot enlarges a screen-resolution capture, which blurs text. */
+/**
+ * On the web, react-native-view-shot enlarges a screen-resolution capture, which blurs text.
+ * Unlike a phone, html2canvas draws no ellipsis, stretches images to their box, and can clip
+ * descenders under numberOfLines.
+ */
 export function createBrowserViewCapture(): ViewCapture {
   return {
     async capturePng(viewRef, size) {

@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, G, Path, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
 
-// The 95 modules of an EAN-13 symbol; 1 is a bar.
+// Resembles an EAN-13 symbol; 1 is a bar.
 const BARCODE_MODULES =
   '10101110110001001010011100011010100111000110101010111001011100101110010111001011001101000100101';
 const BARS_PATH = Array.from(BARCODE_MODULES.matchAll(/1+/g))
