@@ -15,6 +15,7 @@ def get_client_key() -> str:
     except ValueError:
         # A proxy may forward an opaque identifier in place of an address.
         return remote_address
-    if isinstance(address, IPv6Address) and address.ipv4_mapped is None:
-        return str(IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
+    if isinstance(address, IPv6Address):
+        network = IPv6Network((address, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+        return str(address.ipv4_mapped or network)
     return str(address)

@@ -12,6 +12,19 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 # The app gives up after 10 s, so a dependency must fail sooner for the 503 to reach it.
 DATABASE_TIMEOUT_SECONDS = 4
 REDIS_TIMEOUT_SECONDS = 1
+AUTOCOMMIT_BIND = "autocommit"
+ENGINE_OPTIONS = {
+    "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+    "connect_args": {
+        "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+        "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
+    },
+    # An overflow connection is opened and closed per use, which is slower than waiting.
+    "max_overflow": 0,
+    "pool_size": 8,
+    # Keeps email addresses and share codes out of logged exceptions.
+    "hide_parameters": True,
+}
 REDIS_TIMEOUT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
@@ -86,13 +99,14 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         "COVER_URL_TEMPLATE": settings.cover_url_template,
         "MAX_CONTENT_LENGTH": DEFAULT_MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            # Replaces the connections that a PostgreSQL restart closed.
-            "pool_pre_ping": True,
-            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
-            "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
-            # Keeps email addresses and share codes out of logged exceptions.
-            "hide_parameters": True,
+        # pool_pre_ping replaces the connections that a PostgreSQL restart closed.
+        "SQLALCHEMY_ENGINE_OPTIONS": {**ENGINE_OPTIONS, "pool_pre_ping": True},
+        "SQLALCHEMY_BINDS": {
+            AUTOCOMMIT_BIND: {
+                **ENGINE_OPTIONS,
+                "url": settings.database_url,
+                "isolation_level": "AUTOCOMMIT",
+            }
         },
         "JWT_SECRET_KEY": settings.jwt_secret_key.get_secret_value(),
         "MAIL_DEFAULT_SENDER": settings.mail_default_sender,

@@ -2,21 +2,42 @@
 
 from typing import NamedTuple, NoReturn
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.exc import OperationalError
 
-from foxleaf.config import get_settings
+from foxleaf.config import AUTOCOMMIT_BIND, get_settings
 from foxleaf.errors import ApiError
 from foxleaf.extensions import db, limiter
 from foxleaf.shares.codes import parse_share_code
 from foxleaf.shares.models import Share
 
 UNKNOWN_CODE_SCOPE = "unknown-share-code"
+SNAPSHOT_QUERY = select(Share.code, Share.etag, Share.snapshot_gzip).where(
+    Share.code == bindparam("code")
+)
 
 
 class StoredSnapshot(NamedTuple):
     code: str
     etag: str
     snapshot_gzip: bytes
+
+
+def select_snapshot(code: str) -> StoredSnapshot | None:
+    # One round trip. `db.session` would add three: a ping, BEGIN and ROLLBACK.
+    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
+        row = connection.execute(SNAPSHOT_QUERY, {"code": code}).first()
+    return StoredSnapshot(*row) if row else None
+
+
+def find_snapshot(code: str) -> StoredSnapshot | None:
+    try:
+        return select_snapshot(code)
+    except OperationalError as error:
+        if not error.connection_invalidated:
+            raise
+        # PostgreSQL closed the pooled connections, and SQLAlchemy has now discarded all of them.
+        return select_snapshot(code)
 
 
 def get_unknown_code_limit() -> str:
@@ -32,11 +53,8 @@ def reject_unknown_code() -> NoReturn:
 # because it could otherwise keep guessing and tell a 200 from a 429.
 @limiter.shared_limit(get_unknown_code_limit, UNKNOWN_CODE_SCOPE, deduct_when=lambda _: False)
 def get_stored_snapshot(code: str) -> StoredSnapshot:
-    row = db.session.execute(
-        select(Share.code, Share.etag, Share.snapshot_gzip).where(
-            Share.code == parse_share_code(code)
-        )
-    ).one_or_none()
-    if row is None:
+    share_code = parse_share_code(code)
+    snapshot = find_snapshot(share_code) if share_code else None
+    if snapshot is None:
         reject_unknown_code()
-    return StoredSnapshot(*row)
+    return snapshot

@@ -6,11 +6,13 @@ from collections import Counter
 from dataclasses import dataclass
 
 from foxleaf.catalogue.isbn import parse_isbn13
-from foxleaf.catalogue.text import split_words
+from foxleaf.catalogue.text import ARTICLES, split_words
 from foxleaf.shares.schemas import BookStatus, SharedBook
 
 PAGE_SIZE = 60
 MAX_QUERY_LENGTH = 200
+# Requiring these would report an owned book as not found for "the dune by herbert".
+OPTIONAL_QUERY_WORDS = ARTICLES | {"and", "by"}
 
 
 @dataclass(frozen=True)
@@ -26,8 +28,10 @@ class Listing:
 
 def search_by_words(books: list[SharedBook], query: str) -> list[SharedBook]:
     """Return the books in whose title or authors each word of `query` starts a word."""
+    words = set(split_words(query))
+    required_words = (words - OPTIONAL_QUERY_WORDS) or words
     # The optional spaces let "jk" match "J. K.".
-    patterns = [re.compile(r"\b" + " ?".join(word)) for word in set(split_words(query))]
+    patterns = [re.compile(r"\b" + " ?".join(word)) for word in required_words]
     if not patterns:
         return [book for book in books if query in book.title]
 

@@ -88,11 +88,14 @@ footer strong {
 .chips {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: 6px;
+  max-width: 400px;
 }
 
 .chip {
-  padding: 0 12px;
+  flex: auto;
+  max-width: 132px;
+  padding: 0 4px;
   border: 1.5px solid var(--border);
   background: var(--surface);
   color: var(--text);
@@ -112,7 +115,7 @@ footer strong {
 
 .hero {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) 104px;
+  grid-template-columns: minmax(0, 1fr) 30%;
   align-items: center;
   gap: 16px 8px;
   padding: 20px;
