@@ -1,0 +1,25 @@
+from io import BytesIO
+
+EMAIL = "reader@example.com"
+UNKNOWN_SHARE_CODE = "ZZZZZZZZ"
+
+
+def get_error(response):
+    return response.status_code, response.json["error"]["code"]
+
+
+def request_code(client, email=EMAIL):
+    return client.post("/auth/code", json={"email": email})
+
+
+def verify_code(client, code, email=EMAIL):
+    return client.post("/auth/verify", json={"email": email, "code": code})
+
+
+def create_share(owner, books=()):
+    code = owner.post("/shares", json={"shelfIds": ["wishlist"]}).json["code"]
+    return owner.put(f"/shares/{code}", json={"books": list(books)}).json["code"]
+
+
+def upload_image(owner, content, file_name="card.png"):
+    return owner.post("/media", data={"file": (BytesIO(content), file_name)})

@@ -1,0 +1,31 @@
+import re
+from contextlib import contextmanager
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.handlers import Message
+
+from benchmarks.processes import find_free_port
+
+
+class SmtpSink(Message):
+    def __init__(self):
+        super().__init__()
+        self.port = find_free_port()
+        self.messages = []
+
+    def handle_message(self, message):
+        self.messages.append(message)
+
+    def get_latest_code(self):
+        return re.search(r"\d{6}", self.messages[-1].get_payload()).group()
+
+
+@contextmanager
+def run_smtp_sink(**controller_options):
+    sink = SmtpSink()
+    controller = Controller(sink, hostname="127.0.0.1", port=sink.port, **controller_options)
+    controller.start()
+    try:
+        yield sink
+    finally:
+        controller.stop()

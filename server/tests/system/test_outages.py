@@ -1,0 +1,89 @@
+import pytest
+
+from benchmarks.processes import wait_until
+from benchmarks.sample_data import create_auth_headers
+from tests.support.api import EMAIL, create_share
+
+SERVICE_UNAVAILABLE = (503, "service_unavailable")
+
+
+def get_error(response):
+    return response.status_code, response.json()["error"]["code"]
+
+
+@pytest.fixture
+def code(owner):
+    return create_share(owner)
+
+
+@pytest.mark.parametrize("path", ["/health", "/shares/{code}", "/books/search?q=salt"])
+class TestPostgresqlOutage:
+    def test_gives_503(self, deployment, code, path):
+        with deployment.postgresql.simulate_outage():
+            response = deployment.send_request("GET", path.format(code=code))
+
+        assert get_error(response) == SERVICE_UNAVAILABLE
+
+    def test_first_request_after_a_restart_succeeds(self, deployment, code, path):
+        deployment.send_request("GET", path.format(code=code))
+
+        deployment.postgresql.simulate_restart()
+
+        assert deployment.send_request("GET", path.format(code=code)).status_code == 200
+
+
+def test_page_reports_a_postgresql_outage(deployment, code):
+    with deployment.postgresql.simulate_outage():
+        response = deployment.send_request("GET", f"/s/{code}")
+
+    assert response.status_code == 503
+    assert "We can’t load this shelf right now" in response.text
+
+
+def test_health_check_reports_a_redis_outage(deployment):
+    with deployment.redis.simulate_outage():
+        response = deployment.send_request("GET", "/health")
+
+    assert get_error(response) == SERVICE_UNAVAILABLE
+
+
+def test_code_request_gives_503_during_a_redis_outage(deployment):
+    with deployment.redis.simulate_outage():
+        response = deployment.request_code()
+
+    assert get_error(response) == SERVICE_UNAVAILABLE
+
+
+def test_serves_a_snapshot_during_a_redis_outage(deployment, code):
+    with deployment.redis.simulate_outage():
+        response = deployment.send_request("GET", f"/shares/{code}")
+
+    assert response.status_code == 200
+
+
+def test_revokes_a_share_during_a_redis_outage(app, deployment, code):
+    headers = create_auth_headers(app, EMAIL)
+
+    with deployment.redis.simulate_outage():
+        response = deployment.send_request("DELETE", f"/shares/{code}", headers=headers)
+
+    assert response.status_code == 204
+
+
+@pytest.mark.parametrize("dependency", ["postgresql", "redis"])
+def test_sign_in_works_after_a_dependency_restarts(deployment, dependency):
+    deployment.request_code()
+    deployment.wait_for_code()
+    getattr(deployment, dependency).simulate_restart()
+
+    deployment.request_code()
+
+    assert deployment.verify_code(deployment.wait_for_code()).status_code == 200
+
+
+def test_mail_arrives_after_an_smtp_outage(deployment):
+    with deployment.smtp.simulate_outage():
+        deployment.request_code()
+        wait_until(lambda: "Retry in 1s: ConnectionRefusedError" in deployment.read_log())
+
+    assert deployment.verify_code(deployment.wait_for_code()).status_code == 200

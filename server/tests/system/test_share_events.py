@@ -1,0 +1,75 @@
+import pytest
+
+from tests.support.api import UNKNOWN_SHARE_CODE, create_share
+
+UNKNOWN_SHARE_PATH = f"/shares/{UNKNOWN_SHARE_CODE}"
+
+
+def get_next_event(events):
+    return events.get(timeout=30)
+
+
+@pytest.fixture
+def code(owner):
+    return create_share(owner)
+
+
+@pytest.fixture
+def events(connect_viewer, code):
+    events = connect_viewer({"code": code})
+    assert get_next_event(events) == ("connect", None)
+    return events
+
+
+def test_update_in_another_process_notifies_the_viewer(owner, code, events):
+    owner.put(f"/shares/{code}", json={"books": []})
+
+    assert get_next_event(events) == ("share_updated", {"code": code})
+
+
+def test_revocation_notifies_the_viewer(owner, code, events):
+    owner.delete(f"/shares/{code}")
+
+    assert get_next_event(events) == ("share_revoked", {"code": code})
+
+
+def test_account_deletion_notifies_the_viewer(owner, code, events):
+    owner.delete("/account")
+
+    assert get_next_event(events) == ("share_revoked", {"code": code})
+
+
+def test_viewer_receives_no_event_of_another_share(owner, code, events):
+    owner.delete(f"/shares/{create_share(owner)}")
+    owner.delete(f"/shares/{code}")
+
+    assert get_next_event(events) == ("share_revoked", {"code": code})
+
+
+@pytest.mark.parametrize("auth", [{"code": UNKNOWN_SHARE_CODE}, {"code": ["\0"]}, None])
+def test_refuses_a_connection_without_a_valid_code(connect_viewer, auth):
+    assert get_next_event(connect_viewer(auth)) == ("connect_error", "share_not_found")
+
+
+def test_unknown_socket_code_counts_toward_the_http_limit(deployment, connect_viewer):
+    get_next_event(connect_viewer({"code": UNKNOWN_SHARE_CODE}))
+
+    assert deployment.send_request("GET", UNKNOWN_SHARE_PATH).status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("forwarded_for", "expected_error"),
+    [
+        ("192.0.2.1", "rate_limited"),
+        ("192.0.2.2, 192.0.2.1", "rate_limited"),
+        ("192.0.2.2", "share_not_found"),
+    ],
+)
+def test_limit_uses_the_address_that_the_trusted_proxy_appended(
+    deployment, connect_viewer, forwarded_for, expected_error
+):
+    deployment.send_request("GET", UNKNOWN_SHARE_PATH, headers={"X-Forwarded-For": "192.0.2.1"})
+
+    events = connect_viewer({"code": UNKNOWN_SHARE_CODE}, {"X-Forwarded-For": forwarded_for})
+
+    assert get_next_event(events) == ("connect_error", expected_error)
