@@ -4,6 +4,7 @@
 import type { Book } from '@/domain/books/book';
 import type { LibraryRecords } from '@/domain/library-records';
 import { updateActivity } from '@/domain/reading/activity';
+import { StorageWriteError } from '@/services/storage/key-value-storage';
 
 import { indexBooksById, type LibraryState, selectBook } from './library-state';
 import type { LibraryStore } from './library-store';
@@ -17,6 +18,23 @@ export function writeRecord<Key extends keyof LibraryRecords>(
   preserveUnreadableValue(store, key);
   store.storage.set(key, JSON.stringify(value));
   store.setState({ [key]: value });
+}
+
+/**
+ * For a value that the reader did not enter and that the app can obtain again. When the write
+ * fails, the state changes in memory only.
+ */
+export function writeCachedRecord<Key extends keyof LibraryRecords>(
+  store: LibraryStore,
+  key: Key,
+  value: LibraryRecords[Key],
+): void {
+  try {
+    writeRecord(store, key, value);
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) throw error;
+    store.setState({ [key]: value });
+  }
 }
 
 /** Inserts or replaces `books`. After a failed write, the state holds those written before it. */

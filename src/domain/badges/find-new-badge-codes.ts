@@ -1,4 +1,6 @@
-import { type Badge, BADGE_CODES, BADGE_RULES, type BadgeCode, type BadgeMetric } from './badge';
+import { BADGE_CODES, BADGE_RULES, type BadgeCode, type BadgeMetric } from '@/constants/badges';
+
+import type { Badge } from './badge';
 import type { LocalDate } from '../local-date';
 import type { Activity } from '../reading/activity';
 import { countTotalPages } from '../reading/reading-totals';

@@ -8,7 +8,7 @@ export interface Entitlement {
   /** When the store last confirmed the purchase. */
   lastVerified: Timestamp | null;
   /** Why the latest check did not confirm the purchase, or null when it did. */
-  lastFailure: 'refused' | 'timeout' | null;
+  lastFailure: 'refused' | 'noResponse' | null;
 }
 
 export type ProState = 'free' | 'active' | 'gracePeriod' | 'expired';
@@ -25,4 +25,20 @@ export function getProState(entitlement: Entitlement, now: Date): ProState {
   if (entitlement.lastFailure === null) return 'active';
   const unverifiedMs = now.getTime() - Date.parse(entitlement.lastVerified);
   return unverifiedMs <= GRACE_PERIOD_DAYS * MS_PER_DAY ? 'gracePeriod' : 'expired';
+}
+
+export type Verification =
+  { status: 'confirmed'; purchasedAt: Timestamp } | { status: 'refused' | 'noResponse' };
+
+/** A failed check keeps the purchase and `lastVerified`, from which the grace period runs. */
+export function applyVerification(
+  entitlement: Entitlement,
+  verification: Verification,
+  now: Date,
+): Entitlement {
+  if (verification.status === 'confirmed') {
+    const { purchasedAt } = verification;
+    return { pro: true, purchasedAt, lastVerified: now.toISOString(), lastFailure: null };
+  }
+  return entitlement.pro ? { ...entitlement, lastFailure: verification.status } : entitlement;
 }

@@ -39,6 +39,16 @@ export function calculatePeriodTotals(activity: Activity, periodKey: string): Re
     .reduce((sum, dayTotals) => addTotals(sum, dayTotals), createEmptyTotals());
 }
 
+/** Returns the earliest month (`YYYY-MM`) that has a session or a dated finish. */
+export function findFirstActiveMonth(activity: Activity): string | undefined {
+  return Object.keys(activity.daysByMonth)
+    .sort()
+    .find((monthKey) => {
+      const { finishedCount, streakSessionCount } = calculatePeriodTotals(activity, monthKey);
+      return finishedCount > 0 || streakSessionCount > 0;
+    });
+}
+
 function applyDailyTotals(activity: Activity, totalsByDate: TotalsByDate, sign: 1 | -1): Activity {
   let allTime = activity.allTime;
   const changedMonths: Activity['daysByMonth'] = {};

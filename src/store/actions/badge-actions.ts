@@ -1,4 +1,5 @@
-import type { Badge, BadgeCode } from '@/domain/badges/badge';
+import type { BadgeCode } from '@/constants/badges';
+import type { Badge } from '@/domain/badges/badge';
 import { findNewBadgeCodes } from '@/domain/badges/find-new-badge-codes';
 import type { LocalDate } from '@/domain/local-date';
 import { StorageWriteError } from '@/services/storage/key-value-storage';

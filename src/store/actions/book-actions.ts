@@ -1,4 +1,4 @@
-import type { BadgeCode } from '@/domain/badges/badge';
+import type { BadgeCode } from '@/constants/badges';
 import type { Book } from '@/domain/books/book';
 import { createBook, type NewBook } from '@/domain/books/create-book';
 import type { ChangeContext } from '@/domain/change-context';

@@ -1,0 +1,18 @@
+export const FOX_COLORS = {
+  fur: '#f47b2a',
+  furShade: '#dd5f14',
+  furLight: '#fff3e2',
+  furDark: '#3d2318',
+  innerEar: '#ffc9a3',
+  cheek: '#ff9e80',
+  tongue: '#ff7d7d',
+  white: '#ffffff',
+  teal: '#0f766e',
+  tealLight: '#14958a',
+  gold: '#fbbf24',
+  purple: '#8b5cf6',
+  blue: '#3b82f6',
+  lens: '#bae6fd',
+  pageLine: '#e2e8f0',
+  shadow: 'rgba(15, 23, 42, 0.09)',
+};

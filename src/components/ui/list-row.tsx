@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
+
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import type { Tone } from './tone';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, description, icon, tone, trailing }: ListRowProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.row}>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <Column isFlexible>
+        <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+interface TouchableRowProps extends ListRowProps {
+  onPress: () => void;
+}
+
+/** A row that is one control. `trailing` defaults to a chevron and must not be a control. */
+export function TouchableRow({ onPress, ...rowProps }: TouchableRowProps): ReactNode {
+  const chevron = <Icon name="chevron-forward" size={18} color="textMuted" />;
+  return (
+    <Touchable
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.description}
+      onPress={onPress}
+    >
+      <ListRow trailing={chevron} {...rowProps} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: BUTTON_HEIGHT, paddingVertical: SPACING.md },
+});

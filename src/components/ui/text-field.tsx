@@ -1,0 +1,75 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { type ComponentProps, type ReactNode, type Ref, use } from 'react';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useColors, useColorScheme } from '@/providers/theme-context';
+
+import { IsInSheetContext } from './sheet-context';
+import { Column } from './stack';
+import { Text } from './text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'error' | 'label' | 'ref' | 'theme'> {
+  label: string;
+  errorMessage?: string;
+  /** Shown below the field while it has no error. */
+  hint?: string;
+  /** Takes the free width of its row. */
+  isFlexible?: boolean;
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+  label,
+  errorMessage,
+  hint,
+  isFlexible,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const colorScheme = useColorScheme();
+  const sheetProps = use(IsInSheetContext) ? { render: renderSheetInput } : {};
+  const hasError = errorMessage !== undefined;
+  return (
+    <Column gap="xs" isFlexible={isFlexible}>
+      <Text aria-hidden variant="label" color="textMuted">
+        {label}
+      </Text>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        error={hasError}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        outlineColor={colors.border}
+        outlineStyle={styles.outline}
+        placeholderTextColor={colors.placeholder}
+        contentStyle={inputProps.multiline && styles.multilineContent}
+        {...sheetProps}
+        {...inputProps}
+        style={[{ backgroundColor: colors.surface }, style]}
+      />
+      {(hasError || hint !== undefined) && (
+        <Text
+          role={hasError ? 'alert' : undefined}
+          variant="caption"
+          color={hasError ? 'error' : 'textMuted'}
+        >
+          {errorMessage ?? hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function renderSheetInput(inputProps: object): ReactNode {
+  return <BottomSheetTextInput {...(inputProps as ComponentProps<typeof BottomSheetTextInput>)} />;
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADII.iconButton, borderWidth: BORDER_WIDTH },
+  multilineContent: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { SHADOWS } from '@/constants/colors';
+import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
+import type { ToastKind, ToastOptions } from '@/lib/toast';
+import { createThemedStyles } from '@/providers/theme-context';
+
+import { Button } from './button';
+import { Icon } from './icon';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+// Clears the tab bar or a screen's footer.
+const BOTTOM_OFFSET = 84;
+
+const TOAST_ICONS = {
+  success: { name: 'checkmark-circle', color: 'primary' },
+  error: { name: 'alert-circle', color: 'error' },
+  info: { name: 'information-circle', color: 'accent' },
+} as const;
+
+type ToastParams = ToastConfigParams<ToastOptions>;
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params: ToastParams) => <ToastCard kind="success" params={params} />,
+  error: (params: ToastParams) => <ToastCard kind="error" params={params} />,
+  info: (params: ToastParams) => <ToastCard kind="info" params={params} />,
+};
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING.sm}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+function ToastCard({ kind, params }: { kind: ToastKind; params: ToastParams }): ReactNode {
+  const styles = useStyles();
+  const { message, action } = params.props;
+  // The library only moves a hidden toast off screen, where its action would stay reachable.
+  if (!params.isVisible) return null;
+
+  function handleAction(): void {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <Row gap="md" style={styles.toast}>
+      <Icon {...TOAST_ICONS[kind]} size={26} />
+      <Column isFlexible>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {params.text1}
+        </Text>
+        {message !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {message}
+          </Text>
+        )}
+      </Column>
+      {action && <Button label={action.label} variant="tonal" isCompact onPress={handleAction} />}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    width: '92%',
+    maxWidth: 420,
+    minHeight: 60,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+}));

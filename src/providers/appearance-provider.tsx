@@ -1,0 +1,14 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Appearance } from 'react-native';
+
+import { useLibrary } from './library-provider';
+import { ThemeProvider } from './theme-provider';
+
+/** Applies the reader's light, dark or system preference, to the system's dialogs too. */
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const appearance = useLibrary((state) => state.preferences.appearance);
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+  return <ThemeProvider appearance={appearance}>{children}</ThemeProvider>;
+}

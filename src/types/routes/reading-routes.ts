@@ -1,0 +1,10 @@
+import type { BadgeCode } from '@/constants/badges';
+
+export type ReadingRoutes = {
+  /** With `sessionId`, it edits that session. */
+  LogProgress: { bookId: string; sessionId?: string };
+  Timer: undefined;
+  /** Without `finishedBookId`, it celebrates the badges alone. */
+  Celebration: { finishedBookId?: string; badgeCodes: BadgeCode[] };
+  Reminder: undefined;
+};

@@ -1,0 +1,5 @@
+export type SharingRoutes = {
+  Account: undefined;
+  ShareShelf: undefined;
+  SharedShelves: undefined;
+};

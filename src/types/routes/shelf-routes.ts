@@ -1,0 +1,3 @@
+export type ShelfRoutes = {
+  Themes: undefined;
+};

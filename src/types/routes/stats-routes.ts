@@ -1,0 +1,3 @@
+export type StatsRoutes = {
+  Goals: undefined;
+};

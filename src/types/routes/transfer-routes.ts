@@ -1,0 +1,4 @@
+export type TransferRoutes = {
+  Import: undefined;
+  Backup: undefined;
+};
