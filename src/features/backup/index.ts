@@ -1,0 +1,5 @@
+import type { ScreenConfigs } from '@/types/navigation';
+
+export const backupScreens = {} satisfies ScreenConfigs;
+
+export function useAutomaticBackup(): void {}

@@ -1,0 +1,3 @@
+import type { ScreenConfigs } from '@/types/navigation';
+
+export const nextReadScreens = {} satisfies ScreenConfigs;

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBook, buildReadThrough } from '@test/builders/book';
+import { renderApp } from '@test/render-app';
+import { pressButton, selectTab } from '@test/user-actions';
+
+it('shows the year of the first recorded reading', async () => {
+  const readThroughs = [buildReadThrough({ outcome: 'finished', endedOn: '2016-03-02' })];
+  await renderApp({ books: [buildBook({ status: 'finished', readThroughs })] });
+
+  await selectTab('Profile');
+
+  expect(screen.getByText('Reading since 2016')).toBeOnTheScreen();
+});
+
+it.each([
+  [null, "No copy has left this phone. Signing in isn't a backup."],
+  [
+    new Date('2026-10-06T09:00:00').toISOString(),
+    "Last backup 3 days ago. Signing in isn't a backup.",
+  ],
+])('describes lastExportedAt %s', async (lastExportedAt, expectedText) => {
+  await renderApp({ lastExportedAt });
+
+  await selectTab('Profile');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("says that the phone's own backup holds the library", async () => {
+  await renderApp();
+  await selectTab('Profile');
+
+  await pressButton('Your data');
+
+  expect(screen.getByText(/Google backup is on, it includes your library/)).toBeOnTheScreen();
+});

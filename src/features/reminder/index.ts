@@ -1,0 +1,5 @@
+import type { ScreenConfigs } from '@/types/navigation';
+
+export const reminderScreens = {} satisfies ScreenConfigs;
+
+export function useReminderSync(): void {}
