@@ -1,7 +1,7 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { createApiClient, type ApiClient } from '@/lib/api/api-client';
 import type { ShareEvents } from '@/lib/api/share-events';
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { buildAxiosResponse, parseAxiosRequest, waitForTimeout } from './axios-messages';
 import { AUTH_ROUTES } from './routes/auth-routes';

@@ -1,7 +1,7 @@
-import { ZodError } from 'zod';
 
 import type { ErrorResponse } from '@/lib/api/api-types';
 import type { paths } from '@/lib/api/schema';
+import { ZodError } from 'zod';
 
 import type { ServerState } from './server-state';
 

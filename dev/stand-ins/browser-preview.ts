@@ -1,9 +1,8 @@
 import { createSocketShareEvents } from '@/lib/api/share-events';
 import { createExpoClipboard } from '@/services/clipboard/expo-clipboard';
 import type { Services } from '@/services/services';
-import { createMmkvStorage } from '@/services/storage/mmkv-storage';
 import { randomUUID } from 'expo-crypto';
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 import { createBrowserApiClient } from '../browser-api-client';
 import type { FakeBilling } from '../fake-billing';
@@ -16,14 +15,18 @@ import { createBrowserLiveActivity, createBrowserNotifications } from './browser
 import { grantBrowserPermissions } from './browser-permission';
 import { createBrowserPhotos } from './browser-photos';
 import { createBrowserShareSheet } from './browser-share-sheet';
+import { createBrowserStorage } from './browser-storage';
 import { createBrowserTextRecognizer } from './browser-text-recognizer';
 import { createBrowserTokenStorage } from './browser-token-storage';
 import { createBrowserViewCapture } from './browser-view-capture';
-import { MemoryStorage } from './memory-storage';
 import { getPreviewSetting } from './preview-settings';
 
-/** BottomSheetTextInput calls `currentlyFocusedInput` on blur, and react-native-web lacks it. */
-export function installTextInputShim(): void {
+/** Adds the React Native functions that the app calls and react-native-web lacks. */
+export function installBrowserShims(): void {
+  Appearance.setColorScheme = (colorScheme) => {
+    document.documentElement.style.colorScheme =
+      colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+  };
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
   });
@@ -38,7 +41,6 @@ export function applyBillingSetting(billing: FakeBilling): void {
 }
 
 export async function createBrowserServices(apiUrl: string): Promise<Omit<Services, 'billing'>> {
-  const usesMemoryStorage = getPreviewSetting('preview.storage') === 'memory';
   return {
     api: createBrowserApiClient(apiUrl),
     barcodeScanner: createBrowserBarcodeScanner(),
@@ -54,7 +56,7 @@ export async function createBrowserServices(apiUrl: string): Promise<Omit<Servic
     photos: createBrowserPhotos(),
     shareEvents: createSocketShareEvents(apiUrl),
     shareSheet: createBrowserShareSheet(),
-    storage: usesMemoryStorage ? new MemoryStorage() : createMmkvStorage(),
+    storage: createBrowserStorage(),
     textRecognizer: createBrowserTextRecognizer(),
     tokenStorage: createBrowserTokenStorage(),
     viewCapture: createBrowserViewCapture(),

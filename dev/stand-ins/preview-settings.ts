@@ -13,6 +13,9 @@ export interface PreviewSettings {
   'preview.billing': PurchaseResult['status'] | 'noResponse';
   /** For the scanner and for taking photos. Default: `granted`. */
   'preview.cameraPermission': PermissionStatus;
+  'preview.devMenu': 'hidden';
+  /** Loaded when storage is empty: a `LibrarySeed` as JSON, or a number of books to generate. */
+  'preview.library': string;
   /** Default: `granted`. */
   'preview.notificationPermission': PermissionStatus;
   /** The lines recognised in any photo, separated by newlines; '' for none. Default: a page. */

@@ -1,6 +1,6 @@
+import type { SessionToken, SignInCodeRequest, VerifyCodeRequest } from '@/lib/api/api-types';
 import { z } from 'zod';
 
-import type { SessionToken, SignInCodeRequest, VerifyCodeRequest } from '@/lib/api/api-types';
 
 import { generateRandomText } from '../random-text';
 import { HttpError, type Route, type ServerRequest, type ServerResponse } from '../routing';

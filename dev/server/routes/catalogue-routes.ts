@@ -1,8 +1,8 @@
-import { z } from 'zod';
 
 import { parseIsbn } from '@/domain/books/isbn';
 import { normalizeSearchText, parseSearchTerms } from '@/domain/text/normalize-search-text';
 import type { BookSearchQuery, CatalogueBook } from '@/lib/api/api-types';
+import { z } from 'zod';
 
 import type { Route, ServerRequest, ServerResponse } from '../routing';
 import type { ServerState } from '../server-state';

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type {
   CreatedShare,
   CreateShareRequest,
@@ -7,6 +5,8 @@ import type {
   ShareSummary,
   UpdateShareRequest,
 } from '@/lib/api/api-types';
+import { z } from 'zod';
+
 
 import { generateRandomText } from '../random-text';
 import { HttpError, type Route, type ServerRequest, type ServerResponse } from '../routing';

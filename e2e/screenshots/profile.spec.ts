@@ -1,0 +1,39 @@
+import { NOW } from '@test/builders/change-context';
+
+import { captureScreen } from '../support/capture-screen';
+import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
+import { test } from '../support/test';
+import { pressButton, selectTab } from '../support/user-actions';
+
+test('profile and privacy', async ({ page }) => {
+  await launchApp(page, { library: SAMPLE_LIBRARY });
+  await selectTab(page, 'Profile');
+  await captureScreen(page, 'profile');
+  await pressButton(page, 'Your data');
+  await captureScreen(page, 'profile-privacy');
+});
+
+test('paywall', async ({ page }) => {
+  await launchApp(page);
+  await selectTab(page, 'Profile');
+  await pressButton(page, 'Foxleaf Pro');
+  await captureScreen(page, 'paywall');
+  await pressButton(page, 'Restore purchase');
+  await captureScreen(page, 'paywall-no-purchase');
+  await pressButton(page, /^Unlock Pro/);
+  await captureScreen(page, 'paywall-unlocked');
+});
+
+test('paywall in the grace period', async ({ page }) => {
+  const timestamp = NOW.toISOString();
+  const entitlement = {
+    pro: true,
+    purchasedAt: timestamp,
+    lastVerified: timestamp,
+    lastFailure: null,
+  };
+  await launchApp(page, { library: { entitlement } });
+  await selectTab(page, 'Profile');
+  await pressButton(page, 'Foxleaf Pro');
+  await captureScreen(page, 'paywall-grace-period');
+});

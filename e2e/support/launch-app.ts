@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+import type { LibrarySeed } from '@dev/sample-library/library-seed';
+import { createSampleLibrary } from '@dev/sample-library/sample-library';
+import type { PreviewSettings } from '@dev/stand-ins/preview-settings';
+import { NOW } from '@test/builders/change-context';
+
+export const SAMPLE_LIBRARY = createSampleLibrary(NOW);
+
+interface LaunchOptions {
+  /** The records to store before the first launch, or a number of books to generate. */
+  library?: LibrarySeed | number;
+  settings?: Partial<PreviewSettings>;
+  /** Where the page's clock starts. Null keeps the real time, which the server also has. */
+  now?: Date | null;
+  path?: string;
+}
+
+/** Opens the app in the browser preview. `page.reload()` then restarts it on the same storage. */
+export async function launchApp(
+  page: Page,
+  { library = {}, settings, now = NOW, path = '/' }: LaunchOptions = {},
+) {
+  if (now !== null) await page.clock.setSystemTime(now);
+  await page.addInitScript(
+    (items) => {
+      for (const [key, value] of Object.entries(items)) {
+        if (localStorage.getItem(key) === null) localStorage.setItem(key, value);
+      }
+    },
+    { 'preview.devMenu': 'hidden', 'preview.library': JSON.stringify(library), ...settings },
+  );
+  await page.goto(path);
+}
