@@ -5,7 +5,8 @@ import Constants from 'expo-constants';
  * plus 1. `localhost` would not do, because on a phone it is the phone.
  */
 export function getDevApiUrl(): string {
-  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  const configuredUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  if (configuredUrl) return configuredUrl;
   // hostUri is undefined in the browser preview, where Metro serves the page itself.
   const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri ?? window.location.host}`);
   return `http://${metroUrl.hostname}:${Number(metroUrl.port) + 1}`;

@@ -19,6 +19,5 @@ export PUBLIC_BASE_URL="${PUBLIC_BASE_URL:-http://$lan_address:$API_PORT}"
 export MEDIA_DIRECTORY="${MEDIA_DIRECTORY:-$PWD/dev/.media}"
 export CORS_ORIGINS="${CORS_ORIGINS:-http://localhost:$DEV_BASE_PORT,http://127.0.0.1:$DEV_BASE_PORT,http://$lan_address:$DEV_BASE_PORT}"
 
-# With these Expo CLI needs no internet: it skips its version checks and its debugger download.
+# Expo CLI skips its account and version checks, so that it starts without internet.
 export EXPO_OFFLINE="${EXPO_OFFLINE:-1}"
-export EXPO_UNSTABLE_HEADLESS="${EXPO_UNSTABLE_HEADLESS:-1}"

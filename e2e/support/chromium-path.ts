@@ -5,7 +5,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH or a match on PATH. With undefined, Playwright uses its own download. */
 export function findChromiumPath() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -9,7 +9,7 @@ import axios, {
 import { ApiError } from './api-error';
 import type { ErrorResponse } from './api-types';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface HttpClientOptions {
   baseUrl: string;
