@@ -6,6 +6,10 @@ export function getLatestReadThrough(book: Book): ReadThrough | undefined {
   return book.readThroughs[book.readThroughs.length - 1];
 }
 
+export function hasFinishedReadThrough(book: Book): boolean {
+  return book.readThroughs.some(({ outcome }) => outcome === 'finished');
+}
+
 /** Replaces the read-throughs and recalculates `finishedAt`. */
 export function setReadThroughs(book: Book, readThroughs: ReadThrough[]): Book {
   return { ...book, readThroughs, finishedAt: findLatestFinishDate(readThroughs) };

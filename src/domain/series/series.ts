@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { ChangeContext } from '../change-context';
 
+export const MAX_TOTAL_VOLUMES = 500;
+
 export const seriesSchema = z.object({
   id: z.string(),
   name: z.string(),
