@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/providers/theme-context';
+
+import { Column } from '../ui/stack';
+
+/** Shows where to hold the code. The camera also reads one outside it. */
+export function ScanFrame({ isSquare }: { isSquare: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column isFlexible align="center" justify="center" style={styles.container}>
+      <View style={[styles.frame, isSquare && styles.square]} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { padding: SPACING.md, pointerEvents: 'none' },
+  frame: {
+    flex: 1,
+    width: 290,
+    maxWidth: '88%',
+    maxHeight: 170,
+    borderRadius: RADII.card,
+    borderWidth: 3,
+    borderColor: colors.accent,
+  },
+  square: { width: 230, maxHeight: 230 },
+}));

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '@/constants/layout';
+import { useIsTwoPane } from '@/hooks/use-is-two-pane';
+import { createThemedStyles } from '@/providers/theme-context';
+
+import { Scanner, type ScannerProps } from './scanner';
+import { contentStyles } from '../ui/content-styles';
+import { ScreenHeader } from '../ui/screen-header';
+
+interface ScannerScreenProps
+  extends PropsWithChildren, Omit<ScannerProps, 'renderHeader' | 'style'> {
+  title: string;
+}
+
+/**
+ * A full-screen scanner, used in place of `Screen`. `children` fill a panel below the camera, or
+ * beside it on a landscape tablet. The panel does not avoid the keyboard: put text fields in a Sheet.
+ */
+export function ScannerScreen({ title, children, ...scannerProps }: ScannerScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isTwoPane = useIsTwoPane();
+  return (
+    <View style={[styles.screen, isTwoPane && styles.sideBySide]}>
+      {isFocused && <StatusBar style="light" />}
+      <Scanner
+        {...scannerProps}
+        renderHeader={(torchButton) => (
+          <ScreenHeader title={title} backKind="close" actions={torchButton} />
+        )}
+        style={[{ paddingTop: insets.top }, isTwoPane ? styles.leftScanner : styles.topScanner]}
+      />
+      <View style={[styles.panel, isTwoPane ? styles.rightPanel : styles.bottomPanel]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            contentStyles.column,
+            styles.panelContent,
+            { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+// The scanner's negative margin extends the preview behind the panel's rounded corners.
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  topScanner: { marginBottom: -RADII.sheet, paddingBottom: RADII.sheet },
+  leftScanner: { marginRight: -RADII.sheet, paddingRight: RADII.sheet },
+  panel: { overflow: 'hidden', borderTopLeftRadius: RADII.sheet, backgroundColor: colors.surface },
+  bottomPanel: { maxHeight: '62%', borderTopRightRadius: RADII.sheet },
+  rightPanel: { width: '42%', borderBottomLeftRadius: RADII.sheet },
+  panelContent: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+}));
