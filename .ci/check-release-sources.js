@@ -4,23 +4,16 @@ const assert = require('node:assert/strict');
 const { readdirSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 
-const FORBIDDEN_PATH_PATTERN = /^(dev|test|e2e|benchmarks)\/|^src\/(.+\/)?__tests__\//;
+// In Expo's source maps, / is the project root.
+const FORBIDDEN_PATH_PATTERN = /^\/(dev|test|e2e|benchmarks)\/|^\/src\/(.+\/)?__tests__\//;
 // Proves that the paths have the form that the pattern expects.
-const REQUIRED_PATH = 'src/app.tsx';
+const REQUIRED_PATH = '/src/app.tsx';
 
 function readSourcePaths(exportDirectory, platform) {
   const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName))).sources)
-    .map(toRepositoryPath);
-}
-
-function toRepositoryPath(sourcePath) {
-  const rootPrefix = `${process.cwd()}/`;
-  return sourcePath.startsWith(rootPrefix)
-    ? sourcePath.slice(rootPrefix.length)
-    : sourcePath.replace(/^\//, '');
+    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName))).sources);
 }
 
 for (const platform of ['ios', 'android']) {
