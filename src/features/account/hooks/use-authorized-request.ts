@@ -1,0 +1,32 @@
+import type { Credentials } from '@/domain/sharing/account-session';
+import { ApiError, hasApiErrorCode } from '@/lib/api/api-error';
+import { useServices } from '@/providers/services-context';
+import { readAccountSession } from '@/store/account-session';
+
+import { useReloadAccountSession } from './use-account-session';
+
+type SendAuthorizedRequest = <Result>(
+  sendRequest: (credentials: Credentials) => Promise<Result>,
+) => Promise<Result>;
+
+/** Passes the stored credentials to a request. A token that the API refuses is removed. */
+export function useAuthorizedRequest(): SendAuthorizedRequest {
+  const services = useServices();
+  const reloadSession = useReloadAccountSession();
+
+  return async (sendRequest) => {
+    const session = await readAccountSession(services);
+    if (session.status !== 'signedIn') {
+      throw new ApiError('rejected', 'No token is stored', { status: 401, code: 'unauthorized' });
+    }
+    try {
+      return await sendRequest(session);
+    } catch (error) {
+      if (hasApiErrorCode(error, 'unauthorized')) {
+        await services.tokenStorage.removeToken();
+        await reloadSession();
+      }
+      throw error;
+    }
+  };
+}
