@@ -1,4 +1,5 @@
 import { getLatestReadThrough } from './read-throughs';
+import type { ReadThrough, Session } from './session';
 import type { Book } from '../books/book';
 
 /** The position in a book's current read-through. */
@@ -9,16 +10,26 @@ export interface Progress {
   fraction: number | null;
 }
 
-export function calculateProgress(book: Book): Progress {
+/** Returns undefined for an unread book, and for a finished one that was moved back to TBR. */
+export function getCurrentReadThrough(book: Book): ReadThrough | undefined {
   const readThrough = getLatestReadThrough(book);
-  // A finished book that was moved back to TBR waits for a new read-through.
-  const isUnstarted =
-    readThrough === undefined || (readThrough.outcome === 'finished' && book.status !== 'finished');
-  if (isUnstarted) {
+  const awaitsReread = readThrough?.outcome === 'finished' && book.status !== 'finished';
+  return awaitsReread ? undefined : readThrough;
+}
+
+/** Returns the sessions of the current read-through, oldest first. */
+export function listCurrentSessions(book: Book): Session[] {
+  const readThroughId = getCurrentReadThrough(book)?.id;
+  return book.sessions.filter((session) => session.readThroughId === readThroughId);
+}
+
+export function calculateProgress(book: Book): Progress {
+  const readThrough = getCurrentReadThrough(book);
+  if (readThrough === undefined) {
     return { currentPage: 0, minutesRead: 0, fraction: calculateFraction(book, 0, 0) };
   }
 
-  const sessions = book.sessions.filter((session) => session.readThroughId === readThrough.id);
+  const sessions = listCurrentSessions(book);
   const lastPage = sessions[sessions.length - 1]?.endPage ?? readThrough.startPage;
   const minutesRead = sessions.reduce((sum, session) => sum + (session.minutes ?? 0), 0);
   if (book.status === 'finished') {
@@ -31,7 +42,12 @@ export function calculateProgress(book: Book): Progress {
   };
 }
 
-function calculateFraction(book: Book, currentPage: number, minutesRead: number): number | null {
+/** Returns null when the book's length is unknown. An audiobook's position is `minutesRead`. */
+export function calculateFraction(
+  book: Book,
+  currentPage: number,
+  minutesRead: number,
+): number | null {
   const isAudiobook = book.format === 'audio';
   const position = isAudiobook ? minutesRead : currentPage;
   const length = isAudiobook ? book.durationMinutes : book.pageCount;

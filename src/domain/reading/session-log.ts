@@ -1,0 +1,118 @@
+import { getCurrentReadThrough } from './progress';
+import { updateReadThrough } from './read-throughs';
+import type { ReadThrough, Session } from './session';
+import { createSessionTimes } from './session-times';
+import type { Book } from '../books/book';
+import { resumeReading } from '../books/book-status';
+import type { ChangeContext } from '../change-context';
+import type { LocalDate } from '../local-date';
+
+/** What the reader states about a session. Its start page is derived. */
+export interface SessionEntry {
+  endPage: number;
+  minutes: number | null;
+  date: LocalDate;
+}
+
+export function logSession(book: Book, entry: SessionEntry, context: ChangeContext): Book {
+  const { endPage, minutes, date } = entry;
+  const times = createSessionTimes(date, minutes, context.now);
+  return addSession(book, { id: context.createId(), endPage, minutes, ...times }, context);
+}
+
+/** Adds a session to the current read-through. */
+export function addSession(
+  book: Book,
+  fields: Omit<Session, 'readThroughId' | 'startPage'>,
+  context: ChangeContext,
+): Book {
+  const { startedBook, readThrough } = ensureReadThrough(book, context);
+  const session = { ...fields, readThroughId: readThrough.id, startPage: readThrough.startPage };
+  return setSessions(extendStartDate(startedBook, session), [...startedBook.sessions, session]);
+}
+
+export function editSession(
+  book: Book,
+  sessionId: string,
+  { endPage, minutes, date }: SessionEntry,
+  context: ChangeContext,
+): Book {
+  const session = book.sessions.find(({ id }) => id === sessionId);
+  if (session === undefined) throw new RangeError(`No session has id ${sessionId}`);
+  const times =
+    date === session.startLocalDate ? {} : createSessionTimes(date, minutes, context.now);
+  const editedSession = { ...session, ...times, endPage, minutes };
+  return setSessions(
+    extendStartDate(book, editedSession),
+    book.sessions.map((other) => (other === session ? editedSession : other)),
+  );
+}
+
+export function deleteSession(book: Book, sessionId: string): Book {
+  const remainingSessions = book.sessions.filter(({ id }) => id !== sessionId);
+  return setSessions(book, remainingSessions);
+}
+
+/** Records the page reached before logging began, which credits no pages. */
+export function setStartPage(book: Book, startPage: number, context: ChangeContext): Book {
+  const { startedBook, readThrough } = ensureReadThrough(book, context);
+  return setSessions(updateReadThrough(startedBook, readThrough.id, { startPage }), book.sessions);
+}
+
+/** Lowers every position beyond `page` to it. A session left with no pages or minutes is removed. */
+export function correctCurrentPage(book: Book, page: number, context: ChangeContext): Book {
+  const { startedBook, readThrough } = ensureReadThrough(book, context);
+  const sessions = book.sessions.flatMap((session) => {
+    if (session.readThroughId !== readThrough.id || session.endPage <= page) return session;
+    const isEmpty = session.startPage >= page && session.minutes === null;
+    return isEmpty ? [] : { ...session, endPage: page };
+  });
+  const startPage = Math.min(readThrough.startPage, page);
+  return setSessions(updateReadThrough(startedBook, readThrough.id, { startPage }), sessions);
+}
+
+/** Starts or resumes `book`. A finished book stays finished, because a re-read is explicit. */
+function ensureReadThrough(
+  book: Book,
+  context: ChangeContext,
+): { startedBook: Book; readThrough: ReadThrough } {
+  const startedBook = book.status === 'finished' ? book : resumeReading(book, context);
+  const readThrough = getCurrentReadThrough(startedBook);
+  if (readThrough === undefined) {
+    throw new RangeError(`Book ${book.id} has status ${book.status} and no read-through`);
+  }
+  return { startedBook, readThrough };
+}
+
+/** Moves the read-through's `startedOn` back to a session that was backdated before it. */
+function extendStartDate(book: Book, { readThroughId, startLocalDate }: Session): Book {
+  const startedOn = book.readThroughs.find(({ id }) => id === readThroughId)?.startedOn ?? null;
+  if (startedOn === null || startedOn <= startLocalDate) return book;
+  return updateReadThrough(book, readThroughId, { startedOn: startLocalDate });
+}
+
+/** Sorts `sessions` and recalculates their start pages. An unchanged one keeps its identity. */
+function setSessions(book: Book, sessions: readonly Session[]): Book {
+  const pageByReadThroughId = new Map(
+    book.readThroughs.map(({ id, startPage }) => [id, startPage]),
+  );
+  return {
+    ...book,
+    sessions: sortSessions(sessions).map((session) => {
+      const startPage = pageByReadThroughId.get(session.readThroughId) ?? 0;
+      if (session.endPage < startPage) {
+        throw new RangeError(`endPage ${session.endPage} is below startPage ${startPage}`);
+      }
+      pageByReadThroughId.set(session.readThroughId, session.endPage);
+      return session.startPage === startPage ? session : { ...session, startPage };
+    }),
+  };
+}
+
+/** Sorts by date. The index breaks ties, so the order within a day does not depend on the engine. */
+function sortSessions(sessions: readonly Session[]): Session[] {
+  return sessions
+    .map((session, index) => ({ session, index, dateMs: Date.parse(session.startLocalDate) }))
+    .sort((first, second) => first.dateMs - second.dateMs || first.index - second.index)
+    .map(({ session }) => session);
+}

@@ -1,0 +1,46 @@
+import { addSession, type SessionEntry } from './session-log';
+import { createSessionTimes, type SessionTimes } from './session-times';
+import { calculateElapsedMinutes, calculateElapsedMs, type TimerState } from './timer';
+import type { Book } from '../books/book';
+import type { ChangeContext } from '../change-context';
+import { type LocalDate, MS_PER_MINUTE, toLocalDate } from '../local-date';
+
+export function getTimerStartDate(timer: TimerState): LocalDate {
+  return toLocalDate(new Date(timer.startedAt));
+}
+
+export function logTimerSession(
+  book: Book,
+  timer: TimerState,
+  { endPage, minutes, date }: SessionEntry,
+  context: ChangeContext,
+): Book {
+  const times =
+    date === getTimerStartDate(timer)
+      ? createTimerTimes(timer, minutes ?? 0, context.now)
+      : createSessionTimes(date, minutes, context.now);
+  return addSession(book, { id: getSessionId(timer), endPage, minutes, ...times }, context);
+}
+
+export function hasTimerSession(book: Book, timer: TimerState): boolean {
+  const sessionId = getSessionId(timer);
+  return book.sessions.some(({ id }) => id === sessionId);
+}
+
+// A deterministic id identifies a timer whose session was written but which was not cleared.
+function getSessionId(timer: TimerState): string {
+  return `timer:${timer.bookId}:${timer.startedAt}`;
+}
+
+/** Corrected `minutes` end the session earlier, so a timer left on overnight extends no streak. */
+function createTimerTimes(timer: TimerState, minutes: number, now: Date): SessionTimes {
+  const isShortened = minutes < calculateElapsedMinutes(timer, now);
+  const readingMs = isShortened ? minutes * MS_PER_MINUTE : calculateElapsedMs(timer, now);
+  const endInstant = new Date(Date.parse(timer.startedAt) + timer.pausedMs + readingMs);
+  return {
+    startedAt: timer.startedAt,
+    endedAt: endInstant.toISOString(),
+    startLocalDate: getTimerStartDate(timer),
+    endLocalDate: toLocalDate(endInstant),
+  };
+}

@@ -1,0 +1,38 @@
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useConfirmation } from '@/providers/confirmation-context';
+import { useLibraryStore } from '@/providers/library-provider';
+import { startTimer } from '@/store/actions/timer-actions';
+import { attemptWrite } from '@/store/attempt-write';
+import { selectBook } from '@/store/library-state';
+
+/** Returns a function that starts or reopens a book's timer. Only one timer exists at a time. */
+export function useStartTimer(): (bookId: string) => void {
+  const navigation = useRootNavigation();
+  const store = useLibraryStore();
+  const requestConfirmation = useConfirmation();
+
+  function openTimer(): void {
+    navigation.navigate('Timer');
+  }
+
+  function offerExistingTimer(timedBookId: string): void {
+    const title = selectBook(store.getState(), timedBookId)?.title ?? 'another book';
+    requestConfirmation({
+      title: 'One timer at a time',
+      message: `You're already timing ${title}. Stop that timer before you start another.`,
+      confirmLabel: 'Open that timer',
+      onConfirm: openTimer,
+    });
+  }
+
+  return (bookId) => {
+    const { timer } = store.getState();
+    if (timer === null) {
+      if (attemptWrite(() => startTimer(store, bookId))) openTimer();
+    } else if (timer.bookId === bookId) {
+      openTimer();
+    } else {
+      offerExistingTimer(timer.bookId);
+    }
+  };
+}
