@@ -56,7 +56,12 @@ export function resumeReading(book: Book, context: ChangeContext): Book {
 /** Chains legal moves to `finished`. */
 export function finishReading(book: Book, context: ChangeContext): Book {
   if (book.status === 'finished') return book;
-  return moveToStatus(resumeReading(book, context), 'finished', context);
+  const finishedBook = moveToStatus(resumeReading(book, context), 'finished', context);
+  const addedReadThrough = finishedBook.readThroughs[book.readThroughs.length];
+  // The start date of a book that was never marked as being read is unknown.
+  return addedReadThrough === undefined
+    ? finishedBook
+    : updateReadThrough(finishedBook, addedReadThrough.id, { startedOn: null });
 }
 
 /** Returns the read-through, dated today, that a book without an open one needs in `status`. */

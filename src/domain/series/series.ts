@@ -20,3 +20,8 @@ export function findSeriesByName(allSeries: readonly Series[], name: string): Se
   const lowerCaseName = name.toLowerCase();
   return allSeries.find((series) => series.name.toLowerCase() === lowerCaseName);
 }
+
+/** Gives `Tide Cycle · Book 1`, or the name alone for an unnumbered book. */
+export function formatSeriesPosition(seriesName: string, seriesNumber: number | null): string {
+  return seriesNumber === null ? seriesName : `${seriesName} · Book ${seriesNumber}`;
+}

@@ -1,5 +1,8 @@
+export type JournalEntryKind = 'sessions' | 'quotes' | 'notes';
+
 export type JournalRoutes = {
   BookJournal: { bookId: string };
+  JournalEntries: { bookId: string; kind: JournalEntryKind };
   /** Without `noteId`, it adds a note. */
   NoteEditor: { bookId: string; noteId?: string };
   ReadThroughEditor: { bookId: string; readThroughId: string };

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { BookCover } from '@/components/books/book-cover';
+import { RatingInput } from '@/components/books/rating-input';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { Book } from '@/domain/books/book';
+import { formatAuthors } from '@/domain/books/book-labels';
+import { useBookUpdate } from '@/hooks/use-book-update';
+
+import { SeriesLink } from './series-link';
+import { StatusSelector } from './status-selector';
+
+const COVER_WIDTH = 116;
+const MAX_LARGE_TITLE_LENGTH = 36;
+
+export function JournalHeader({ book }: { book: Book }): ReactNode {
+  const { applyUpdate } = useBookUpdate(book.id);
+  const titleVariant = book.title.length > MAX_LARGE_TITLE_LENGTH ? 'bookTitle' : 'bookTitleLarge';
+  const authors = formatAuthors(book.authors);
+  return (
+    <Row gap="lg">
+      <BookCover book={book} width={COVER_WIDTH} />
+      <Column align="flex-start" isFlexible>
+        <SeriesLink book={book} />
+        <Column gap="xs">
+          <Text role="heading" variant={titleVariant}>
+            {book.title}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {book.genre === null ? authors : `${authors} · ${book.genre}`}
+          </Text>
+        </Column>
+        <RatingInput
+          value={book.rating}
+          starSize={26}
+          onChange={(rating) => applyUpdate((current) => ({ ...current, rating }))}
+        />
+        <StatusSelector book={book} />
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, useForm } from 'react-hook-form';
+
+import type { Book, Note } from '@/domain/books/book';
+import {
+  addNote,
+  createNoteFormSchema,
+  deleteNote,
+  type NoteFields,
+  type NoteFormValues,
+  updateNote,
+} from '@/domain/books/notes';
+import { calculateProgress } from '@/domain/reading/progress';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
+import { showSuccessToast } from '@/lib/toast';
+import { useLibraryStore } from '@/providers/library-provider';
+import { updateBook } from '@/store/actions/book-actions';
+import { showUndoToast } from '@/store/show-undo-toast';
+
+interface NoteForm {
+  control: Control<NoteFormValues, unknown, NoteFields>;
+  saveNote: () => void;
+  removeNote: (noteId: string) => void;
+}
+
+/** Edits `note`, or adds one when it is undefined. */
+export function useNoteForm(book: Book, note: Note | undefined): NoteForm {
+  const store = useLibraryStore();
+  const { control, handleSubmit, formState } = useForm<NoteFormValues, unknown, NoteFields>({
+    resolver: zodResolver(createNoteFormSchema(book.pageCount)),
+    defaultValues: getDefaultValues(book, note),
+  });
+  const saveAndClose = useSaveAndClose(formState.isDirty);
+
+  function saveFields(fields: NoteFields): void {
+    saveAndClose(() => {
+      updateBook(store, book.id, (current, context) =>
+        note === undefined
+          ? addNote(current, fields, context)
+          : updateNote(current, note.id, fields),
+      );
+      showSuccessToast('Note saved');
+    });
+  }
+
+  function removeNote(noteId: string): void {
+    saveAndClose(() => {
+      const change = updateBook(store, book.id, (current) => deleteNote(current, noteId));
+      showUndoToast(store, change, 'Note deleted');
+    });
+  }
+
+  return { control, saveNote: () => void handleSubmit(saveFields)(), removeNote };
+}
+
+function getDefaultValues(book: Book, note: Note | undefined): NoteFormValues {
+  if (note !== undefined) return { body: note.body, page: String(note.page ?? '') };
+  const { currentPage } = calculateProgress(book);
+  const hasPosition = book.status === 'reading' && currentPage > 0;
+  return { body: '', page: hasPosition ? String(currentPage) : '' };
+}

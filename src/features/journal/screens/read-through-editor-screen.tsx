@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { useBook } from '@/hooks/use-book';
+import type { ScreenProps } from '@/types/navigation';
+
+import { ReadThroughSheet } from '../components/read-through-sheet';
+
+export function ReadThroughEditorScreen({ route }: ScreenProps<'ReadThroughEditor'>): ReactNode {
+  const { bookId, readThroughId } = route.params;
+  const book = useBook(bookId);
+  const readThrough = book?.readThroughs.find(({ id }) => id === readThroughId);
+  if (book === undefined || readThrough === undefined) return null;
+  return <ReadThroughSheet book={book} readThrough={readThrough} />;
+}
