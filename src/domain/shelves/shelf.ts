@@ -7,6 +7,17 @@ import type { ChangeContext } from '../change-context';
 export const ALL_BOOKS_SHELF_ID = 'all';
 export const DEFAULT_SHELF_THEME_ID = 'oak';
 
+export const SORT_ORDERS = [
+  'manual',
+  'title',
+  'author',
+  'dateAdded',
+  'dateFinished',
+  'rating',
+  'pageCount',
+] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
 export const shelfSchema = z.object({
   /** A system shelf's id is its book status, or ALL_BOOKS_SHELF_ID. */
   id: z.string(),
@@ -14,15 +25,7 @@ export const shelfSchema = z.object({
   kind: z.enum(['system', 'custom']),
   order: z.int(),
   themeId: z.string(),
-  sortOrder: z.enum([
-    'manual',
-    'title',
-    'author',
-    'dateAdded',
-    'dateFinished',
-    'rating',
-    'pageCount',
-  ]),
+  sortOrder: z.enum(SORT_ORDERS),
 });
 export type Shelf = z.infer<typeof shelfSchema>;
 
