@@ -1,3 +1,6 @@
 export type ShelfRoutes = {
-  Themes: undefined;
+  ArrangeBooks: { shelfId: string };
+  ManageShelves: undefined;
+  /** `shelfId` preselects the shelf whose theme is chosen. */
+  Themes: { shelfId?: string } | undefined;
 };
