@@ -1,7 +1,11 @@
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const shelfScreens = {} satisfies ScreenConfigs;
+import { ArrangeBooksScreen } from './screens/arrange-books-screen';
+import { ManageShelvesScreen } from './screens/manage-shelves-screen';
 
-export function ShelfScreen(): null {
-  return null;
-}
+export { ShelfScreen } from './screens/shelf-screen';
+
+export const shelfScreens = {
+  ArrangeBooks: { screen: ArrangeBooksScreen },
+  ManageShelves: { screen: ManageShelvesScreen },
+} satisfies ScreenConfigs;

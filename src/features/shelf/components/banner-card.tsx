@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TouchableCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow, type ListRowProps } from '@/components/ui/list-row';
+
+interface BannerCardProps extends Omit<ListRowProps, 'trailing'> {
+  onPress: () => void;
+}
+
+export function BannerCard({ onPress, ...rowProps }: BannerCardProps): ReactNode {
+  return (
+    <TouchableCard
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.description}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <ListRow
+        {...rowProps}
+        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+      />
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+});

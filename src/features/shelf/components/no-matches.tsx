@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { hasFilters } from '@/domain/shelves/book-filters';
+import { ALL_BOOKS_SHELF_ID } from '@/domain/shelves/shelf';
+import { formatCount } from '@/domain/text/format-number';
+
+import type { ShelfView } from '../hooks/use-shelf-view';
+
+export function NoMatches({ view }: { view: ShelfView }): ReactNode {
+  const { title, message, action } = describeState(view);
+  // The wrapper stops the state from centring itself, which would put it behind the keyboard.
+  return (
+    <View>
+      <EmptyState pose="searching" title={title} message={message} isCompact>
+        {action && <Button {...action} variant="tonal" />}
+      </EmptyState>
+    </View>
+  );
+}
+
+interface StateDescription {
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+function describeState({ matches, filters, selectShelf, setFilters }: ShelfView): StateDescription {
+  if (matches && matches.length > 0) {
+    return {
+      title: 'Not on this shelf',
+      message: `Your other shelves have ${formatCount(matches.length, 'match', 'matches')}.`,
+      action: { label: 'Show all matches', onPress: () => selectShelf(ALL_BOOKS_SHELF_ID) },
+    };
+  }
+  if (hasFilters(filters)) {
+    return {
+      title: 'No books match',
+      message: 'Your filters may be hiding the one you want.',
+      action: { label: 'Clear filters', onPress: () => setFilters({}) },
+    };
+  }
+  return {
+    title: 'No books match',
+    message: 'Try a title, author, series, ISBN or a word from your notes.',
+  };
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { Book } from '@/domain/books/book';
+import { formatNumber } from '@/domain/text/format-number';
+
+import { ModeHeader } from './mode-header';
+import type { BookSelection } from '../hooks/use-book-selection';
+
+interface SelectionHeaderProps {
+  selection: BookSelection;
+  visibleBooks: readonly Book[];
+}
+
+export function SelectionHeader({ selection, visibleBooks }: SelectionHeaderProps): ReactNode {
+  const selectedCount = selection.selectedBooks.length;
+  const areAllSelected = selectedCount > 0 && selectedCount === visibleBooks.length;
+  return (
+    <ModeHeader closeLabel="Stop selecting" onClose={selection.endSelection}>
+      <Column isFlexible>
+        <Text role="heading" aria-live="polite" variant="heading">
+          {selectedCount === 0 ? 'Select books' : `${formatNumber(selectedCount)} selected`}
+        </Text>
+      </Column>
+      <Button
+        label={areAllSelected ? 'Select none' : 'Select all'}
+        variant="outlined"
+        isCompact
+        isDisabled={visibleBooks.length === 0}
+        onPress={() => selection.selectBooks(areAllSelected ? [] : visibleBooks)}
+      />
+    </ModeHeader>
+  );
+}

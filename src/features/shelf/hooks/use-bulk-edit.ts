@@ -1,0 +1,38 @@
+import type { Book } from '@/domain/books/book';
+import type { BookEdit } from '@/domain/shelves/book-edits';
+import { formatCount } from '@/domain/text/format-number';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { showInfoToast, showSuccessToast } from '@/lib/toast';
+import { useLibraryStore } from '@/providers/library-provider';
+import { type BulkChange, editBooks, undoBulkChange } from '@/store/actions/bulk-edit-actions';
+import { attemptWrite } from '@/store/attempt-write';
+
+/** `outcomeText` follows the book count in the toast, as in "3 books moved to TBR". */
+export type ApplyEdit = (edit: BookEdit, outcomeText: string) => void;
+
+/** Returns a function that edits `books`, offers Undo and celebrates the badges earned. */
+export function useBulkEdit(books: readonly Book[], onApplied: () => void): ApplyEdit {
+  const store = useLibraryStore();
+  const navigation = useRootNavigation();
+
+  function undoChange(change: BulkChange): void {
+    attemptWrite(() => {
+      if (undoBulkChange(store, change)) return;
+      showInfoToast("That can't be undone now", { message: 'One of the books has changed since.' });
+    });
+  }
+
+  return (edit, outcomeText) => {
+    const bookIds = books.map((book) => book.id);
+    attemptWrite(() => {
+      const change = editBooks(store, bookIds, edit);
+      showSuccessToast(`${formatCount(change.books.length, 'book')} ${outcomeText}`, {
+        action: { label: 'Undo', onPress: () => undoChange(change) },
+      });
+      onApplied();
+      if (change.earnedBadgeCodes.length > 0) {
+        navigation.navigate('Celebration', { badgeCodes: change.earnedBadgeCodes });
+      }
+    });
+  };
+}
