@@ -3,14 +3,12 @@
 import sqlalchemy.exc
 from flask import Flask, current_app
 from flask_limiter import RateLimitExceeded
-from flask_socketio import (  # type: ignore[attr-defined]  # The stubs omit the exception.
-    ConnectionRefusedError,
-    SocketIO,
-    join_room,
-)
+from flask_socketio import SocketIO, join_room
 from gevent.monkey import is_module_patched
+from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError
 
-from foxleaf.config import Settings
+from foxleaf.config import REDIS_TIMEOUT_OPTIONS, Settings
 from foxleaf.errors import ApiError
 from foxleaf.shares.lookup import get_stored_snapshot
 
@@ -49,8 +47,11 @@ def init_socketio(app: Flask, settings: Settings) -> None:
         app,
         # gunicorn's gevent worker patches the socket module; Celery, the CLI and pytest do not.
         async_mode="gevent" if is_module_patched("socket") else "threading",
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:share-events",
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:share-events",
+            redis_options=REDIS_TIMEOUT_OPTIONS,
+        ),
         # Long polling would need sticky sessions across workers.
         transports=["websocket"],
         # Phones send an Origin of their own making. No cookie is used, so any origin is safe.
