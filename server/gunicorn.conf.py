@@ -9,3 +9,5 @@ worker_class = "gevent"
 worker_connections = 4000
 # Open sockets never finish, so a shutdown with viewers connected always takes this many seconds.
 graceful_timeout = 5
+# Its default path is in the home directory, where every instance would replace the others' socket.
+control_socket_disable = True
