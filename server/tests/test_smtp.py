@@ -1,9 +1,12 @@
 import smtplib
 import ssl
+from unittest.mock import Mock
 
 import pytest
 import trustme
+from aiosmtpd.smtp import AuthResult
 from flask_mail import Message
+from pydantic import SecretStr
 
 from foxleaf.smtp import get_mail_security, send_mail
 from tests.support.api import EMAIL
@@ -62,6 +65,18 @@ def test_rejects_a_certificate_from_an_unknown_authority(deliver_message, securi
 
     with pytest.raises(ssl.SSLCertVerificationError):
         deliver_message(security, **options)
+
+
+def test_logs_in_with_the_configured_credentials(
+    deliver_message, trusted_authority, override_settings
+):
+    override_settings(mail_username="foxleaf", mail_password=SecretStr("password"))
+    authenticator = Mock(return_value=AuthResult(success=True))
+    options = build_tls_options("starttls", trusted_authority.issue_cert("127.0.0.1"))
+
+    deliver_message("starttls", authenticator=authenticator, **options)
+
+    assert authenticator.call_args.args[-1] == (b"foxleaf", b"password")
 
 
 def test_does_not_fall_back_to_plain_text(deliver_message):
