@@ -1,27 +1,32 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
 
 import { Fox, type FoxPose } from './fox';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 
-interface FoxHeadingProps {
+const MAX_ILLUSTRATION_SIZE = 104;
+
+export interface FoxHeadingProps {
   pose: FoxPose;
   title: string;
+  titleColor?: ColorName;
   message: string;
 }
 
-/** Introduces a form. It is low enough to leave the first field above the keyboard. */
-export function FoxHeading({ pose, title, message }: FoxHeadingProps): ReactNode {
+/** The fox beside a heading, for a screen that shares its height with the keyboard or the camera. */
+export function FoxHeading({ pose, title, titleColor, message }: FoxHeadingProps): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <Row gap="md">
-      <Fox pose={pose} size={104} />
-      <Column gap="xs" isFlexible>
-        <Text role="heading" variant="headline">
+      <Fox pose={pose} size={Math.min(MAX_ILLUSTRATION_SIZE, height / 8)} />
+      <Column isFlexible>
+        <Text role="heading" variant="headline" color={titleColor}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {message}
-        </Text>
+        <Text color="textMuted">{message}</Text>
       </Column>
     </Row>
   );

@@ -2,12 +2,13 @@ export type SharingRoutes = {
   Account: undefined;
   /** Returns to the previous screen once the reader is signed in. */
   SignIn: undefined;
+  UploadedImages: undefined;
 
   /** The reader's own links. `code` selects one, and defaults to the newest. */
   ShareShelf: { code?: string } | undefined;
   NewShare: undefined;
-  /** With `code`, it shows the list of an existing link and does not offer to create one. */
-  SharePreview: { shelfIds: string[]; code?: string };
+  /** `isShared` shows the list of an existing link, without the button that creates one. */
+  SharePreview: { shelfIds: string[]; isShared: boolean };
   WishlistCard: undefined;
 
   /** The shelves that other people have shared with this phone. */
@@ -16,5 +17,5 @@ export type SharingRoutes = {
   /** `code` can come from a deep link, so it is not validated. */
   SharedShelf: { code: string };
   SharedShelfScanner: { code: string };
-  SharedShelfSearch: { code: string; query: string };
+  SharedShelfSearch: { code: string };
 };

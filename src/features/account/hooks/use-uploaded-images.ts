@@ -10,7 +10,6 @@ import { hasApiErrorCode } from '@/lib/api/api-error';
 import type { MediaItem } from '@/lib/api/api-types';
 import { showApiErrorToast } from '@/lib/api/show-api-error-toast';
 import { showSuccessToast } from '@/lib/toast';
-import { useServices } from '@/providers/services-context';
 
 import { useAccountSession } from './use-account-session';
 import { useAuthorizedRequest } from './use-authorized-request';
@@ -18,23 +17,21 @@ import { useAuthorizedRequest } from './use-authorized-request';
 const QUERY_KEY = ['uploadedImages'];
 
 export function useUploadedImages(): UseQueryResult<MediaItem[]> {
-  const { api } = useServices();
   const { email } = useAccountSession();
   const sendAuthorizedRequest = useAuthorizedRequest();
   return useQuery({
     queryKey: [...QUERY_KEY, email],
-    queryFn: () => sendAuthorizedRequest(({ token }) => api.listMedia(token)),
+    queryFn: () => sendAuthorizedRequest(({ api, token }) => api.listMedia(token)),
   });
 }
 
 export function useDeleteUploadedImage(imageId: string): UseMutationResult<void, Error, void> {
-  const { api } = useServices();
   const queryClient = useQueryClient();
   const sendAuthorizedRequest = useAuthorizedRequest();
 
   async function deleteImage(): Promise<void> {
     try {
-      await sendAuthorizedRequest(({ token }) => api.deleteMedia(token, imageId));
+      await sendAuthorizedRequest(({ api, token }) => api.deleteMedia(token, imageId));
     } catch (error) {
       // Another phone, or an attempt whose response was lost, has already deleted it.
       if (!hasApiErrorCode(error, 'media_not_found')) throw error;

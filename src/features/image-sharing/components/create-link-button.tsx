@@ -7,7 +7,6 @@ import { useAccountSession, useAuthorizedRequest } from '@/features/account';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { hasApiErrorCode } from '@/lib/api/api-error';
 import { showApiErrorToast } from '@/lib/api/show-api-error-toast';
-import { useServices } from '@/providers/services-context';
 
 import { ImageLinkSheet } from './image-link-sheet';
 
@@ -28,7 +27,6 @@ export function CreateLinkButton({
   variant = 'text',
   ...buttonProps
 }: CreateLinkButtonProps): ReactNode {
-  const { api } = useServices();
   const navigation = useRootNavigation();
   const session = useAccountSession();
   const sendAuthorizedRequest = useAuthorizedRequest();
@@ -36,7 +34,7 @@ export function CreateLinkButton({
   const upload = useMutation({
     mutationFn: async () => {
       const image = { uri: await captureImage(), name: 'image.png', type: 'image/png' } as const;
-      return sendAuthorizedRequest(({ token }) => api.uploadMedia(token, image));
+      return sendAuthorizedRequest(({ api, token }) => api.uploadMedia(token, image));
     },
     onError: (error): void => {
       if (hasApiErrorCode(error, 'unauthorized')) navigation.navigate('SignIn');

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/stack';
+import { formatShareCode } from '@/domain/sharing/share-code';
+import type { ShareLink } from '@/domain/sharing/share-link';
+import { useStopSharing } from '@/features/account';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useTextSharing } from '@/hooks/use-text-sharing';
+
+import { PrivacyCard } from './privacy-card';
+import { WishlistCardButton } from './wishlist-card-button';
+
+export function ShareLinkActions({ link }: { link: ShareLink }): ReactNode {
+  const navigation = useRootNavigation();
+  const { sendText } = useTextSharing();
+  const { stopSharing } = useStopSharing(link.code);
+  const message = `Buying me a book? Check my shelf first: ${link.url}\nIn Foxleaf, the code is ${formatShareCode(link.code)}.`;
+
+  return (
+    <>
+      <PrivacyCard
+        onPress={() =>
+          navigation.navigate('SharePreview', { shelfIds: link.shelfIds, isShared: true })
+        }
+      />
+      <Column gap="md">
+        <Button label="Send link" icon="share-outline" onPress={() => sendText(message)} />
+        <WishlistCardButton />
+        <Button label="Stop sharing" variant="destructiveText" onPress={stopSharing} />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Skeleton } from '@/components/ui/skeleton';
+import { Column, Row } from '@/components/ui/stack';
+import { BUTTON_HEIGHT } from '@/constants/layout';
+
+const TITLE_WIDTHS = ['70%', '50%', '80%', '60%'] as const;
+
+export function SnapshotSkeleton(): ReactNode {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading the shelf" gap="sm">
+      <Skeleton width="100%" height={BUTTON_HEIGHT} />
+      {TITLE_WIDTHS.map((titleWidth) => (
+        <Card key={titleWidth}>
+          <Row gap="md">
+            <Skeleton width={48} height={72} />
+            <Column gap="sm" isFlexible>
+              <Skeleton width={titleWidth} height={18} />
+              <Skeleton width="40%" height={12} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Column>
+  );
+}
