@@ -15,17 +15,31 @@ import { ScreenHeader } from '../ui/screen-header';
 interface ScannerScreenProps
   extends PropsWithChildren, Omit<ScannerProps, 'renderHeader' | 'style'> {
   title: string;
+  /** Gives the panel a fixed size and no scroll view, for `children` that contain a list. */
+  hasList?: boolean;
 }
 
 /**
  * A full-screen scanner, used in place of `Screen`. `children` fill a panel below the camera, or
  * beside it on a landscape tablet. The panel does not avoid the keyboard: put text fields in a Sheet.
  */
-export function ScannerScreen({ title, children, ...scannerProps }: ScannerScreenProps): ReactNode {
+export function ScannerScreen({
+  title,
+  hasList = false,
+  children,
+  ...scannerProps
+}: ScannerScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isTwoPane = useIsTwoPane();
+  const bottomPanelStyle = [styles.bottomPanel, hasList && styles.bottomListPanel];
+  const insetStyle = {
+    paddingTop: (isTwoPane ? insets.top : 0) + SPACING.gutter,
+    paddingBottom: insets.bottom + SPACING.lg,
+  };
+  const contentStyle = [contentStyles.column, styles.panelContent, insetStyle];
+
   return (
     <View style={[styles.screen, isTwoPane && styles.sideBySide]}>
       {isFocused && <StatusBar style="light" />}
@@ -36,17 +50,14 @@ export function ScannerScreen({ title, children, ...scannerProps }: ScannerScree
         )}
         style={[{ paddingTop: insets.top }, isTwoPane ? styles.leftScanner : styles.topScanner]}
       />
-      <View style={[styles.panel, isTwoPane ? styles.rightPanel : styles.bottomPanel]}>
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerStyle={[
-            contentStyles.column,
-            styles.panelContent,
-            { paddingBottom: insets.bottom + SPACING.lg },
-          ]}
-        >
-          {children}
-        </ScrollView>
+      <View style={[styles.panel, isTwoPane ? styles.rightPanel : bottomPanelStyle]}>
+        {hasList ? (
+          <View style={[contentStyle, styles.listContent]}>{children}</View>
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
+            {children}
+          </ScrollView>
+        )}
       </View>
     </View>
   );
@@ -60,6 +71,8 @@ const useStyles = createThemedStyles((colors) => ({
   leftScanner: { marginRight: -RADII.sheet, paddingRight: RADII.sheet },
   panel: { overflow: 'hidden', borderTopLeftRadius: RADII.sheet, backgroundColor: colors.surface },
   bottomPanel: { maxHeight: '62%', borderTopRightRadius: RADII.sheet },
+  bottomListPanel: { height: '56%' },
   rightPanel: { width: '42%', borderBottomLeftRadius: RADII.sheet },
-  panelContent: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+  panelContent: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  listContent: { flex: 1 },
 }));

@@ -1,6 +1,18 @@
+/** In each route, `shelfId` preselects the status or the custom shelf of the new books. */
 export type AddBookRoutes = {
-  /** `shelfId` preselects the status or the custom shelf. */
   AddBook: { shelfId?: string } | undefined;
   EditBook: { bookId: string };
+  BatchScan: { shelfId?: string };
   PendingIsbns: undefined;
+  CompletePendingIsbn: { isbn13: string };
+  ShelfPhoto: { shelfId?: string };
+  /** `titles` are the spine titles that have not become books yet. */
+  SpineMatches: { titles: string[]; shelfId?: string };
+  /** Saving returns to SpineMatches with `otherTitles`. `statusShelfId` is the chosen status. */
+  CompleteSpineTitle: {
+    title: string;
+    otherTitles: string[];
+    statusShelfId: string;
+    shelfId?: string;
+  };
 };

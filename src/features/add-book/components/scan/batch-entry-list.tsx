@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import { Fox } from '@/components/fox/fox';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { BookAddition } from '@/store/actions/book-actions';
+
+import { BatchEntryRow } from './batch-entry-row';
+import type { BatchEntry } from '../../hooks/use-batch-scan';
+import { ListGap } from '../list-gap';
+
+interface BatchEntryListProps {
+  entries: readonly BatchEntry[];
+  onUndo: (addition: BookAddition) => void;
+}
+
+export function BatchEntryList({ entries, onUndo }: BatchEntryListProps): ReactNode {
+  if (entries.length === 0) {
+    return (
+      <Row gap="md" isFlexible>
+        <Fox pose="searching" size={104} />
+        <Column isFlexible>
+          <Text variant="bodyStrong">Keep them coming</Text>
+          <Text variant="caption" color="textMuted">
+            Each book is saved the moment you scan it, even without a signal.
+          </Text>
+        </Column>
+      </Row>
+    );
+  }
+  return (
+    <Column isFlexible>
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.isbn13}
+        getItemType={(entry) => entry.kind}
+        ItemSeparatorComponent={ListGap}
+        // The default keeps the older rows in view, which hides each new first row.
+        maintainVisibleContentPosition={{ disabled: true }}
+        tabIndex={0}
+        renderItem={({ item }) => <BatchEntryRow entry={item} onUndo={onUndo} />}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
+import { SPACING } from '@/constants/layout';
+import type { BookStatus } from '@/domain/books/book';
+
+import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
+import type { SpineMatch } from '../../hooks/use-spine-matches';
+import { FieldGroup } from '../form/field-group';
+import { StatusChips } from '../status-chips';
+
+interface SpineMatchHeaderProps {
+  matches: readonly SpineMatch[];
+  status: BookStatus;
+  onStatusChange: (status: BookStatus) => void;
+  onRetry: () => void;
+}
+
+export function SpineMatchHeader({
+  matches,
+  status,
+  onStatusChange,
+  onRetry,
+}: SpineMatchHeaderProps): ReactNode {
+  return (
+    <Column gap="md" style={styles.header}>
+      {matches.some(({ kind }) => kind === 'offline') && (
+        <Notice
+          icon="cloud-offline"
+          title={LOOKUP_FAILURE_TITLES.offline}
+          message="The search starts by itself when you reconnect."
+        />
+      )}
+      {matches.some(({ kind }) => kind === 'unreachable') && (
+        <Notice icon="cloud-offline" title="Some titles couldn't be searched">
+          <Button label="Retry" icon="refresh" variant="outlined" isCompact onPress={onRetry} />
+        </Notice>
+      )}
+      <FieldGroup label="Add to">
+        <StatusChips value={status} onChange={onStatusChange} isCompact />
+      </FieldGroup>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,24 @@
+import { getPendingDestination, type PendingIsbn } from '@/domain/books/pending-isbn';
+import { useLibraryStore } from '@/providers/library-provider';
+import { addDraftUnlessDuplicate, type DraftOutcome } from '@/store/actions/book-entry-actions';
+import { attemptWrite } from '@/store/attempt-write';
+
+import { type LookupFailure, useIsbnLookup } from './use-isbn-lookup';
+
+export type PendingIsbnOutcome = DraftOutcome | LookupFailure | { kind: 'writeFailed' };
+
+/** Returns a function that looks a pending ISBN up and adds its book. On failure it stays pending. */
+export function useResolvePendingIsbn(): (pendingIsbn: PendingIsbn) => Promise<PendingIsbnOutcome> {
+  const store = useLibraryStore();
+  const { mutateAsync: lookUpIsbn } = useIsbnLookup();
+
+  return async (pendingIsbn) => {
+    const result = await lookUpIsbn(pendingIsbn.isbn13);
+    if (result.kind !== 'found') return result;
+    let outcome: PendingIsbnOutcome = { kind: 'writeFailed' };
+    attemptWrite(() => {
+      outcome = addDraftUnlessDuplicate(store, result.draft, getPendingDestination(pendingIsbn));
+    });
+    return outcome;
+  };
+}

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { contentStyles } from '@/components/ui/content-styles';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Column } from '@/components/ui/stack';
+import { formatCount } from '@/domain/text/format-number';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useLibrary } from '@/providers/library-provider';
+
+import { ListGap } from '../components/list-gap';
+import { PendingIsbnCard } from '../components/scan/pending-isbn-card';
+import { LOOKUP_FAILURE_TITLES } from '../hooks/use-isbn-lookup';
+import { usePendingLookups } from '../hooks/use-pending-lookups';
+
+export function PendingIsbnsScreen(): ReactNode {
+  const pendingIsbns = useLibrary((state) => state.pendingIsbns);
+  const isOnline = useIsOnline();
+  const lookups = usePendingLookups();
+  return (
+    <Screen>
+      <ScreenHeader title="Saved scans" />
+      {pendingIsbns.length === 0 ? (
+        <NoPendingIsbns />
+      ) : (
+        <>
+          <Column isFlexible style={contentStyles.column}>
+            <FlashList
+              data={pendingIsbns}
+              keyExtractor={(pendingIsbn) => pendingIsbn.isbn13}
+              ItemSeparatorComponent={ListGap}
+              ListHeaderComponent={
+                <ListHeader pendingCount={pendingIsbns.length} isOnline={isOnline} />
+              }
+              maintainVisibleContentPosition={{ disabled: true }}
+              showsVerticalScrollIndicator={false}
+              renderItem={({ item }) => (
+                <PendingIsbnCard pendingIsbn={item} lookups={lookups} isOnline={isOnline} />
+              )}
+            />
+          </Column>
+          <ScreenFooter>
+            <Button
+              label="Look up all"
+              icon="search"
+              isDisabled={!isOnline}
+              isLoading={lookups.activeIsbn !== null}
+              onPress={() => lookups.lookUpIsbns(pendingIsbns)}
+            />
+          </ScreenFooter>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function ListHeader({
+  pendingCount,
+  isOnline,
+}: {
+  pendingCount: number;
+  isOnline: boolean;
+}): ReactNode {
+  return (
+    <>
+      {isOnline ? (
+        <Notice
+          icon="time"
+          tone="primary"
+          title={`${formatCount(pendingCount, 'book')} to complete`}
+          message="Scans wait here when you're offline or the catalogue doesn't know them."
+        />
+      ) : (
+        <Notice
+          icon="cloud-offline"
+          title={LOOKUP_FAILURE_TITLES.offline}
+          message="Your scans are safe. Look them up later, or add the details yourself."
+        />
+      )}
+      <ListGap />
+    </>
+  );
+}
+
+function NoPendingIsbns(): ReactNode {
+  const navigation = useRootNavigation();
+  return (
+    <ScrollContent>
+      <EmptyState
+        pose="celebrating"
+        title="All caught up"
+        message="No scans are waiting for their details."
+      >
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
