@@ -18,7 +18,6 @@ from sqlalchemy import (
     func,
     insert,
     select,
-    text,
     true,
 )
 from sqlalchemy.dialects.postgresql import distinct_on
@@ -32,6 +31,7 @@ from foxleaf.catalogue.importing.staging import (
     stage_records,
     staged_works,
 )
+from foxleaf.catalogue.importing.table_swap import swap_tables
 from foxleaf.catalogue.models import (
     TIER_LAST_RANKS,
     Edition,
@@ -61,8 +61,8 @@ def replace_catalogue(records: Iterable[WorkRecord]) -> ImportSummary:
         summary = ImportSummary(
             _count_rows(connection, works), _count_rows(connection, editions), duplicate_count
         )
-        # Searches also lock the works table first, so the swap cannot deadlock with one.
-        _swap_tables(connection, [works, editions, words])
+        swap_tables(connection, [works, editions, words])
+        connection.execute(DropSchema(IMPORT_SCHEMA))
     return summary
 
 
@@ -147,11 +147,3 @@ def _build_words_insert(words: Table) -> Insert:
 
 def _count_rows(connection: Connection, table: Table) -> int:
     return connection.execute(select(func.count()).select_from(table)).scalar_one()
-
-
-def _swap_tables(connection: Connection, tables: Iterable[Table]) -> None:
-    schema = connection.execute(select(func.quote_ident(func.current_schema()))).scalar_one()
-    for table in tables:
-        Base.metadata.tables[table.name].drop(connection)
-        connection.execute(text(f"ALTER TABLE {table.fullname} SET SCHEMA {schema}"))
-    connection.execute(DropSchema(IMPORT_SCHEMA))

@@ -3,6 +3,7 @@
 import re
 from collections import Counter
 from collections.abc import Sequence
+from itertools import zip_longest
 from typing import NamedTuple
 
 from foxleaf.catalogue.terms import build_series_term
@@ -10,12 +11,12 @@ from foxleaf.catalogue.terms import build_series_term
 # A series that fewer of a work's editions name is usually one publisher's numbered collection.
 MIN_EDITION_SHARE = 0.1
 
-_VOLUME_PATTERN = re.compile(
-    r"(?P<name>\D{2,100}?)[\s,;:.(\[#-]{1,6}"
-    r"(?:(?:book|bk|volume|vol|v|number|no|part|tome|band)[.\s#]{0,3})?"
-    r"(?P<number>[0-9]{1,3}(?:\.[0-9])?)[\s.)\]]*",
-    re.IGNORECASE,
+_NUMBER = (
+    r"[(\[#]?(?:(?:book|bk|volume|vol|v|number|no|part|tome|band)[.\s#]{0,3})?"
+    r"(?P<number>[0-9]{1,3}(?:\.[0-9])?)[\s.)\]]*"
 )
+_NUMBER_PATTERN = re.compile(_NUMBER, re.IGNORECASE)
+_VOLUME_PATTERN = re.compile(rf"(?P<name>\D{{2,100}}?)[\s,;:.(-]{{1,6}}{_NUMBER}", re.IGNORECASE)
 
 
 class SeriesVolume(NamedTuple):
@@ -25,8 +26,10 @@ class SeriesVolume(NamedTuple):
 
 def parse_series_volume(entries: Sequence[str]) -> SeriesVolume | None:
     """Parse "Discworld (5)" or ["Discworld ;", "5"]. An unnumbered entry is mostly an imprint."""
-    for text in (" ".join(entries[:2]), *entries):
-        if match := _VOLUME_PATTERN.fullmatch(text):
+    for entry, next_entry in zip_longest(entries, entries[1:], fillvalue=""):
+        text = f"{entry} {next_entry}" if _NUMBER_PATTERN.fullmatch(next_entry) else entry
+        match = _VOLUME_PATTERN.fullmatch(text)
+        if match and not _NUMBER_PATTERN.fullmatch(entry):
             return SeriesVolume(match["name"].strip(), float(match["number"]))
     return None
 

@@ -12,7 +12,6 @@ from foxleaf.catalogue.text import MAX_DICTIONARY_WORD_LENGTH
 from foxleaf.extensions import db
 
 MIN_CORRECTED_WORD_LENGTH = 2
-MAX_CORRECTIONS_PER_WORD = 10
 
 # Typed word to its replacements, the most likely first. A replacement can be two words.
 Corrections = Mapping[str, Sequence[str]]
@@ -91,4 +90,4 @@ def _rank_replacements(word: str, rank_by_word: Mapping[str, int]) -> list[str]:
         for left, right in _list_splits(word)
         if left in rank_by_word and right in rank_by_word
     ]
-    return [text for _, text in sorted(edits + splits)[:MAX_CORRECTIONS_PER_WORD]]
+    return [text for _, text in sorted(edits + splits)]

@@ -12,8 +12,9 @@ from foxleaf.catalogue.text import ARTICLES
 
 # Readers add these words where the catalogue has none: "the dune by frank herbert".
 OPTIONAL_WORDS = ARTICLES | {"and", "by"}
-# Bounds the cost of a query. Ranking still uses every word.
+# These bound the cost of a query. Ranking still uses every word and correction.
 MAX_REQUIRED_WORD_COUNT = 8
+MAX_CORRECTIONS_PER_WORD = 6
 
 
 def select_required_words(words: Sequence[str]) -> list[str]:
@@ -34,7 +35,8 @@ def build_text_query(words: Sequence[str], corrections: Mapping[str, Sequence[st
     clauses = []
     for word in select_required_words(words):
         typed = _build_prefix_query(word) if word == words[-1] else f"'{word}'"
-        corrected = (build_all_terms_query(text.split()) for text in corrections.get(word, ()))
+        replacements = corrections.get(word, ())[:MAX_CORRECTIONS_PER_WORD]
+        corrected = (build_all_terms_query(text.split()) for text in replacements)
         clauses.append(f"({' | '.join([typed, *corrected])})")
     text = " ".join(words)
     return f"{' & '.join(clauses)} | '{build_author_term(text)}' | '{build_series_term(text)}'"

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from foxleaf.catalogue.search.candidates import Candidate, fetch_by_terms, fetch_by_title_keys
-from foxleaf.catalogue.search.ranking import MatchQuality, calculate_score, classify_match
+from foxleaf.catalogue.search.ranking import calculate_score
 from foxleaf.catalogue.search.spelling import (
     Corrections,
     apply_corrections,
@@ -15,25 +15,27 @@ from foxleaf.catalogue.search.term_query import build_text_query
 from foxleaf.catalogue.terms import collect_work_words
 from foxleaf.catalogue.text import join_title_key, split_words
 
+MAX_WORD_COUNT = 40
 MIN_CANDIDATE_COUNT = 60
 CORRECTION_PENALTY = 2.5
-# A title prefix of one of about the 1,000 best-known works reaches this score.
-MIN_CONFIDENT_SCORE = 1.0
+# A title prefix of one of about the 30,000 best-known works reaches this score.
+MIN_CONFIDENT_SCORE = 0.5
 
 
 class Match(NamedTuple):
     work: Candidate
-    quality: MatchQuality
     score: float
 
 
 def search_text(text: str, filter_query: str | None, limit: int) -> list[Candidate]:
     """Return matching works, best first. There can be repeats, and more than `limit`."""
-    words = split_words(text)
+    words = split_words(text)[:MAX_WORD_COUNT]
     if not words:
         return []
-    matches = [_match_typed(words, work) for work in _fetch_works(words, {}, filter_query, limit)]
-    if not any(map(_is_confident, matches)) and (corrections := find_corrections(words)):
+    works = _fetch_works(words, {}, filter_query, limit)
+    matches = [Match(work, calculate_score(words, work)) for work in works]
+    is_confident = any(match.score >= MIN_CONFIDENT_SCORE for match in matches)
+    if not is_confident and (corrections := find_corrections(words)):
         works = _fetch_works(words, corrections, filter_query, limit)
         matches.extend(_match_corrected(words, corrections, work) for work in works)
     return [match.work for match in sorted(matches, key=lambda match: -match.score)]
@@ -53,16 +55,7 @@ def _fetch_works(
     ]
 
 
-def _match_typed(words: Sequence[str], work: Candidate) -> Match:
-    quality = classify_match(words, work)
-    return Match(work, quality, calculate_score(quality, work.popularity_rank))
-
-
 def _match_corrected(words: Sequence[str], corrections: Corrections, work: Candidate) -> Match:
     work_words = collect_work_words(work.title, work.authors, work.series_name)
-    match = _match_typed(apply_corrections(words, corrections, work_words), work)
-    return match._replace(score=match.score - CORRECTION_PENALTY)
-
-
-def _is_confident(match: Match) -> bool:
-    return match.quality is MatchQuality.WHOLE_TITLE or match.score >= MIN_CONFIDENT_SCORE
+    corrected_words = apply_corrections(words, corrections, work_words)
+    return Match(work, calculate_score(corrected_words, work) - CORRECTION_PENALTY)
