@@ -29,5 +29,5 @@ export function MetricRow({ metrics }: { metrics: readonly Metric[] }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  metric: { flexGrow: 1 },
+  metric: { flexGrow: 1, minWidth: '30%' },
 });

@@ -2,6 +2,7 @@ import { MAX_TOTAL_VOLUMES, type Series } from './series';
 import type { Book } from '../books/book';
 import { getTitleAuthorKey } from '../books/duplicates';
 import { hasFinishedReadThrough } from '../reading/read-throughs';
+import { compareText } from '../text/compare-text';
 
 export interface SeriesCompletion {
   /** Distinct volumes, so neither a re-read nor a second copy counts twice. */
@@ -21,34 +22,40 @@ export function groupBooksBySeriesId(books: readonly Book[]): Map<string, Book[]
   return booksBySeriesId;
 }
 
-/** Sorts by `seriesNumber`. Unnumbered books come last, by title. */
+/** Unnumbered volumes come last. */
+export function compareSeriesNumbers(
+  first: Pick<Book, 'seriesNumber'>,
+  second: Pick<Book, 'seriesNumber'>,
+): number {
+  return (first.seriesNumber ?? Number.MAX_VALUE) - (second.seriesNumber ?? Number.MAX_VALUE);
+}
+
 export function sortVolumes(seriesBooks: readonly Book[]): Book[] {
-  const getSortNumber = (book: Book): number => book.seriesNumber ?? Number.MAX_SAFE_INTEGER;
   return [...seriesBooks].sort(
     (first, second) =>
-      getSortNumber(first) - getSortNumber(second) || first.title.localeCompare(second.title),
+      compareSeriesNumbers(first, second) || compareText(first.title, second.title),
   );
+}
+
+/** Returns the books of one series, in volume order. */
+export function listVolumes(books: readonly Book[], seriesId: string): Book[] {
+  return sortVolumes(books.filter((book) => book.seriesId === seriesId));
 }
 
 export function calculateSeriesCompletion(
   series: Series,
   seriesBooks: readonly Book[],
 ): SeriesCompletion {
-  const unnumberedCount = getVolumeKeys(
-    seriesBooks.filter((book) => book.seriesNumber === null),
-  ).size;
-  // An unnumbered book is assumed to be one of the missing numbers.
-  const missingCount = Math.max(
-    0,
-    findMissingNumbers(series, seriesBooks).length - unnumberedCount,
-  );
   return {
     finishedCount: getVolumeKeys(seriesBooks.filter(hasFinishedReadThrough)).size,
-    totalCount: getVolumeKeys(seriesBooks).size + missingCount,
+    totalCount: getVolumeKeys(seriesBooks).size + findMissingNumbers(series, seriesBooks).length,
   };
 }
 
-/** Returns the whole numbers, up to `totalVolumes` or the highest volume, that no book has. */
+/**
+ * Returns the whole numbers, up to `totalVolumes` or the highest volume, that no book has.
+ * Unnumbered books are assumed to fill the lowest gaps.
+ */
 export function findMissingNumbers(series: Series, seriesBooks: readonly Book[]): number[] {
   // A larger `seriesNumber` is a year or an issue number, and implies no earlier volumes.
   const numbers = new Set(
@@ -56,10 +63,11 @@ export function findMissingNumbers(series: Series, seriesBooks: readonly Book[])
       .map((book) => book.seriesNumber ?? 0)
       .filter((seriesNumber) => seriesNumber <= MAX_TOTAL_VOLUMES),
   );
-  const lastNumber = series.totalVolumes ?? Math.floor(Math.max(0, ...numbers));
-  return Array.from({ length: lastNumber }, (_, index) => index + 1).filter(
-    (seriesNumber) => !numbers.has(seriesNumber),
-  );
+  const lastNumber = Math.floor(Math.max(series.totalVolumes ?? 0, ...numbers));
+  const unnumberedBooks = seriesBooks.filter((book) => book.seriesNumber === null);
+  return Array.from({ length: Math.min(lastNumber, MAX_TOTAL_VOLUMES) }, (_, index) => index + 1)
+    .filter((seriesNumber) => !numbers.has(seriesNumber))
+    .slice(getVolumeKeys(unnumberedBooks).size);
 }
 
 /** Returns one copy of each volume that was neither finished nor abandoned, in volume order. */

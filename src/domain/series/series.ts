@@ -25,3 +25,7 @@ export function findSeriesByName(allSeries: readonly Series[], name: string): Se
 export function formatSeriesPosition(seriesName: string, seriesNumber: number | null): string {
   return seriesNumber === null ? seriesName : `${seriesName} · Book ${seriesNumber}`;
 }
+
+export function formatVolumeNumber(seriesNumber: number | null): string {
+  return seriesNumber === null ? 'Unnumbered' : `Book ${seriesNumber}`;
+}

@@ -1,3 +1,14 @@
+import { SHEET_SCREEN_OPTIONS } from '@/constants/screen-options';
+import { suggestionScreens } from '@/features/suggestions';
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const seriesScreens = {} satisfies ScreenConfigs;
+import { SeriesDetailScreen } from './screens/series-detail-screen';
+import { SeriesEditorScreen } from './screens/series-editor-screen';
+import { SeriesListScreen } from './screens/series-list-screen';
+
+export const seriesScreens = {
+  ...suggestionScreens,
+  SeriesDetail: { screen: SeriesDetailScreen },
+  SeriesEditor: { screen: SeriesEditorScreen, options: SHEET_SCREEN_OPTIONS },
+  SeriesList: { screen: SeriesListScreen },
+} satisfies ScreenConfigs;

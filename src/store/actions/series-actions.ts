@@ -1,7 +1,7 @@
 import { createSeries, findSeriesByName, type Series } from '@/domain/series/series';
 
 import type { LibraryStore } from '../library-store';
-import { writeRecord } from '../library-writes';
+import { writeBooks, writeRecord } from '../library-writes';
 
 /** Call this before writing a book that refers to the series. */
 export function findOrAddSeries(store: LibraryStore, name: string): Series {
@@ -12,4 +12,27 @@ export function findOrAddSeries(store: LibraryStore, name: string): Series {
   const series = createSeries(name, store.createChangeContext());
   writeRecord(store, 'series', [...allSeries, series]);
   return series;
+}
+
+export function updateSeries(
+  store: LibraryStore,
+  seriesId: string,
+  changes: Partial<Omit<Series, 'id'>>,
+): void {
+  const allSeries = store
+    .getState()
+    .series.map((series) => (series.id === seriesId ? { ...series, ...changes } : series));
+  writeRecord(store, 'series', allSeries);
+}
+
+/** Keeps the books. They are unlinked first, so a failed write leaves no dangling `seriesId`. */
+export function deleteSeries(store: LibraryStore, seriesId: string): void {
+  const { books, series } = store.getState();
+  const updatedAt = store.createChangeContext().now.toISOString();
+  const unlinkedBooks = books
+    .filter((book) => book.seriesId === seriesId)
+    .map((book) => ({ ...book, seriesId: null, seriesNumber: null, updatedAt }));
+  const remainingSeries = series.filter(({ id }) => id !== seriesId);
+  writeBooks(store, unlinkedBooks);
+  writeRecord(store, 'series', remainingSeries);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoverBackdrop } from '@/components/books/cover-backdrop';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -16,11 +17,12 @@ import { RecentEntries } from './recent-entries';
 
 /** The journal as a tablet's right pane. It renders nothing once the book is deleted. */
 export function BookJournal({ bookId }: { bookId: string }): ReactNode {
+  const insets = useSafeAreaInsets();
   const book = useBook(bookId);
   if (book === undefined) return null;
 
   return (
-    <Column key={book.id} isFlexible>
+    <Column key={book.id} isFlexible style={{ paddingTop: insets.top }}>
       <CoverBackdrop book={book} />
       <ScrollContent>
         <Row gap="sm" align="flex-start" style={styles.header}>

@@ -10,6 +10,7 @@ import { useBookUpdate } from '@/hooks/use-book-update';
 import { MetadataSection } from './metadata-section';
 import { MoodsRow } from './moods-row';
 import { ReadingHistory } from './reading-history';
+import { ShelvesRow } from './shelves-row';
 
 /** The sections below the journal's lists. */
 export function JournalDetails({ book }: { book: Book }): ReactNode {
@@ -21,6 +22,7 @@ export function JournalDetails({ book }: { book: Book }): ReactNode {
       <ReadingHistory book={book} />
       <Section title="In your library">
         <ListCard>
+          <ShelvesRow book={book} />
           <MoodsRow book={book} />
           {!isOnWishlist && (
             <SwitchRow

@@ -55,7 +55,7 @@ export function MetadataSection({ book }: { book: Book }): ReactNode {
               <Icon name="chevron-forward" size={18} color="textMuted" />
             </>
           }
-          onPress={() => navigation.push('SimilarBooks', { bookId: book.id })}
+          onPress={() => navigation.navigate('SimilarBooks', { bookId: book.id })}
         />
       </ListCard>
     </Section>

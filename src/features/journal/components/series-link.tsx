@@ -22,7 +22,7 @@ export function SeriesLink({ book }: { book: Book }): ReactNode {
     <Touchable
       aria-label={label}
       accessibilityHint="Opens the series"
-      onPress={() => navigation.push('SeriesDetail', { seriesId: series.id })}
+      onPress={() => navigation.navigate('SeriesDetail', { seriesId: series.id })}
       style={styles.link}
     >
       <Text variant="overline" numberOfLines={2} style={{ color }}>

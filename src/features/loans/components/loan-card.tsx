@@ -20,7 +20,7 @@ export function LoanCard({ book, loan, today }: BookLoan & { today: LocalDate })
     <Card>
       <Touchable
         aria-label={book.title}
-        onPress={() => navigation.push('BookJournal', { bookId: book.id })}
+        onPress={() => navigation.navigate('BookJournal', { bookId: book.id })}
       >
         <BookRow
           book={book}

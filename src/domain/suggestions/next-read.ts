@@ -1,0 +1,96 @@
+import type { Book } from '../books/book';
+import { formatMood } from '../books/moods';
+import { estimateMinutesLeft } from '../reading/reading-time';
+import { compareText } from '../text/compare-text';
+
+/** Assumed until the reader has timed a session. */
+export const TYPICAL_PAGES_PER_HOUR = 40;
+
+/** `minHours` is inclusive and `maxHours` exclusive. */
+const TIME_RANGES = [
+  { label: 'Under 3 hours', minHours: 0, maxHours: 3 },
+  { label: '3 to 6 hours', minHours: 3, maxHours: 6 },
+  { label: '6 to 10 hours', minHours: 6, maxHours: 10 },
+  { label: 'Over 10 hours', minHours: 10, maxHours: Infinity },
+];
+
+export const FILTER_NAMES = ['mood', 'time', 'genre'] as const;
+export type FilterName = (typeof FILTER_NAMES)[number];
+
+/** Each value is the label of a FilterOption, or null for any. */
+export type NextReadFilters = Record<FilterName, string | null>;
+
+export const NO_FILTERS: NextReadFilters = { mood: null, time: null, genre: null };
+
+export interface FilterOption {
+  label: string;
+  count: number;
+}
+
+export function filterCandidates(
+  books: readonly Book[],
+  filters: NextReadFilters,
+  pagesPerHour: number,
+): readonly Book[] {
+  let candidates = books;
+  for (const name of FILTER_NAMES) {
+    const key = filters[name]?.toLowerCase();
+    if (key === undefined) continue;
+    candidates = candidates.filter((book) =>
+      listFilterLabels(book, name, pagesPerHour).some((label) => label.toLowerCase() === key),
+    );
+  }
+  return candidates;
+}
+
+/** Returns the values of one filter that `books` have. Every time range is listed, in order. */
+export function listFilterOptions(
+  books: readonly Book[],
+  name: FilterName,
+  pagesPerHour: number,
+): FilterOption[] {
+  const optionsByKey = new Map<string, FilterOption>();
+  for (const label of books.flatMap((book) => listFilterLabels(book, name, pagesPerHour))) {
+    const option = optionsByKey.get(label.toLowerCase()) ?? { label, count: 0 };
+    optionsByKey.set(label.toLowerCase(), { ...option, count: option.count + 1 });
+  }
+  return name === 'time'
+    ? TIME_RANGES.map(({ label }) => optionsByKey.get(label.toLowerCase()) ?? { label, count: 0 })
+    : [...optionsByKey.values()].sort((first, second) => compareText(first.label, second.label));
+}
+
+/**
+ * Returns `shownIds` with a random candidate appended. No candidate repeats until all were shown,
+ * and a new cycle never starts with the one shown last. `random` is from 0 up to, excluding, 1.
+ */
+export function drawNextRead(
+  candidateIds: readonly string[],
+  shownIds: readonly string[],
+  random: number,
+): readonly string[] {
+  const shownIdSet = new Set(shownIds);
+  const unseenIds = candidateIds.filter((id) => !shownIdSet.has(id));
+  if (unseenIds.length > 0) return [...shownIds, ...sampleOne(unseenIds, random)];
+
+  const lastId = shownIds[shownIds.length - 1];
+  const eligibleIds = candidateIds.filter((id) => id !== lastId);
+  if (eligibleIds.length === 0) return shownIds;
+  const otherShownIds = shownIds.filter((id) => !candidateIds.includes(id));
+  return [...otherShownIds, ...sampleOne(eligibleIds, random)];
+}
+
+function sampleOne(ids: readonly string[], random: number): string[] {
+  const index = Math.floor(random * ids.length);
+  return ids.slice(index, index + 1);
+}
+
+function listFilterLabels(book: Book, name: FilterName, pagesPerHour: number): string[] {
+  if (name === 'mood') return book.moods.map(formatMood);
+  if (name === 'genre') return book.genre === null ? [] : [book.genre];
+
+  const minutes = estimateMinutesLeft(book, pagesPerHour);
+  if (minutes === null) return [];
+  return TIME_RANGES.filter(
+    ({ minHours, maxHours }) => minutes >= minHours * 60 && minutes < maxHours * 60,
+  ).map(({ label }) => label);
+}
