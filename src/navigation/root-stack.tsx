@@ -21,6 +21,7 @@ import { seriesScreens } from '@/features/series';
 import { sharingScreens } from '@/features/sharing';
 import { shelfScreens } from '@/features/shelf';
 import { statsScreens } from '@/features/stats';
+import { suggestionScreens } from '@/features/suggestions';
 import { themeScreens } from '@/features/themes';
 import { timerScreens } from '@/features/timer';
 import { viewerScreens } from '@/features/viewer';
@@ -56,6 +57,7 @@ export const RootStack = createNativeStackNavigator({
     ...sharingScreens,
     ...shelfScreens,
     ...statsScreens,
+    ...suggestionScreens,
     ...themeScreens,
     ...timerScreens,
     ...viewerScreens,

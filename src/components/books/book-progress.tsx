@@ -30,11 +30,13 @@ export function BookProgress({ book }: { book: Book }): ReactNode {
 
 function formatPosition(book: Book, { currentPage, minutesRead }: Progress): string {
   if (book.format === 'audio') {
+    if (book.status === 'finished') return 'Listened to the end';
     return book.durationMinutes === null
       ? `${formatMinutes(minutesRead)} listened`
       : `${formatMinutes(minutesRead)} of ${formatMinutes(book.durationMinutes)}`;
   }
-  const pageText = `Page ${formatNumber(currentPage)}`;
+  // An e-book's page is usually converted from a percentage.
+  const pageText = `${book.format === 'ebook' ? 'About page' : 'Page'} ${formatNumber(currentPage)}`;
   if (book.pageCount !== null) return `${pageText} of ${formatNumber(book.pageCount)}`;
   return book.status === 'finished' ? 'Read to the end' : pageText;
 }

@@ -1,5 +1,4 @@
 import { SHEET_SCREEN_OPTIONS } from '@/constants/screen-options';
-import { suggestionScreens } from '@/features/suggestions';
 import type { ScreenConfigs } from '@/types/navigation';
 
 import { SeriesDetailScreen } from './screens/series-detail-screen';
@@ -7,7 +6,6 @@ import { SeriesEditorScreen } from './screens/series-editor-screen';
 import { SeriesListScreen } from './screens/series-list-screen';
 
 export const seriesScreens = {
-  ...suggestionScreens,
   SeriesDetail: { screen: SeriesDetailScreen },
   SeriesEditor: { screen: SeriesEditorScreen, options: SHEET_SCREEN_OPTIONS },
   SeriesList: { screen: SeriesListScreen },
