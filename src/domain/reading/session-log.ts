@@ -6,6 +6,7 @@ import type { Book } from '../books/book';
 import { resumeReading } from '../books/book-status';
 import type { ChangeContext } from '../change-context';
 import type { LocalDate } from '../local-date';
+import { compareText } from '../text/compare-text';
 
 /** What the reader states about a session. Its start page is derived. */
 export interface SessionEntry {
@@ -112,7 +113,7 @@ function setSessions(book: Book, sessions: readonly Session[]): Book {
 /** Sorts by date. The index breaks ties, so the order within a day does not depend on the engine. */
 function sortSessions(sessions: readonly Session[]): Session[] {
   return sessions
-    .map((session, index) => ({ session, index, dateMs: Date.parse(session.startLocalDate) }))
-    .sort((first, second) => first.dateMs - second.dateMs || first.index - second.index)
+    .map((session, index) => ({ session, index, date: session.startLocalDate }))
+    .sort((first, second) => compareText(first.date, second.date) || first.index - second.index)
     .map(({ session }) => session);
 }

@@ -1,3 +1,4 @@
+import { countRemainingPages } from './finish-book';
 import { addSession, type SessionEntry } from './session-log';
 import { createSessionTimes, type SessionTimes } from './session-times';
 import { calculateElapsedMinutes, calculateElapsedMs, type TimerState } from './timer';
@@ -25,6 +26,16 @@ export function logTimerSession(
 export function hasTimerSession(book: Book, timer: TimerState): boolean {
   const sessionId = getSessionId(timer);
   return book.sessions.some(({ id }) => id === sessionId);
+}
+
+/** Never exceeds the pages left. Returns 0 when `pagesPerHour` is unknown. */
+export function estimatePagesRead(
+  book: Book,
+  pagesPerHour: number | null,
+  elapsedMs: number,
+): number {
+  const pageCount = Math.floor(((pagesPerHour ?? 0) * elapsedMs) / (60 * MS_PER_MINUTE));
+  return book.pageCount === null ? pageCount : Math.min(pageCount, countRemainingPages(book));
 }
 
 // A deterministic id identifies a timer whose session was written but which was not cleared.

@@ -1,7 +1,9 @@
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const logScreens = {} satisfies ScreenConfigs;
+import { ReadingCalendarScreen } from './screens/reading-calendar-screen';
 
-export function LogScreen(): null {
-  return null;
-}
+export { LogScreen } from './screens/log-screen';
+
+export const logScreens = {
+  ReadingCalendar: { screen: ReadingCalendarScreen },
+} satisfies ScreenConfigs;

@@ -1,5 +1,9 @@
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const reminderScreens = {} satisfies ScreenConfigs;
+import { ReminderScreen } from './screens/reminder-screen';
 
-export function useReminderSync(): void {}
+export { useReminderSync } from './hooks/use-reminder-sync';
+
+export const reminderScreens = {
+  Reminder: { screen: ReminderScreen },
+} satisfies ScreenConfigs;

@@ -1,9 +1,8 @@
 import type { BadgeCode } from '@/constants/badges';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import { showInfoToast, showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
-import { type BookChange, undoBookChange } from '@/store/actions/book-actions';
-import { attemptWrite } from '@/store/attempt-write';
+import type { BookChange } from '@/store/actions/book-actions';
+import { showUndoToast } from '@/store/show-undo-toast';
 
 interface AnnouncementOptions {
   /** Badges of a preceding change, to celebrate together with those of this one. */
@@ -20,13 +19,8 @@ export function useAnnounceChange(): AnnounceChange {
   const store = useLibraryStore();
 
   return (title, change, { pendingBadgeCodes = [], onUndone } = {}) => {
-    function undoChange(): void {
-      if (undoBookChange(store, change)) onUndone?.();
-      else showInfoToast("That can't be undone now", { message: 'The book has changed since.' });
-    }
-
     const { book, previousBook, earnedBadgeCodes } = change;
-    showSuccessToast(title, { action: { label: 'Undo', onPress: () => attemptWrite(undoChange) } });
+    showUndoToast(store, change, title, onUndone);
 
     const isNewlyFinished = book.status === 'finished' && previousBook.status !== 'finished';
     const badgeCodes = [...pendingBadgeCodes, ...earnedBadgeCodes];

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import type { Book } from '@/domain/books/book';
+import { listCurrentSessions } from '@/domain/reading/progress';
+import { exceedsPageCount } from '@/domain/reading/session-form';
+import { formatNumber } from '@/domain/text/format-number';
+
+import type { DraftProps } from './draft-summary';
+
+export interface DraftErrorActions {
+  onChangePageCount: () => void;
+  onCorrectPage: (page: number) => void;
+}
+
+interface DraftErrorProps extends DraftProps, DraftErrorActions {
+  message: string;
+}
+
+/** A validation error, with the action that resolves it when the stored data may be wrong. */
+export function DraftError({
+  book,
+  draft,
+  editedSession,
+  unit,
+  message,
+  onChangePageCount,
+  onCorrectPage,
+}: DraftErrorProps): ReactNode {
+  const { startPage, endPage, nextSession } = draft;
+  const isNewLastSession = editedSession === undefined && nextSession === undefined;
+  return (
+    <Column gap="sm" align="center">
+      <Text role="alert" variant="label" color="error" align="center">
+        {message}
+      </Text>
+      {unit !== 'percent' && exceedsPageCount(book, endPage) && (
+        <Button label="Change page count" variant="tonal" isCompact onPress={onChangePageCount} />
+      )}
+      {isNewLastSession && endPage < startPage && (
+        <Button
+          label={describeCorrection(book, endPage)}
+          variant="tonal"
+          isCompact
+          onPress={() => onCorrectPage(endPage)}
+        />
+      )}
+    </Column>
+  );
+}
+
+function describeCorrection(book: Book, page: number): string {
+  const entryCount = listCurrentSessions(book).filter(({ endPage }) => endPage > page).length;
+  const entries = entryCount > 1 ? `${entryCount} entries` : 'entry';
+  return `Correct last ${entries} to page ${formatNumber(page)}`;
+}

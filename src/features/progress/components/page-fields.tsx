@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { ChipGroup } from '@/components/ui/chip-group';
+import { Column } from '@/components/ui/stack';
+import type { Book } from '@/domain/books/book';
+import {
+  convertToAmount,
+  type ProgressUnit,
+  type SessionDraft,
+} from '@/domain/reading/session-form';
+
+import { NumberStepper } from './number-stepper';
+import type { SessionFormApi } from '../hooks/use-session-editor';
+
+const FIELD_LABELS: Record<ProgressUnit, string> = {
+  currentPage: 'Page reached',
+  pagesRead: 'Number of pages read',
+  percent: 'Percent read',
+};
+
+const PAGE_OPTIONS = [
+  { value: 'currentPage', label: 'Current page' },
+  { value: 'pagesRead', label: 'Pages read' },
+] as const;
+const PERCENT_OPTION = { value: 'percent', label: '%' } as const;
+
+interface PageFieldsProps {
+  book: Book;
+  draft: SessionDraft;
+  unit: ProgressUnit;
+  form: SessionFormApi;
+  onSubmit: () => void;
+}
+
+/** The unit and amount of progress. Changing the unit keeps the typed digits. */
+export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProps): ReactNode {
+  function changeUnit(nextUnit: ProgressUnit): void {
+    form.setValue('unit', nextUnit);
+    form.clearErrors();
+  }
+
+  return (
+    <Column gap="lg">
+      <ChipGroup
+        label="Enter progress as"
+        options={book.pageCount === null ? PAGE_OPTIONS : [...PAGE_OPTIONS, PERCENT_OPTION]}
+        value={unit}
+        isSegmented
+        onChange={changeUnit}
+      />
+      <NumberStepper
+        control={form.control}
+        name="amount"
+        label={FIELD_LABELS[unit]}
+        emptyValue={convertToAmount(book, draft, unit)}
+        onSubmit={onSubmit}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { DateButton } from '@/components/ui/date-button';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/providers/theme-context';
+
+import { NumberInput } from './number-input';
+import type { SessionFormApi } from '../hooks/use-session-editor';
+
+// The form reports a conflict between its fields on `amount`, so a change here revalidates it.
+const FIELD_RULES = { deps: 'amount' } as const;
+
+interface SessionDetailFieldsProps {
+  control: SessionFormApi['control'];
+  hasMinutesField: boolean;
+  onSubmit: () => void;
+}
+
+/** The session's date and its optional duration. */
+export function SessionDetailFields({
+  control,
+  hasMinutesField,
+  onSubmit,
+}: SessionDetailFieldsProps): ReactNode {
+  const styles = useStyles();
+  const date = useController({ control, name: 'date', rules: FIELD_RULES }).field;
+  const minutes = useController({ control, name: 'minutes', rules: FIELD_RULES }).field;
+  const [isMinutesInputShown, setIsMinutesInputShown] = useState(minutes.value !== '');
+
+  const minutesField = isMinutesInputShown ? (
+    <Row isFlexible style={styles.minutesField}>
+      <Icon name="time-outline" size={17} />
+      <NumberInput
+        aria-label="Minutes"
+        variant="bodyStrong"
+        autoFocus={minutes.value === ''}
+        value={minutes.value}
+        onChangeText={minutes.onChange}
+        onSubmitEditing={onSubmit}
+      />
+      <Text aria-hidden variant="label" color="textMuted">
+        min
+      </Text>
+    </Row>
+  ) : (
+    <Button
+      label="Add minutes"
+      icon="time-outline"
+      variant="outlined"
+      isCompact
+      isFlexible
+      onPress={() => setIsMinutesInputShown(true)}
+    />
+  );
+
+  return (
+    <Row gap="sm" align="stretch">
+      <DateButton label="Date" value={date.value} isFlexible onChange={date.onChange} />
+      {hasMinutesField && minutesField}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  minutesField: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.chip,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+  },
+}));

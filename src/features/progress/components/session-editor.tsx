@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+
+import { createPageCountSchema, createStartPageSchema } from '@/domain/reading/page-forms';
+import { correctCurrentPage, deleteSession, setStartPage } from '@/domain/reading/session-log';
+import { formatNumber } from '@/domain/text/format-number';
+import type { BookTransform } from '@/store/actions/book-actions';
+
+import { NumberForm } from './number-form';
+import { SessionForm } from './session-form';
+import { type SessionEditorOptions, useSessionEditor } from '../hooks/use-session-editor';
+
+/** The session form, and the two forms that it links to. Its values survive a visit to either. */
+export function SessionEditor(options: SessionEditorOptions): ReactNode {
+  const { book, editedSession } = options;
+  const { form, submitForm, saveAndContinue, saveAndClose } = useSessionEditor(options);
+  const [step, setStep] = useState<'session' | 'pageCount' | 'startPage'>('session');
+
+  function savePageCount(pageCount: number): void {
+    if (saveAndContinue((storedBook) => ({ ...storedBook, pageCount }))) setStep('session');
+  }
+
+  function savePosition(setPosition: typeof setStartPage, page: number): void {
+    const transformBook: BookTransform = (storedBook, context) =>
+      setPosition(storedBook, page, context);
+    // Entered minutes still need a session, so the form stays open for them.
+    if (form.getValues('minutes') === '') {
+      saveAndClose(`Bookmark moved to page ${formatNumber(page)}`, transformBook);
+    } else if (saveAndContinue(transformBook)) {
+      setStep('session');
+    }
+  }
+
+  switch (step) {
+    case 'pageCount':
+      return (
+        <NumberForm
+          label="Page count"
+          hint="Editions differ. Enter the last page of your copy."
+          schema={createPageCountSchema(book)}
+          initialValue={book.pageCount}
+          onSubmit={savePageCount}
+          onCancel={() => setStep('session')}
+        />
+      );
+    case 'startPage':
+      return (
+        <NumberForm
+          label="I was already on page"
+          hint="Earlier pages won't count towards your streak or page goals."
+          schema={createStartPageSchema(book)}
+          onSubmit={(page) => savePosition(setStartPage, page)}
+          onCancel={() => setStep('session')}
+        />
+      );
+    case 'session':
+      return (
+        <SessionForm
+          book={book}
+          editedSession={editedSession}
+          form={form}
+          onSubmit={submitForm}
+          onChangePageCount={() => setStep('pageCount')}
+          onChangeStartPage={() => setStep('startPage')}
+          onCorrectPage={(page) => savePosition(correctCurrentPage, page)}
+          onDelete={(sessionId) =>
+            saveAndClose('Session deleted', (storedBook) => deleteSession(storedBook, sessionId))
+          }
+        />
+      );
+  }
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { listReminderInstants } from '@/domain/reading/reminder-schedule';
+import { isReadingDay } from '@/domain/reading/streak';
+import { useToday } from '@/hooks/use-today';
+import { showErrorToast } from '@/lib/toast';
+import { useLibrary } from '@/providers/library-provider';
+import { useServices } from '@/providers/services-context';
+
+import { useNotificationPermission } from './use-notification-permission';
+import { REMINDER_CONTENT } from '../reminder-content';
+
+/** Keeps the scheduled notifications in step with the reminder time and today's reading. */
+export function useReminderSync(): void {
+  const { notifications } = useServices();
+  const today = useToday();
+  const reminderTime = useLibrary((state) => state.preferences.reminderTime);
+  const hasReadToday = useLibrary((state) => isReadingDay(state.activity, today));
+  const isPermitted = useNotificationPermission().status === 'granted';
+
+  // `today` is a dependency so that each new day extends the schedule.
+  useEffect(() => {
+    if (reminderTime === null) {
+      notifications.clearReminders().catch(showSyncError);
+    } else if (isPermitted) {
+      const instants = listReminderInstants(reminderTime, hasReadToday, new Date());
+      const reminders = instants.map((date) => ({ date, ...REMINDER_CONTENT }));
+      notifications.replaceReminders(reminders).catch(showSyncError);
+    }
+  }, [hasReadToday, isPermitted, notifications, reminderTime, today]);
+}
+
+function showSyncError(): void {
+  showErrorToast("Your reminder didn't update", {
+    message: 'Foxleaf will try again the next time it starts.',
+  });
+}
