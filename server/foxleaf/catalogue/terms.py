@@ -57,5 +57,8 @@ def collect_author_words(authors: Iterable[str]) -> set[str]:
     return author_words
 
 
-def collect_work_words(title: str, authors: Iterable[str], series_name: str | None) -> set[str]:
-    return collect_author_words(authors).union(split_words(f"{title} {series_name or ''}"))
+def collect_work_words(
+    title: str, authors: Iterable[str], series_name: str | None, series_number: float | None
+) -> set[str]:
+    volume = "" if series_number is None else f"{series_number:g}"
+    return collect_author_words(authors).union(split_words(f"{title} {series_name or ''} {volume}"))

@@ -55,7 +55,9 @@ def delete_duplicate_records(connection: Connection) -> int:
 
 def _build_row(record_index: int, record: WorkRecord) -> tuple[object, ...]:
     isbn13s = record.isbn13s or []
-    words = collect_work_words(record.title, record.authors, record.series_name)
+    words = collect_work_words(
+        record.title, record.authors, record.series_name, record.series_number
+    )
     field_terms = build_field_terms(record.authors, record.series_name, record.genre)
     return (
         record_index,

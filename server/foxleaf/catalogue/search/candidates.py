@@ -5,11 +5,13 @@ from typing import Any, NamedTuple
 
 from sqlalchemy import (
     ColumnElement,
+    Integer,
     Select,
     Text,
     bindparam,
     cast,
     func,
+    literal,
     literal_column,
     or_,
     select,
@@ -57,6 +59,7 @@ def _select_by_terms() -> Select[*tuple[Any, ...]]:
         select(*_COLUMNS)
         # A partial index is chosen only for a literal, not for a bound parameter.
         .where(Work.popularity_tier == literal_column(str(tier)), _match_terms("term_query"))
+        .where(literal(tier) < bindparam("tier_count", type_=Integer))
         # Ordering by popularity_rank alone would let the planner scan the primary key instead.
         .order_by(Work.popularity.desc(), Work.popularity_rank)
         .limit(bindparam("limit"))
@@ -101,9 +104,11 @@ _SELECT_BY_TITLE_KEYS = _select_by_title_keys()
 _SELECT_BY_ISBN = _select_by_isbn()
 
 
-def fetch_by_terms(term_query: str, limit: int) -> list[Candidate]:
+def fetch_by_terms(term_query: str, limit: int, tier_count: int = len(TIERS)) -> list[Candidate]:
     """Return the `limit` best-known works that match the tsquery `term_query`."""
-    return _fetch_candidates(_SELECT_BY_TERMS, term_query=term_query, limit=limit)
+    return _fetch_candidates(
+        _SELECT_BY_TERMS, term_query=term_query, limit=limit, tier_count=tier_count
+    )
 
 
 def fetch_by_title_keys(title_keys: Sequence[str], filter_query: str | None) -> list[Candidate]:

@@ -4,7 +4,7 @@ import math
 from collections.abc import Sequence
 
 from foxleaf.catalogue.search.candidates import Candidate
-from foxleaf.catalogue.search.term_query import OPTIONAL_WORDS, select_required_words
+from foxleaf.catalogue.search.term_query import select_required_words
 from foxleaf.catalogue.terms import collect_author_words
 from foxleaf.catalogue.text import join_key, join_title_key, split_words
 
@@ -12,6 +12,7 @@ from foxleaf.catalogue.text import join_key, join_title_key, split_words
 WHOLE_TITLE_POINTS = 6
 TITLE_PREFIX_POINTS = 5
 AUTHOR_OR_SERIES_POINTS = 5
+SURNAME_POINTS = 4
 PARTIAL_MATCH_POINTS = 3
 SCATTERED_WORDS_POINTS = 1
 
@@ -43,6 +44,8 @@ def _calculate_match_points(words: Sequence[str], work: Candidate) -> int:
     is_author_name = "" in keys_without_author and len(select_required_words(words)) > 1
     if is_author_name or query_key == series_key:
         return AUTHOR_OR_SERIES_POINTS
+    if any(split_words(author)[-1:] == [query_key] for author in work.authors):
+        return SURNAME_POINTS
     is_title_part = any(key in full_title_key for key in (query_key, *keys_without_author))
     if is_title_part or series_key.startswith(query_key):
         return PARTIAL_MATCH_POINTS
@@ -51,7 +54,7 @@ def _calculate_match_points(words: Sequence[str], work: Candidate) -> int:
 
 def _list_keys_without_author(words: Sequence[str], author_words: set[str]) -> list[str]:
     """Return the title keys left by removing author words from either end of the query."""
-    removable_words = author_words | OPTIONAL_WORDS
+    removable_words = author_words | {"by"}
     last_word = words[-1]
     if len(last_word) >= MIN_AUTHOR_PREFIX_LENGTH and any(
         author_word.startswith(last_word) for author_word in author_words

@@ -10,8 +10,9 @@ from foxleaf.catalogue.terms import (
 )
 from foxleaf.catalogue.text import ARTICLES
 
-# Readers add these words where the catalogue has none: "the dune by frank herbert".
-OPTIONAL_WORDS = ARTICLES | {"and", "by"}
+# Readers add these words where the catalogue has none ("the dune by frank herbert"), and
+# their index entries are the longest to read.
+OPTIONAL_WORDS = ARTICLES | {"and", "by", "in", "of", "to"}
 # These bound the cost of a query. Ranking still uses every word and correction.
 MAX_REQUIRED_WORD_COUNT = 8
 MAX_CORRECTIONS_PER_WORD = 6

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
+from foxleaf.catalogue.models import TIERS
 from foxleaf.catalogue.search.candidates import Candidate, fetch_by_terms, fetch_by_title_keys
 from foxleaf.catalogue.search.ranking import calculate_score
 from foxleaf.catalogue.search.spelling import (
@@ -17,6 +18,7 @@ from foxleaf.catalogue.text import join_title_key, split_words
 
 MAX_WORD_COUNT = 40
 MIN_CANDIDATE_COUNT = 60
+WELL_KNOWN_TIER_COUNT = 2
 CORRECTION_PENALTY = 2.5
 # A title prefix of one of about the 30,000 best-known works reaches this score.
 MIN_CONFIDENT_SCORE = 0.5
@@ -49,13 +51,13 @@ def _fetch_works(
     if filter_query:
         term_query = f"({term_query}) & {filter_query}"
     queries = list_corrected_queries(words, corrections) or [list(words)]
-    return [
-        *fetch_by_terms(term_query, max(limit, MIN_CANDIDATE_COUNT)),
-        *fetch_by_title_keys(list({join_title_key(query) for query in queries}), filter_query),
-    ]
+    exact_titles = fetch_by_title_keys(list(set(map(join_title_key, queries))), filter_query)
+    # Little-known partial matches of corrected words are slow to find, and rank below a title.
+    tier_count = WELL_KNOWN_TIER_COUNT if corrections and exact_titles else len(TIERS)
+    return fetch_by_terms(term_query, max(limit, MIN_CANDIDATE_COUNT), tier_count) + exact_titles
 
 
 def _match_corrected(words: Sequence[str], corrections: Corrections, work: Candidate) -> Match:
-    work_words = collect_work_words(work.title, work.authors, work.series_name)
+    work_words = collect_work_words(work.title, work.authors, work.series_name, work.series_number)
     corrected_words = apply_corrections(words, corrections, work_words)
     return Match(work, calculate_score(corrected_words, work) - CORRECTION_PENALTY)
