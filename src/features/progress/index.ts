@@ -5,6 +5,7 @@ import { CelebrationScreen } from './screens/celebration-screen';
 import { FinishBookScreen } from './screens/finish-book-screen';
 import { LogProgressScreen } from './screens/log-progress-screen';
 
+export { CelebrationHero } from './components/celebration-hero';
 export { EntryRow } from './components/entry-row';
 export { NumberForm } from './components/number-form';
 export { SessionRow } from './components/session-row';
