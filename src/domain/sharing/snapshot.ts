@@ -1,5 +1,7 @@
 import type { Book } from '../books/book';
-import { ALL_BOOKS_SHELF_ID, isOnShelf } from '../shelves/shelf';
+import { type BookCountByShelfId, countBooksByShelfId } from '../shelves/segments';
+import { isOnShelf } from '../shelves/shelf';
+import { compareText } from '../text/compare-text';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
 // The API refuses a whole snapshot that exceeds any of these limits.
@@ -17,7 +19,7 @@ export function buildSnapshot(books: readonly Book[], shelfIds: readonly string[
   return books
     .filter((book) => isInSnapshot(book, shelfIds))
     .map((book) => ({ book, sortKey: `${normalizeSearchText(book.title)}\n${book.id}` }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
     .map(({ book }) => toSnapshotBook(book));
 }
 
@@ -25,17 +27,9 @@ export function countSnapshotBooks(books: readonly Book[], shelfIds: readonly st
   return books.filter((book) => isInSnapshot(book, shelfIds)).length;
 }
 
-/** Counts the books that each shelf would add to a snapshot. A shelf with none has no entry. */
-export function countShareableBooksByShelfId(books: readonly Book[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  const incrementCount = (shelfId: string): unknown =>
-    counts.set(shelfId, (counts.get(shelfId) ?? 0) + 1);
-  const shareableBooks = books.filter(isShareable);
-  for (const book of shareableBooks) {
-    incrementCount(book.status);
-    book.shelfIds.forEach(incrementCount);
-  }
-  return counts.set(ALL_BOOKS_SHELF_ID, shareableBooks.length);
+/** Counts the books that each shelf would add to a snapshot. */
+export function countShareableBooksByShelfId(books: readonly Book[]): BookCountByShelfId {
+  return countBooksByShelfId(books.filter(isShareable));
 }
 
 /** Whether a change to one book alters the snapshot. An added or deleted book has an undefined side. */

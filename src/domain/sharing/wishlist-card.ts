@@ -1,6 +1,7 @@
 import type { ShareLink } from './share-link';
 import type { Book } from '../books/book';
 import { ALL_BOOKS_SHELF_ID } from '../shelves/shelf';
+import { compareText } from '../text/compare-text';
 
 const MAX_SINGLE_COLUMN_BOOK_COUNT = 6;
 
@@ -18,10 +19,7 @@ export interface WishlistCard {
 export function buildWishlistCard(books: readonly Book[]): WishlistCard | null {
   const wishlist = books
     .filter((book) => book.status === 'wishlist')
-    .sort(
-      (first, second) =>
-        Number(first.addedAt < second.addedAt) - Number(first.addedAt > second.addedAt),
-    );
+    .sort((first, second) => compareText(second.addedAt, first.addedAt));
   if (wishlist.length === 0) return null;
   return {
     layout: selectLayout(wishlist.length),

@@ -69,7 +69,7 @@ function ShelfCounts({ shelfIds }: { shelfIds: readonly string[] }): ReactNode {
             {id === ALL_BOOKS_SHELF_ID ? ALL_BOOKS_LABEL : name}
           </Text>
           <Text variant="caption" color="textMuted">
-            {formatNumber(countsByShelfId.get(id) ?? 0)}
+            {formatNumber(countsByShelfId[id] ?? 0)}
           </Text>
         </Row>
       ))}

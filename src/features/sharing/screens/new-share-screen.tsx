@@ -12,6 +12,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { toggleSharedShelf } from '@/domain/sharing/shelf-selection';
 import { countShareableBooksByShelfId } from '@/domain/sharing/snapshot';
+import { listSegments } from '@/domain/shelves/segments';
 import { ALL_BOOKS_SHELF_ID } from '@/domain/shelves/shelf';
 import { formatCount } from '@/domain/text/format-number';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -31,10 +32,11 @@ const SYSTEM_SHELF_ICONS: Partial<Record<string, IconName>> = {
 export function NewShareScreen(): ReactNode {
   const navigation = useRootNavigation();
   const books = useLibrary((state) => state.books);
-  const shelves = useLibrary((state) => state.shelves)
-    .filter(({ id }) => id !== ALL_BOOKS_SHELF_ID)
-    .sort((first, second) => first.order - second.order);
+  const shelves = useLibrary((state) => state.shelves);
   const countsByShelfId = useMemo(() => countShareableBooksByShelfId(books), [books]);
+  const singleShelves = listSegments(shelves, countsByShelfId).filter(
+    ({ id }) => id !== ALL_BOOKS_SHELF_ID,
+  );
   const [shelfIds, setShelfIds] = useState([ALL_BOOKS_SHELF_ID]);
 
   function renderOption(shelfId: string, title: string): ReactNode {
@@ -45,7 +47,7 @@ export function NewShareScreen(): ReactNode {
         icon={SYSTEM_SHELF_ICONS[shelfId] ?? 'albums'}
         tone={shelfId === 'wishlist' ? 'accent' : 'primary'}
         title={title}
-        description={formatCount(countsByShelfId.get(shelfId) ?? 0, 'book')}
+        description={formatCount(countsByShelfId[shelfId] ?? 0, 'book')}
         isSelected={shelfIds.includes(shelfId)}
         onPress={() => setShelfIds(toggleSharedShelf(shelfIds, shelfId))}
       />
@@ -62,7 +64,7 @@ export function NewShareScreen(): ReactNode {
         </Text>
         <ListCard>{renderOption(ALL_BOOKS_SHELF_ID, ALL_BOOKS_LABEL)}</ListCard>
         <Section title="Or only these shelves">
-          <ListCard>{shelves.map(({ id, name }) => renderOption(id, name))}</ListCard>
+          <ListCard>{singleShelves.map(({ id, name }) => renderOption(id, name))}</ListCard>
         </Section>
       </ScrollContent>
       <ScreenFooter>

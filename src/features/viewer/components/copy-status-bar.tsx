@@ -12,12 +12,13 @@ import { showApiErrorToast } from '@/lib/api/show-api-error-toast';
 import { useCopyStatus } from '../hooks/use-copy-status';
 
 interface CopyStatusBarProps {
+  code: string;
   copy: AvailableShelfCopy;
   query: UseQueryResult<ShelfCopy>;
 }
 
-export function CopyStatusBar({ copy, query }: CopyStatusBarProps): ReactNode {
-  const { icon, tone, text } = useCopyStatus(copy, query.isError);
+export function CopyStatusBar({ code, copy, query }: CopyStatusBarProps): ReactNode {
+  const { icon, tone, text } = useCopyStatus(code, copy, query.isError);
   const refresh = useMutation({
     mutationFn: () => query.refetch({ throwOnError: true }),
     onError: (error): void => showApiErrorToast(error, () => refresh.mutate()),

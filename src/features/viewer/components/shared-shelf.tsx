@@ -23,7 +23,10 @@ export function SharedShelf({ code }: { code: string }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={title} actions={<SavedShelfMenu code={code} />} />
-      <SnapshotBrowser books={copy.books} status={<CopyStatusBar copy={copy} query={query} />} />
+      <SnapshotBrowser
+        books={copy.books}
+        status={<CopyStatusBar code={code} copy={copy} query={query} />}
+      />
       <FloatingButton
         label="Scan"
         icon="barcode-outline"

@@ -25,7 +25,7 @@ interface SnapshotScannerProps {
 export function SnapshotScanner({ code, copy, hasRefreshFailed }: SnapshotScannerProps): ReactNode {
   const navigation = useRootNavigation();
   const title = useSharedShelfTitle(code);
-  const status = useCopyStatus(copy, hasRefreshFailed);
+  const status = useCopyStatus(code, copy, hasRefreshFailed);
   const [barcode, setBarcode] = useState<string | null>(null);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   // Derived on each render, so a live update of the shelf also corrects the result on screen.

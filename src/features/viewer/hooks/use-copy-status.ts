@@ -4,6 +4,7 @@ import type { AvailableShelfCopy } from '@/domain/sharing/saved-shelf';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { useAgeText } from './use-age-text';
+import { useSavedShelf } from './use-saved-shelves';
 
 interface CopyStatus {
   icon: IconName;
@@ -11,13 +12,22 @@ interface CopyStatus {
   text: string;
 }
 
-/** Describes the age of `copy`, and why it could not be refreshed. */
-export function useCopyStatus(copy: AvailableShelfCopy, hasRefreshFailed: boolean): CopyStatus {
+/** Describes the age of `copy`, and whether it will be available offline. */
+export function useCopyStatus(
+  code: string,
+  copy: AvailableShelfCopy,
+  hasRefreshFailed: boolean,
+): CopyStatus {
   const isOnline = useIsOnline();
-  const ageText = useAgeText(copy.checkedAt);
-  if (isOnline && !hasRefreshFailed) {
-    return { icon: 'cloud-done-outline', tone: 'primary', text: `Saved · updated ${ageText}` };
+  const savedShelf = useSavedShelf(code);
+  const ageText = `updated ${useAgeText(copy.checkedAt)}`;
+
+  if (!isOnline || hasRefreshFailed) {
+    const cause = isOnline ? "Can't refresh" : 'Offline';
+    return { icon: 'cloud-offline-outline', tone: 'accent', text: `${cause} · ${ageText}` };
   }
-  const cause = isOnline ? "Can't refresh" : 'Offline';
-  return { icon: 'cloud-offline-outline', tone: 'accent', text: `${cause} · updated ${ageText}` };
+  if (savedShelf === undefined || savedShelf.checkedAt < copy.checkedAt) {
+    return { icon: 'alert-circle-outline', tone: 'error', text: `Not saved · ${ageText}` };
+  }
+  return { icon: 'cloud-done-outline', tone: 'primary', text: `Saved · ${ageText}` };
 }

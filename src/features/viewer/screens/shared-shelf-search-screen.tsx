@@ -20,7 +20,7 @@ export function SharedShelfSearchScreen({ route }: ScreenProps<'SharedShelfSearc
       <ScreenHeader title="Search by title" />
       <SnapshotBrowser
         books={copy.books}
-        status={<CopyStatusBar copy={copy} query={query} />}
+        status={<CopyStatusBar code={code} copy={copy} query={query} />}
         autoFocus
       />
     </Screen>

@@ -1,0 +1,36 @@
+import type { ShareLink } from '@/domain/sharing/share-link';
+import type { SnapshotBook } from '@/domain/sharing/snapshot';
+
+import { createTestId, NOW } from './change-context';
+
+export const OWNER_EMAIL = 'owner@example.com';
+
+/** The ISBN of "Salt Roads" in the catalogue. */
+export const SALT_ROADS_ISBN = '9780000000017';
+
+/** Builds an uploaded link to all books. */
+export function buildShareLink(overrides: Partial<ShareLink> = {}): ShareLink {
+  return {
+    id: createTestId(),
+    code: 'K7QM4XRD',
+    url: 'https://foxleaf.example.com/s/K7QM4XRD',
+    ownerEmail: OWNER_EMAIL,
+    shelfIds: ['all'],
+    createdAt: NOW.toISOString(),
+    revoked: false,
+    revision: 1,
+    uploadedRevision: 1,
+    uploadedBookCount: 1,
+    ...overrides,
+  };
+}
+
+export function buildSnapshotBook(overrides: Partial<SnapshotBook> = {}): SnapshotBook {
+  return {
+    title: 'Salt Roads',
+    authors: ['N. Okoye'],
+    isbn13: SALT_ROADS_ISBN,
+    status: 'wishlist',
+    ...overrides,
+  };
+}
