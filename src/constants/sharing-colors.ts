@@ -2,7 +2,7 @@
 export const QR_CODE_COLORS = { foreground: '#0f172a', background: '#ffffff' };
 
 export const WISHLIST_CARD_COLORS = {
-  background: ['#9a3412', '#831843'],
+  background: ['#312e81', '#831843', '#9a3412'],
   onBackground: '#fff7ed',
   highlight: '#fed7aa',
   paper: '#fffaf0',

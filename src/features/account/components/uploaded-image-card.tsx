@@ -42,6 +42,7 @@ export function UploadedImageCard({ image }: { image: MediaItem }): ReactNode {
         <Image
           source={{ uri: image.url }}
           accessibilityLabel="Uploaded image"
+          contentPosition="top"
           style={styles.thumbnail}
         />
         <Column gap="md" isFlexible>

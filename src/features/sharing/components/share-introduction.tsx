@@ -14,7 +14,7 @@ export function ShareIntroduction(): ReactNode {
       <EmptyState
         pose="celebrating"
         title="Never get a book twice"
-        message="Friends scan a book in the shop and see whether you own it or wish for it, even with no signal."
+        message="Friends scan a book in the shop and see whether you own it or wish for it."
       >
         <Button
           label="Choose shelves"

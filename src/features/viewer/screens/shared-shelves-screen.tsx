@@ -22,7 +22,7 @@ export function SharedShelvesScreen(): ReactNode {
         <FoxHeading
           pose="searching"
           title="Find the right gift"
-          message="See what they own and what they wish for. You need no account."
+          message="See what they own and wish for. No account needed."
         />
         {hasSavedShelves && (
           <Section title="Saved on this phone">
