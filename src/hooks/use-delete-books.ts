@@ -1,4 +1,5 @@
 import type { Book } from '@/domain/books/book';
+import { getMainTitle } from '@/domain/books/cover-design';
 import { getCoverPath } from '@/domain/books/cover-path';
 import { formatCount } from '@/domain/text/format-number';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
@@ -35,7 +36,7 @@ export function useDeleteBooks(): RequestDeletion {
   return (books, onDeleted) => {
     const onlyBook = books.length === 1 ? books[0] : undefined;
     requestConfirmation({
-      title: `Delete ${onlyBook ? `“${onlyBook.title}”` : formatCount(books.length, 'book')}?`,
+      title: `Delete ${onlyBook ? `“${getMainTitle(onlyBook.title)}”` : formatCount(books.length, 'book')}?`,
       message: `${onlyBook ? 'Its' : 'Their'} sessions, quotes, cards, notes and loans are deleted too. This can't be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -1,5 +1,10 @@
 import type { Series } from './series';
-import { compareSeriesNumbers, findMissingNumbers, listUnreadVolumes } from './series-volumes';
+import {
+  compareSeriesNumbers,
+  findHighestNumber,
+  findMissingNumbers,
+  listUnreadVolumes,
+} from './series-volumes';
 import type { Book } from '../books/book';
 import { hasFinishedReadThrough } from '../reading/read-throughs';
 
@@ -24,9 +29,7 @@ export function findNextVolume(
       book: null,
     })),
   ].sort(compareSeriesNumbers);
-  const highestFinishedNumber = seriesBooks
-    .filter(hasFinishedReadThrough)
-    .reduce((highest, book) => Math.max(highest, book.seriesNumber ?? 0), 0);
+  const highestFinishedNumber = findHighestNumber(seriesBooks.filter(hasFinishedReadThrough));
 
   return (
     unreadVolumes.find(({ book }) => book?.status === 'reading') ??

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { findSeriesByName, MAX_TOTAL_VOLUMES, type Series } from './series';
-
-const MAX_NAME_LENGTH = 300;
+import { MAX_TEXT_LENGTH } from '../book-entry/book-form';
 
 export type SeriesFields = Pick<Series, 'name' | 'totalVolumes'>;
 export type SeriesFormValues = Record<keyof SeriesFields, string>;
@@ -16,7 +15,7 @@ export function createSeriesFormSchema(
       .string()
       .trim()
       .min(1, "Enter the series' name.")
-      .max(MAX_NAME_LENGTH, `Keep the name to ${MAX_NAME_LENGTH} characters.`)
+      .max(MAX_TEXT_LENGTH, `Keep the name to ${MAX_TEXT_LENGTH} characters.`)
       .refine((name) => !findSeriesByName(otherSeries, name), 'Another series has that name.'),
     totalVolumes: z
       .string()

@@ -57,17 +57,20 @@ export function calculateSeriesCompletion(
  * Unnumbered books are assumed to fill the lowest gaps.
  */
 export function findMissingNumbers(series: Series, seriesBooks: readonly Book[]): number[] {
-  // A larger `seriesNumber` is a year or an issue number, and implies no earlier volumes.
-  const numbers = new Set(
-    seriesBooks
-      .map((book) => book.seriesNumber ?? 0)
-      .filter((seriesNumber) => seriesNumber <= MAX_TOTAL_VOLUMES),
-  );
-  const lastNumber = Math.floor(Math.max(series.totalVolumes ?? 0, ...numbers));
+  const numbers = new Set(seriesBooks.map((book) => book.seriesNumber));
+  const lastNumber = Math.max(series.totalVolumes ?? 0, findHighestNumber(seriesBooks));
   const unnumberedBooks = seriesBooks.filter((book) => book.seriesNumber === null);
   return Array.from({ length: Math.min(lastNumber, MAX_TOTAL_VOLUMES) }, (_, index) => index + 1)
     .filter((seriesNumber) => !numbers.has(seriesNumber))
     .slice(getVolumeKeys(unnumberedBooks).size);
+}
+
+/** Returns a whole number, or 0. One above MAX_TOTAL_VOLUMES is a year or an issue, and is ignored. */
+export function findHighestNumber(volumes: readonly Pick<Book, 'seriesNumber'>[]): number {
+  return volumes
+    .map((volume) => Math.floor(volume.seriesNumber ?? 0))
+    .filter((seriesNumber) => seriesNumber <= MAX_TOTAL_VOLUMES)
+    .reduce((highest, seriesNumber) => Math.max(highest, seriesNumber), 0);
 }
 
 /** Returns one copy of each volume that was neither finished nor abandoned, in volume order. */

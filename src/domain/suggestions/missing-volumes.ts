@@ -1,7 +1,12 @@
 import { excludeLibraryBooks, getAuthorKey, type SuggestedBook } from './suggested-book';
 import type { Book } from '../books/book';
 import type { Series } from '../series/series';
-import { compareSeriesNumbers, findMissingNumbers, listVolumes } from '../series/series-volumes';
+import {
+  compareSeriesNumbers,
+  findHighestNumber,
+  findMissingNumbers,
+  listVolumes,
+} from '../series/series-volumes';
 import { getSurname } from '../shelves/author-name';
 
 /**
@@ -25,6 +30,20 @@ export function listMissingVolumes(
     .filter((seriesNumber) => !knownNumbers.has(seriesNumber))
     .map((seriesNumber) => buildUntitledVolume(series, seriesNumber, seriesBooks[0]));
   return [...titledVolumes, ...untitledVolumes].sort(compareSeriesNumbers);
+}
+
+/** Returns the total that `missingVolumes` imply, when the library knew of fewer. */
+export function suggestTotalVolumes(
+  series: Series,
+  libraryBooks: readonly Book[],
+  missingVolumes: readonly SuggestedBook[],
+): number | null {
+  const knownTotal = Math.max(
+    series.totalVolumes ?? 0,
+    findHighestNumber(listVolumes(libraryBooks, series.id)),
+  );
+  const total = findHighestNumber(missingVolumes);
+  return total > knownTotal ? total : null;
 }
 
 /** Unrelated series can share a name. */

@@ -8,10 +8,10 @@ export const TYPICAL_PAGES_PER_HOUR = 40;
 
 /** `minHours` is inclusive and `maxHours` exclusive. */
 const TIME_RANGES = [
-  { label: 'Under 3 hours', minHours: 0, maxHours: 3 },
-  { label: '3 to 6 hours', minHours: 3, maxHours: 6 },
-  { label: '6 to 10 hours', minHours: 6, maxHours: 10 },
-  { label: 'Over 10 hours', minHours: 10, maxHours: Infinity },
+  { label: 'Under 3 h', minHours: 0, maxHours: 3 },
+  { label: '3–6 h', minHours: 3, maxHours: 6 },
+  { label: '6–10 h', minHours: 6, maxHours: 10 },
+  { label: 'Over 10 h', minHours: 10, maxHours: Infinity },
 ];
 
 export const FILTER_NAMES = ['mood', 'time', 'genre'] as const;
@@ -22,7 +22,7 @@ export type NextReadFilters = Record<FilterName, string | null>;
 
 export const NO_FILTERS: NextReadFilters = { mood: null, time: null, genre: null };
 
-export interface FilterOption {
+interface FilterOption {
   label: string;
   count: number;
 }

@@ -1,3 +1,4 @@
+import type { BookDraft } from '../book-entry/book-fields';
 import type { Book } from '../books/book';
 import { type BookIdentity, isSameBook } from '../books/duplicates';
 import { normalizeSearchText } from '../text/normalize-search-text';
@@ -13,6 +14,12 @@ export interface SuggestedBook extends Pick<
 
 export function getSuggestionKey(book: SuggestedBook): string {
   return book.externalId ?? book.title;
+}
+
+export function toBookDraft({ externalId, ...edition }: SuggestedBook): BookDraft {
+  return externalId === null
+    ? { ...edition, source: 'manual' }
+    : { ...edition, source: 'search', externalId };
 }
 
 /** Ignores case, accents and the spacing of initials, which differ between sources. */

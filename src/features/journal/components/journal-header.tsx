@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BookCover } from '@/components/books/book-cover';
+import { BookTitle } from '@/components/books/book-title';
 import { RatingInput } from '@/components/books/rating-input';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -12,11 +13,9 @@ import { SeriesLink } from './series-link';
 import { StatusSelector } from './status-selector';
 
 const COVER_WIDTH = 116;
-const MAX_LARGE_TITLE_LENGTH = 36;
 
 export function JournalHeader({ book }: { book: Book }): ReactNode {
   const { applyUpdate } = useBookUpdate(book.id);
-  const titleVariant = book.title.length > MAX_LARGE_TITLE_LENGTH ? 'bookTitle' : 'bookTitleLarge';
   const authors = formatAuthors(book.authors);
   return (
     <Row gap="lg">
@@ -24,9 +23,7 @@ export function JournalHeader({ book }: { book: Book }): ReactNode {
       <Column align="flex-start" isFlexible>
         <SeriesLink book={book} />
         <Column gap="xs">
-          <Text role="heading" variant={titleVariant}>
-            {book.title}
-          </Text>
+          <BookTitle title={book.title} />
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {book.genre === null ? authors : `${authors} · ${book.genre}`}
           </Text>

@@ -24,7 +24,14 @@ export function ReadingHistory({ book }: { book: Book }): ReactNode {
   return (
     <Section
       title="Reading history"
-      trailing={finishedCount > 1 && <Tag label={`Read ${finishedCount} times`} icon="refresh" />}
+      trailing={
+        finishedCount > 1 && (
+          <Tag
+            label={finishedCount === 2 ? 'Read twice' : `Read ${finishedCount} times`}
+            icon="refresh"
+          />
+        )
+      }
     >
       <ListCard>
         {sortReadThroughs(book.readThroughs).map((readThrough) => {

@@ -50,7 +50,7 @@ function NoteEditor({ book, note }: { book: Book; note: Note | undefined }): Rea
           name="body"
           label="Your note"
           placeholder="What's on your mind?"
-          hint="Notes are private. They're never part of a shared shelf."
+          hint="Only you can see your notes."
           autoFocus={note === undefined}
           multiline
           numberOfLines={7}

@@ -12,7 +12,6 @@ export function ReturnedButton({ book }: { book: Book }): ReactNode {
     <Button
       label="Returned"
       accessibilityLabel={`Returned: ${book.title}`}
-      icon="checkmark"
       variant="tonal"
       isCompact
       onPress={() => applyUndoableUpdate(`${getMainTitle(book.title)} is home again`, returnBook)}

@@ -33,6 +33,6 @@ export function PickIllustration({ book }: { book: Book }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  circle: { borderRadius: RADII.round, backgroundColor: colors.primaryContainer },
+  circle: { borderRadius: RADII.round, backgroundColor: colors.surface },
   fox: { position: 'absolute', right: '-8%', bottom: 0 },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BookTitle } from '@/components/books/book-title';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -39,9 +40,7 @@ export function PickedBook({
         <Text variant="overline" color="textMuted" align="center">
           {candidateCount === 1 ? 'The one and only' : `My pick of ${formatNumber(candidateCount)}`}
         </Text>
-        <Text role="heading" variant="bookTitleLarge" align="center" numberOfLines={3}>
-          {book.title}
-        </Text>
+        <BookTitle title={book.title} align="center" />
         <Text color="textMuted" align="center" numberOfLines={2}>
           {formatAuthors(book.authors)}
         </Text>

@@ -5,12 +5,13 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { formatVolumeNumber, type Series } from '@/domain/series/series';
-import { listMissingVolumes } from '@/domain/suggestions/missing-volumes';
+import { listMissingVolumes, suggestTotalVolumes } from '@/domain/suggestions/missing-volumes';
 import { getSuggestionKey } from '@/domain/suggestions/suggested-book';
 import { useCatalogueSearch } from '@/hooks/use-catalogue-search';
 
 import { CatalogueStatus } from './catalogue-status';
 import { SuggestionCard } from './suggestion-card';
+import { TotalVolumesNotice } from './total-volumes-notice';
 import { useInitialBooks } from '../hooks/use-initial-books';
 import { useWishlistAdditions } from '../hooks/use-wishlist-additions';
 
@@ -22,6 +23,7 @@ export function MissingVolumeList({ series }: { series: Series }): ReactNode {
     () => listMissingVolumes(series, initialBooks, search.data ?? []),
     [series, initialBooks, search.data],
   );
+  const suggestedTotal = suggestTotalVolumes(series, initialBooks, volumes);
 
   return (
     <VirtualList
@@ -46,6 +48,9 @@ export function MissingVolumeList({ series }: { series: Series }): ReactNode {
             searches={[search]}
             offlineMessage="These are the gaps in your numbering. Connect to see their titles."
           />
+          {suggestedTotal !== null && (
+            <TotalVolumesNotice seriesId={series.id} totalVolumes={suggestedTotal} />
+          )}
         </>
       }
       footer={

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 
 import type { ProFeature } from '@/constants/pro-features';
-import { getSuggestionKey, type SuggestedBook } from '@/domain/suggestions/suggested-book';
+import {
+  getSuggestionKey,
+  type SuggestedBook,
+  toBookDraft,
+} from '@/domain/suggestions/suggested-book';
 import { useProGate } from '@/features/pro';
 import { showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
-import { addToWishlist } from '@/store/actions/suggestion-actions';
+import { addDraftUnlessDuplicate } from '@/store/actions/book-entry-actions';
 import { attemptWrite } from '@/store/attempt-write';
 
 export interface WishlistAdditions {
@@ -21,7 +25,7 @@ export function useWishlistAdditions(feature: ProFeature): WishlistAdditions {
 
   function saveBook(book: SuggestedBook): void {
     attemptWrite(() => {
-      addToWishlist(store, book);
+      addDraftUnlessDuplicate(store, toBookDraft(book), { status: 'wishlist', shelfIds: [] });
       setAddedKeys((keys) => [...keys, getSuggestionKey(book)]);
       showSuccessToast('Added to your wishlist');
     });
