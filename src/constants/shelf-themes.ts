@@ -36,7 +36,7 @@ export type ShelfThemeId = (typeof SHELF_THEME_IDS)[number];
 export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   oak: {
     name: 'Oak',
-    description: 'Pale wood, plain wall',
+    description: 'Pale and plain',
     board: { height: 10, borderRadius: 5, hasInlay: false },
     light: {
       backdrop: ['#f4f6fb', '#f4f6fb'],
@@ -55,7 +55,7 @@ export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   },
   library: {
     name: 'Old library',
-    description: 'Walnut and brass',
+    description: 'Walnut, brass',
     board: { height: 15, borderRadius: 2, hasInlay: true },
     light: {
       backdrop: ['#f7ecd9', '#edd9b9'],
@@ -74,7 +74,7 @@ export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   },
   greenhouse: {
     name: 'Greenhouse',
-    description: 'Ferns and ivy',
+    description: 'Ferns, ivy',
     board: { height: 11, borderRadius: 3, hasInlay: false },
     light: {
       backdrop: ['#e9f5e1', '#cfe8cc'],
@@ -93,7 +93,7 @@ export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   },
   seaside: {
     name: 'Seaside',
-    description: 'Driftwood and rope',
+    description: 'Driftwood, rope',
     board: { height: 13, borderRadius: 7, hasInlay: false },
     light: {
       backdrop: ['#d3edf8', '#e4f5f4', '#fbf0d9'],
@@ -131,7 +131,7 @@ export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   },
   blossom: {
     name: 'Blossom',
-    description: 'Red lacquer, petals',
+    description: 'Red lacquer',
     board: { height: 10, borderRadius: 1, hasInlay: false },
     light: {
       backdrop: ['#fff3f4', '#fde0e6'],
@@ -150,7 +150,7 @@ export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   },
   loft: {
     name: 'Loft',
-    description: 'Brick and steel',
+    description: 'Brick, steel',
     board: { height: 9, borderRadius: 0, hasInlay: false },
     light: {
       backdrop: ['#f5dccf', '#eec8b6'],
@@ -169,7 +169,7 @@ export const SHELF_THEMES: Record<ShelfThemeId, ShelfTheme> = {
   },
   deco: {
     name: 'Art deco',
-    description: 'Emerald and gold',
+    description: 'Emerald, gold',
     board: { height: 13, borderRadius: 0, hasInlay: true },
     light: {
       backdrop: ['#fdfaf0', '#f6efda'],

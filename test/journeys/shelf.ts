@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, selectTab } from '../user-actions';
+import { fillField, pressButton, selectTab } from '../user-actions';
 import { createLabelPattern } from '../create-label-pattern';
 
 /** Selects a segment of the Shelf tab by its name, such as "TBR". */
@@ -20,4 +20,14 @@ export function listShelfTitles() {
   return screen
     .queryAllByLabelText(/, N\. Okoye/)
     .map((cell) => cell.props.accessibilityLabel.split(', ')[0]);
+}
+
+export async function chooseShelfOption(name: string) {
+  await pressButton('Shelf options');
+  await pressButton(name);
+}
+
+export async function searchLibrary(query: string) {
+  await pressButton('Search your library');
+  await fillField('Search your library', query);
 }

@@ -1,24 +1,21 @@
 const SURNAME_PARTICLE_PATTERN = /^(al|bin|da|de|del|della|der|di|du|el|la|le|van|von)$/i;
 const SUFFIX_PATTERN = /,? (jr|sr|ii|iii|iv)\.?$/i;
-/** The longest name that fits under a cover. */
-const MAX_CAPTION_LENGTH = 14;
 
 /** "Ursula K. Le Guin" gives "Le Guin". */
 export function getSurname(author: string): string {
   return splitName(author).surname;
 }
 
-/** Shortens the given names of a long name: "Henry David Thoreau" gives "H. D. Thoreau". */
+/** "Henry David Thoreau" gives "H. D. Thoreau". */
 export function abbreviateAuthor(author: string): string {
-  if (author.length <= MAX_CAPTION_LENGTH) return author;
   const { givenNames, surname } = splitName(author);
   return [...givenNames.map(abbreviateGivenName), surname].join(' ');
 }
 
-/** A script without capital letters has no initials, so such a name stays whole. */
+/** Keeps initials such as "J.R.R.", and a name in a script that has no capital letters. */
 function abbreviateGivenName(name: string): string {
   const initial = name.charAt(0);
-  return initial === initial.toLowerCase() ? name : `${initial}.`;
+  return name.endsWith('.') || initial === initial.toLowerCase() ? name : `${initial}.`;
 }
 
 function splitName(author: string): { givenNames: string[]; surname: string } {

@@ -1,10 +1,12 @@
 import type { Book } from '../books/book';
 import { hashText } from '../text/hash-text';
 
-// Stored indexes lie between default ones, so the next two values must never change.
+// Stored indexes lie between default ones, so the next three values must never change.
 // A recent epoch keeps an index small, which leaves more of its precision for the fraction.
 const EPOCH_MS = Date.UTC(2026, 0, 1);
 const TIE_BREAKER_RANGE = 2 ** 24;
+// The end of a UUID is random, and hashing a whole one would take longer than the sort.
+const HASHED_SUFFIX_LENGTH = 8;
 
 /** The distance from its neighbour of a book that is moved to the start or the end. */
 const END_GAP = 1 / 1024;
@@ -18,7 +20,8 @@ export function getSortIndex(book: Book, shelfId: string): number {
   const storedIndex = book.sortIndexByShelfId[shelfId];
   if (storedIndex !== undefined) return storedIndex;
   const addedSeconds = Math.floor((Date.parse(book.addedAt) - EPOCH_MS) / 1000);
-  return (hashText(book.id) % TIE_BREAKER_RANGE) / TIE_BREAKER_RANGE - addedSeconds;
+  const idHash = hashText(book.id.slice(-HASHED_SUFFIX_LENGTH));
+  return (idHash % TIE_BREAKER_RANGE) / TIE_BREAKER_RANGE - addedSeconds;
 }
 
 export interface Move {

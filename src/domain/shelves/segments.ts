@@ -16,7 +16,7 @@ export function countBooksByShelfId(books: readonly Book[]): BookCountByShelfId 
   }
   for (const book of books) {
     incrementCount(book.status);
-    for (const shelfId of book.shelfIds) incrementCount(shelfId);
+    book.shelfIds.forEach(incrementCount);
   }
   return counts;
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { SPACING } from '@/constants/layout';
 import { hasFilters } from '@/domain/shelves/book-filters';
 import { ALL_BOOKS_SHELF_ID } from '@/domain/shelves/shelf';
 import { formatCount } from '@/domain/text/format-number';
@@ -13,7 +14,7 @@ export function NoMatches({ view }: { view: ShelfView }): ReactNode {
   const { title, message, action } = describeState(view);
   // The wrapper stops the state from centring itself, which would put it behind the keyboard.
   return (
-    <View>
+    <View style={styles.container}>
       <EmptyState pose="searching" title={title} message={message} isCompact>
         {action && <Button {...action} variant="tonal" />}
       </EmptyState>
@@ -47,3 +48,7 @@ function describeState({ matches, filters, selectShelf, setFilters }: ShelfView)
     message: 'Try a title, author, series, ISBN or a word from your notes.',
   };
 }
+
+const styles = StyleSheet.create({
+  container: { paddingTop: SPACING.md },
+});

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
 import { contentStyles } from '@/components/ui/content-styles';
 import { SPACING } from '@/constants/layout';
@@ -12,7 +12,8 @@ interface ReorderListProps<Item> {
   /** Must return a ReorderRow. */
   renderRow: (item: Item, index: number) => ReactElement;
   header: ReactElement;
-  onMove: (move: Move) => void;
+  /** Returns whether the move was saved. */
+  onMove: (move: Move) => boolean;
 }
 
 export function ReorderList<Item extends { id: string }>({
@@ -23,15 +24,23 @@ export function ReorderList<Item extends { id: string }>({
 }: ReorderListProps<Item>): ReactNode {
   // The left gutter is left to the swipe-back gesture of iOS.
   const panGesture = useMemo(() => Gesture.Pan().hitSlop({ left: -SPACING.gutter }), []);
+  const [failedMoveCount, setFailedMoveCount] = useState(0);
+
+  function handleReorder({ from, to }: ReorderableListReorderEvent): void {
+    if (!onMove({ fromIndex: from, toIndex: to })) setFailedMoveCount(failedMoveCount + 1);
+  }
+
   return (
     <ReorderableList
+      // The list expects its data to change after a drop. Remounting it restores the saved order.
+      key={failedMoveCount}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       panGesture={panGesture}
-      onReorder={({ from, to }) => onMove({ fromIndex: from, toIndex: to })}
+      onReorder={handleReorder}
       contentContainerStyle={[contentStyles.column, styles.content]}
     />
   );

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -25,6 +26,7 @@ export function useJournalBook(
 
   const openJournal = useCallback(
     (openedBookId: string) => {
+      Keyboard.dismiss();
       setBookId(openedBookId);
       if (!isTwoPane) navigation.navigate('BookJournal', { bookId: openedBookId });
     },

@@ -13,27 +13,43 @@ const SIDES = ['left', 'right'] as const;
 
 interface ShelfBoardProps {
   themeId: string;
+  /** Shrinks the board's thickness and its ornaments, for a preview. */
+  scale?: number;
 }
 
 /** The board under one row of covers. Its ornaments overflow it. */
 export const ShelfBoard = memo(function ShelfBoard(props: ShelfBoardProps): ReactNode {
   const themeId = resolveThemeId(props.themeId);
   const palette = SHELF_THEMES[themeId][useColorScheme()];
-  const { hasInlay, ...shapeStyle } = SHELF_THEMES[themeId].board;
+  const { board } = SHELF_THEMES[themeId];
+  const { scale = 1 } = props;
+  const boardStyle = {
+    height: board.height * scale,
+    borderRadius: board.borderRadius,
+    boxShadow: palette.boardShadow,
+  };
   const ornament = ORNAMENTS[themeId];
   const { x, y, width, height } = ORNAMENT_BOUNDS;
   return (
     <View aria-hidden style={styles.container}>
-      <LinearGradient
-        colors={palette.board}
-        style={[styles.board, shapeStyle, { boxShadow: palette.boardShadow }]}
-      >
-        {hasInlay && <View style={[styles.inlay, { backgroundColor: palette.ornament }]} />}
+      <LinearGradient colors={palette.board} style={[styles.board, boardStyle]}>
+        {board.hasInlay && <View style={[styles.inlay, { backgroundColor: palette.ornament }]} />}
       </LinearGradient>
       {ornament &&
         SIDES.map((side) => (
-          <View key={side} style={[styles.ornament, styles[side]]}>
-            <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
+          <View
+            key={side}
+            style={[
+              styles.ornament,
+              { top: y * scale, [side]: x * scale },
+              side === 'right' && styles.mirrored,
+            ]}
+          >
+            <Svg
+              width={width * scale}
+              height={height * scale}
+              viewBox={`${x} ${y} ${width} ${height}`}
+            >
               <G fill={palette.ornament} stroke={palette.ornament} strokeWidth={0}>
                 {ornament}
               </G>
@@ -48,7 +64,6 @@ const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', pointerEvents: 'none' },
   board: { justifyContent: 'center' },
   inlay: { height: 1.5 },
-  ornament: { position: 'absolute', top: ORNAMENT_BOUNDS.y },
-  left: { left: ORNAMENT_BOUNDS.x },
-  right: { right: ORNAMENT_BOUNDS.x, transform: [{ scaleX: -1 }] },
+  ornament: { position: 'absolute' },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -15,7 +15,8 @@ import { ShelfBackdrop } from './shelf-backdrop';
 import { ShelfBoard } from './shelf-board';
 
 const PREVIEW_TITLES = ['Jane Eyre', 'My Ántonia', 'Walden'];
-const COVER_TO_CARD_WIDTH_RATIO = 0.2;
+const COVER_TO_CARD_WIDTH_RATIO = 0.21;
+const BOARD_SCALE = 0.6;
 
 interface ThemeCardProps {
   themeId: ShelfThemeId;
@@ -44,7 +45,7 @@ export function ThemeCard({ themeId, width, isSelected, onPress }: ThemeCardProp
             <BookCover key={title} book={{ title }} width={width * COVER_TO_CARD_WIDTH_RATIO} />
           ))}
         </Row>
-        <ShelfBoard themeId={themeId} />
+        <ShelfBoard themeId={themeId} scale={BOARD_SCALE} />
       </Column>
       <Column style={styles.caption}>
         <Row gap="xs" justify="space-between" style={styles.nameRow}>
@@ -65,7 +66,7 @@ export function ThemeCard({ themeId, width, isSelected, onPress }: ThemeCardProp
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 0, borderWidth: 2, overflow: 'hidden' },
   selected: { borderColor: colors.primary },
-  preview: { paddingHorizontal: SPACING.lg, paddingTop: 38, paddingBottom: SPACING.xxl },
+  preview: { paddingHorizontal: SPACING.lg, paddingTop: 38, paddingBottom: SPACING.xl },
   caption: { padding: SPACING.md, paddingTop: SPACING.sm },
   nameRow: { minHeight: 28 },
   name: { flexShrink: 1 },

@@ -5,7 +5,7 @@ import { type BookFilters, filterBooks, hasFilters } from '@/domain/shelves/book
 import { buildSearchIndex, searchIndexedBooks } from '@/domain/shelves/book-search';
 import type { LibraryState } from '@/store/library-state';
 
-export interface BookSearch {
+export interface LibrarySearch {
   /** Null while the search field is closed. */
   query: string | null;
   filters: BookFilters;
@@ -16,7 +16,7 @@ export interface BookSearch {
   resetSearch: () => void;
 }
 
-export function useBookSearch({ books, series }: LibraryState): BookSearch {
+export function useLibrarySearch({ books, series }: LibraryState): LibrarySearch {
   const [query, setQuery] = useState<string | null>(null);
   const [filters, setFilters] = useState<BookFilters>({});
   // The field shows a keystroke before the grid renders its results.

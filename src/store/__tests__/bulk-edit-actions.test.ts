@@ -1,0 +1,49 @@
+import {
+  createFormatEdit,
+  createOwnershipEdit,
+  createStatusEdit,
+} from '@/domain/shelves/book-edits';
+import { buildBook } from '@test/builders/book';
+import { createTestStore } from '@test/create-test-store';
+
+import { editBooks, undoBulkChange } from '../actions/bulk-edit-actions';
+
+it('never marks a wishlist book as owned', () => {
+  const book = buildBook({ status: 'wishlist' });
+  const { store } = createTestStore({ books: [book] });
+
+  editBooks(store, [book.id], createOwnershipEdit(true));
+
+  expect(store.getState().books[0].owned).toBe(false);
+});
+
+it('awards the badge that a bulk finish earns', () => {
+  const book = buildBook({ status: 'reading' });
+  const { store } = createTestStore({ books: [book] });
+
+  editBooks(store, [book.id], createStatusEdit('finished'));
+
+  expect(store.getState().badges).toHaveLength(1);
+});
+
+it('removes that badge on undo', () => {
+  const book = buildBook({ status: 'reading' });
+  const { store } = createTestStore({ books: [book] });
+  const change = editBooks(store, [book.id], createStatusEdit('finished'));
+
+  undoBulkChange(store, change);
+
+  expect(store.getState().badges).toEqual([]);
+});
+
+it('refuses to undo over a later change', () => {
+  const book = buildBook();
+  const { store } = createTestStore({ books: [book] });
+  const change = editBooks(store, [book.id], createStatusEdit('reading'));
+  editBooks(store, [book.id], createFormatEdit('ebook'));
+
+  const isUndone = undoBulkChange(store, change);
+
+  expect(isUndone).toBe(false);
+  expect(store.getState().books).toMatchObject([{ status: 'reading', format: 'ebook' }]);
+});
