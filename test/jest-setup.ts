@@ -8,6 +8,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 
 // Without the Nitro runtime, createMMKV returns an in-memory instance.
 jest.mock('react-native-nitro-modules', () => ({}));

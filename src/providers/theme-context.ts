@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { COLORS, type Colors, type ColorScheme } from '@/constants/colors';
 
@@ -17,7 +17,10 @@ export function useColors(): Colors {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: buildStyles(COLORS.light), dark: buildStyles(COLORS.dark) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(COLORS.light)),
+    dark: StyleSheet.create(buildStyles(COLORS.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[useColorScheme()];
   };
