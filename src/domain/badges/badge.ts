@@ -10,3 +10,4 @@ export const badgeSchema = z.object({
   finish: z.enum(['standard', 'gold']),
 });
 export type Badge = z.infer<typeof badgeSchema>;
+export type BadgeFinish = Badge['finish'];
