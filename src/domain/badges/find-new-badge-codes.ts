@@ -1,9 +1,9 @@
-import { BADGE_CODES, BADGE_RULES, type BadgeCode, type BadgeMetric } from '@/constants/badges';
+import { BADGE_CODES, BADGE_RULES, type BadgeCode } from '@/constants/badges';
 
 import type { Badge } from './badge';
+import { measureBadgeProgress } from './badge-progress';
 import type { LocalDate } from '../local-date';
 import type { Activity } from '../reading/activity';
-import { countTotalPages } from '../reading/reading-totals';
 import { calculateStreakContaining } from '../reading/streak';
 
 /**
@@ -15,24 +15,11 @@ export function findNewBadgeCodes(
   activity: Activity,
   changedDates: readonly LocalDate[],
 ): BadgeCode[] {
-  return BADGE_CODES.filter((code) => {
-    const { metric, target } = BADGE_RULES[code];
-    const isEarned = earnedBadges.some((badge) => badge.code === code);
-    return !isEarned && measureMetric(metric, activity, changedDates) >= target;
-  });
-}
-
-function measureMetric(
-  metric: BadgeMetric,
-  activity: Activity,
-  changedDates: readonly LocalDate[],
-): number {
-  switch (metric) {
-    case 'books':
-      return activity.allTime.finishedCount;
-    case 'pages':
-      return countTotalPages(activity.allTime);
-    case 'streakDays':
-      return Math.max(0, ...changedDates.map((date) => calculateStreakContaining(activity, date)));
-  }
+  const calculateStreak = (): number =>
+    Math.max(0, ...changedDates.map((date) => calculateStreakContaining(activity, date)));
+  return BADGE_CODES.filter(
+    (code) =>
+      !earnedBadges.some((badge) => badge.code === code) &&
+      measureBadgeProgress(code, activity, calculateStreak) === BADGE_RULES[code].target,
+  );
 }

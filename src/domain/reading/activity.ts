@@ -1,7 +1,8 @@
 import { calculateDailyTotals, type TotalsByDate } from './daily-totals';
-import { addTotals, createEmptyTotals, type ReadingTotals } from './reading-totals';
+import { addTotals, createEmptyTotals, hasReading, type ReadingTotals } from './reading-totals';
 import type { Book } from '../books/book';
 import { getMonthKey, type LocalDate } from '../local-date';
+import type { PeriodKey } from '../period';
 
 /**
  * An in-memory index of the library's daily totals, which goals, streaks, badges, statistics and
@@ -9,11 +10,14 @@ import { getMonthKey, type LocalDate } from '../local-date';
  */
 export interface Activity {
   allTime: ReadingTotals;
+  /** Finishes that count in `allTime` and in no period. */
+  undatedFinishCount: number;
+  /** Has only the months and days with a session or a finish. */
   daysByMonth: Record<string, Record<LocalDate, ReadingTotals>>;
 }
 
 export function buildActivity(books: readonly Book[]): Activity {
-  const emptyActivity = { allTime: createEmptyTotals(), daysByMonth: {} };
+  const emptyActivity = { allTime: createEmptyTotals(), undatedFinishCount: 0, daysByMonth: {} };
   return applyDailyTotals(emptyActivity, calculateDailyTotals(books), 1);
 }
 
@@ -31,22 +35,18 @@ export function getDayTotals(activity: Activity, date: LocalDate): ReadingTotals
   return activity.daysByMonth[getMonthKey(date)]?.[date] ?? createEmptyTotals();
 }
 
-/** `periodKey` is a year (`YYYY`) or a month (`YYYY-MM`). An undated finish is in no period. */
-export function calculatePeriodTotals(activity: Activity, periodKey: string): ReadingTotals {
-  return Object.entries(activity.daysByMonth)
-    .filter(([monthKey]) => monthKey.startsWith(periodKey))
-    .flatMap(([, days]) => Object.values(days))
-    .reduce((sum, dayTotals) => addTotals(sum, dayTotals), createEmptyTotals());
+/** Returns the totals of the period's active days. An undated finish is in no period. */
+export function listDayTotals(activity: Activity, periodKey: PeriodKey): ReadingTotals[] {
+  return Object.keys(activity.daysByMonth)
+    .filter((monthKey) => monthKey.startsWith(periodKey))
+    .flatMap((monthKey) => Object.values(activity.daysByMonth[monthKey] ?? {}));
 }
 
-/** Returns the earliest month (`YYYY-MM`) that has a session or a dated finish. */
-export function findFirstActiveMonth(activity: Activity): string | undefined {
-  return Object.keys(activity.daysByMonth)
-    .sort()
-    .find((monthKey) => {
-      const { finishedCount, streakSessionCount } = calculatePeriodTotals(activity, monthKey);
-      return finishedCount > 0 || streakSessionCount > 0;
-    });
+export function calculatePeriodTotals(activity: Activity, periodKey: PeriodKey): ReadingTotals {
+  return listDayTotals(activity, periodKey).reduce(
+    (sum, dayTotals) => addTotals(sum, dayTotals),
+    createEmptyTotals(),
+  );
 }
 
 function applyDailyTotals(activity: Activity, totalsByDate: TotalsByDate, sign: 1 | -1): Activity {
@@ -57,8 +57,16 @@ function applyDailyTotals(activity: Activity, totalsByDate: TotalsByDate, sign: 
     if (date === null) return;
     const monthKey = getMonthKey(date);
     const days = changedMonths[monthKey] ?? { ...activity.daysByMonth[monthKey] };
-    days[date] = addTotals(days[date] ?? createEmptyTotals(), totals, sign);
+    const dayTotals = addTotals(days[date] ?? createEmptyTotals(), totals, sign);
+    if (hasReading(dayTotals)) days[date] = dayTotals;
+    else delete days[date];
     changedMonths[monthKey] = days;
   });
-  return { allTime, daysByMonth: { ...activity.daysByMonth, ...changedMonths } };
+
+  const daysByMonth = { ...activity.daysByMonth, ...changedMonths };
+  for (const [monthKey, days] of Object.entries(changedMonths)) {
+    if (Object.keys(days).length === 0) delete daysByMonth[monthKey];
+  }
+  const undatedChange = sign * (totalsByDate.get(null)?.finishedCount ?? 0);
+  return { allTime, undatedFinishCount: activity.undatedFinishCount + undatedChange, daysByMonth };
 }

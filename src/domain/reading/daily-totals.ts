@@ -29,6 +29,11 @@ export function countSessionPages(book: Book, session: Session): number {
   return book.format === 'audio' ? 0 : session.endPage - session.startPage;
 }
 
+/** Pace uses only these sessions. */
+export function hasPagesAndMinutes(book: Book, session: Session): boolean {
+  return (session.minutes ?? 0) > 0 && countSessionPages(book, session) > 0;
+}
+
 function countSession(totalsByDate: TotalsByDate, book: Book, session: Session): void {
   const pages = countSessionPages(book, session);
   const minutes = session.minutes ?? 0;
@@ -38,7 +43,7 @@ function countSession(totalsByDate: TotalsByDate, book: Book, session: Session):
   totals.loggedPages += pages;
   totals.minutes += minutes;
   totals.streakSessionCount += 1;
-  if (pages > 0 && minutes > 0) {
+  if (hasPagesAndMinutes(book, session)) {
     totals.timedPages += pages;
     totals.timedMinutes += minutes;
   }

@@ -42,6 +42,11 @@ export function addTotals(
   };
 }
 
+/** False when every figure of `totals` is 0. */
+export function hasReading(totals: ReadingTotals): boolean {
+  return totals.finishedCount > 0 || totals.streakSessionCount > 0;
+}
+
 export function countTotalPages(totals: ReadingTotals): number {
   return totals.loggedPages + totals.unloggedPages;
 }

@@ -1,3 +1,8 @@
+import { TASK_SCREEN_OPTIONS } from '@/constants/screen-options';
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const recapScreens = {} satisfies ScreenConfigs;
+import { RecapScreen } from './screens/recap-screen';
+
+export const recapScreens = {
+  Recap: { screen: RecapScreen, options: TASK_SCREEN_OPTIONS },
+} satisfies ScreenConfigs;

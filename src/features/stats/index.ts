@@ -1,7 +1,9 @@
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const statsScreens = {} satisfies ScreenConfigs;
+import { BadgeScreen } from './screens/badge-screen';
 
-export function StatsScreen(): null {
-  return null;
-}
+export { StatsScreen } from './screens/stats-screen';
+
+export const statsScreens = {
+  Badge: { screen: BadgeScreen },
+} satisfies ScreenConfigs;

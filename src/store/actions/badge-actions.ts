@@ -1,5 +1,5 @@
 import type { BadgeCode } from '@/constants/badges';
-import type { Badge } from '@/domain/badges/badge';
+import type { Badge, BadgeFinish } from '@/domain/badges/badge';
 import { findNewBadgeCodes } from '@/domain/badges/find-new-badge-codes';
 import type { LocalDate } from '@/domain/local-date';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
@@ -33,4 +33,10 @@ export function removeBadges(store: LibraryStore, codes: readonly BadgeCode[]): 
   if (codes.length === 0) return;
   const remainingBadges = store.getState().badges.filter((badge) => !codes.includes(badge.code));
   writeRecord(store, 'badges', remainingBadges);
+}
+
+export function setBadgeFinish(store: LibraryStore, code: BadgeCode, finish: BadgeFinish): void {
+  const { badges } = store.getState();
+  const nextBadges = badges.map((badge) => (badge.code === code ? { ...badge, finish } : badge));
+  writeRecord(store, 'badges', nextBadges);
 }
