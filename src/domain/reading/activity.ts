@@ -49,6 +49,11 @@ export function calculatePeriodTotals(activity: Activity, periodKey: PeriodKey):
   );
 }
 
+/** Returns the earliest month that has a session or a dated finish. */
+export function findFirstActiveMonth(activity: Activity): PeriodKey | undefined {
+  return Object.keys(activity.daysByMonth).sort()[0];
+}
+
 function applyDailyTotals(activity: Activity, totalsByDate: TotalsByDate, sign: 1 | -1): Activity {
   let allTime = activity.allTime;
   const changedMonths: Activity['daysByMonth'] = {};

@@ -1,12 +1,14 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { Fox } from '@/components/fox/fox';
 import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { ProgressRing } from '@/components/ui/progress-ring';
 import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Goal } from '@/domain/goals/goal';
 import { formatGoalTarget } from '@/domain/goals/goal-labels';
+import { CelebrationHero } from '@/features/progress';
 import { playHaptic } from '@/lib/haptics';
 import { useLibraryStore } from '@/providers/library-provider';
 import { markGoalCelebrated } from '@/store/actions/goal-actions';
@@ -20,9 +22,11 @@ export function GoalCelebration({ goal }: { goal: Goal }): ReactNode {
   }
 
   const hero = (
-    <Column align="center">
-      <Fox pose="celebrating" size={160} />
-    </Column>
+    <CelebrationHero>
+      <ProgressRing fraction={1} size={136} strokeWidth={14}>
+        <Icon name="trophy" size={62} color="star" />
+      </ProgressRing>
+    </CelebrationHero>
   );
   return (
     <Sheet title="Goal reached" header={hero} onClose={closeCelebration}>
