@@ -45,7 +45,9 @@ export function ThemeCard({ themeId, width, isSelected, onPress }: ThemeCardProp
             <BookCover key={title} book={{ title }} width={width * COVER_TO_CARD_WIDTH_RATIO} />
           ))}
         </Row>
-        <ShelfBoard themeId={themeId} scale={BOARD_SCALE} />
+        <Column style={styles.boardArea}>
+          <ShelfBoard themeId={themeId} scale={BOARD_SCALE} />
+        </Column>
       </Column>
       <Column style={styles.caption}>
         <Row gap="xs" justify="space-between" style={styles.nameRow}>
@@ -66,7 +68,9 @@ export function ThemeCard({ themeId, width, isSelected, onPress }: ThemeCardProp
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 0, borderWidth: 2, overflow: 'hidden' },
   selected: { borderColor: colors.primary },
-  preview: { paddingHorizontal: SPACING.lg, paddingTop: 38, paddingBottom: SPACING.xl },
+  preview: { paddingHorizontal: SPACING.lg, paddingTop: 38 },
+  // Boards differ in thickness, so a fixed height keeps the captions of a row aligned.
+  boardArea: { height: SPACING.xxl },
   caption: { padding: SPACING.md, paddingTop: SPACING.sm },
   nameRow: { minHeight: 28 },
   name: { flexShrink: 1 },

@@ -41,13 +41,17 @@ export function ThemesScreen({ route }: ScreenProps<'Themes'>): ReactNode {
       <ScreenHeader title="Themes" />
       <ScrollContent isWide>
         <Section title="Appearance">
-          <ChipGroup
-            label="Appearance"
-            options={APPEARANCE_OPTIONS}
-            value={preferences.appearance}
-            onChange={(appearance) => attemptWrite(() => updatePreferences(store, { appearance }))}
-            isSegmented
-          />
+          <View style={styles.appearance}>
+            <ChipGroup
+              label="Appearance"
+              options={APPEARANCE_OPTIONS}
+              value={preferences.appearance}
+              onChange={(appearance) =>
+                attemptWrite(() => updatePreferences(store, { appearance }))
+              }
+              isSegmented
+            />
+          </View>
         </Section>
         <Section title="A theme for each shelf">
           <View style={styles.fullWidth}>
@@ -61,5 +65,6 @@ export function ThemesScreen({ route }: ScreenProps<'Themes'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  appearance: { maxWidth: 420 },
   fullWidth: { marginHorizontal: -SPACING.gutter },
 });
