@@ -21,8 +21,16 @@ import { createBrowserTokenStorage } from './browser-token-storage';
 import { createBrowserViewCapture } from './browser-view-capture';
 import { getPreviewSetting } from './preview-settings';
 
-/** Adds the React Native functions that the app calls and react-native-web lacks. */
+/** A browser scrolls a clipping container to reveal a focused field, which displaces a sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
+/** Adds the React Native behaviour that the app relies on and react-native-web lacks. */
 export function installBrowserShims(): void {
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
   Appearance.setColorScheme = (colorScheme) => {
     document.documentElement.style.colorScheme =
       colorScheme === 'unspecified' ? 'light dark' : colorScheme;

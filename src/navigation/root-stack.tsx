@@ -7,6 +7,7 @@ import { backupScreens } from '@/features/backup';
 import { goalScreens } from '@/features/goals';
 import { importScreens } from '@/features/import';
 import { journalScreens } from '@/features/journal';
+import { kindleScreens } from '@/features/kindle';
 import { loanScreens } from '@/features/loans';
 import { logScreens } from '@/features/log';
 import { nextReadScreens } from '@/features/next-read';
@@ -43,6 +44,7 @@ export const RootStack = createNativeStackNavigator({
     ...goalScreens,
     ...importScreens,
     ...journalScreens,
+    ...kindleScreens,
     ...loanScreens,
     ...logScreens,
     ...nextReadScreens,

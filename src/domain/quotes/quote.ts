@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../local-date';
 
+export const MAX_QUOTE_LENGTH = 2000;
+
 export const quoteSchema = z.object({
   id: z.string(),
   text: z.string().min(1),
@@ -16,7 +18,13 @@ export const quoteCardSchema = z.object({
   quoteId: z.string(),
   templateId: z.string(),
   aspectRatio: z.enum(['square', 'portrait', 'story']),
+  /** Null shows the whole quote. */
   excerptText: z.string().nullable(),
   createdAt: timestampSchema,
 });
 export type QuoteCard = z.infer<typeof quoteCardSchema>;
+
+/** Counts code points, so that an emoji or a rare Chinese character counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}

@@ -9,7 +9,9 @@ interface ProGate {
   canViewPro: boolean;
   /** Whether Pro creation, such as a new premium card, is open. */
   canCreatePro: boolean;
-  /** Calls `onAllowed` when Pro creation is open. Otherwise the paywall says why it is not. */
+  /** Returns `canCreatePro`. When that is false, it opens the paywall, which says why. */
+  checkProAccess: (feature: ProFeature) => boolean;
+  /** Calls `onAllowed` when `checkProAccess` passes. */
   requirePro: (feature: ProFeature, onAllowed: () => void) => void;
 }
 
@@ -19,15 +21,20 @@ export function useProGate(): ProGate {
   const proState = useLibrary((state) => getProState(state.entitlement, new Date()));
   const canCreatePro = proState === 'active';
 
+  function checkProAccess(feature: ProFeature): boolean {
+    if (!canCreatePro) navigation.navigate('Paywall', { feature });
+    return canCreatePro;
+  }
+
   function requirePro(feature: ProFeature, onAllowed: () => void): void {
-    if (canCreatePro) onAllowed();
-    else navigation.navigate('Paywall', { feature });
+    if (checkProAccess(feature)) onAllowed();
   }
 
   return {
     proState,
     canViewPro: canCreatePro || proState === 'gracePeriod',
     canCreatePro,
+    checkProAccess,
     requirePro,
   };
 }

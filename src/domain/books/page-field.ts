@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import type { Book } from './book';
+import { calculateProgress } from '../reading/progress';
+import { formatCount } from '../text/format-number';
+
+/** The optional page of a quote or a note. */
+export function createPageFieldSchema(pageCount: number | null): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .trim()
+    .regex(/^\d{0,6}$/, 'Enter the page as a whole number.')
+    .transform((text) => (text === '' ? null : Number(text)))
+    .refine(
+      (page) => page === null || pageCount === null || page <= pageCount,
+      `This book has ${formatCount(pageCount ?? 0, 'page')}.`,
+    );
+}
+
+/** A new quote or note starts at the current page of a book in progress. */
+export function getDefaultPageText(book: Book): string {
+  const { currentPage } = calculateProgress(book);
+  return book.status === 'reading' && currentPage > 0 ? String(currentPage) : '';
+}

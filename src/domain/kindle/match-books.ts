@@ -1,0 +1,67 @@
+import type { Book } from '../books/book';
+import { getMainTitle } from '../books/cover-design';
+import { reorderInvertedName } from '../text/inverted-name';
+import { normalizeSearchText } from '../text/normalize-search-text';
+
+const TITLE_LINE_PATTERN = /^(.+)\(([^()]*)\)$/;
+const UNKNOWN_AUTHOR_PATTERN = /^(unknown|unbekannt|desconocido|inconnu)?$/i;
+
+export type KindleBook = Pick<Book, 'title' | 'authors' | 'externalId'>;
+
+/** The author is in the last parentheses. `externalId` finds the book again after a rename. */
+export function parseTitleLine(titleLine: string): KindleBook {
+  const [, title = titleLine, authorText = ''] = TITLE_LINE_PATTERN.exec(titleLine) ?? [];
+  const authors = authorText
+    .split(';')
+    .map(reorderInvertedName)
+    .filter((name) => !UNKNOWN_AUTHOR_PATTERN.test(name));
+  return { title: title.trim(), authors, externalId: `kindle:${titleLine}` };
+}
+
+/**
+ * Returns a function that finds a Kindle book in `books`. One title may omit the subtitle of the
+ * other, but two different subtitles are two books.
+ */
+export function createBookMatcher(
+  books: readonly Book[],
+): (kindleBook: KindleBook) => Book | undefined {
+  const bookByExternalId = new Map(books.map((book) => [book.externalId, book]));
+  const booksByMainTitle = new Map<string, Book[]>();
+  for (const book of books) {
+    const mainTitle = getMainTitle(getComparableTitle(book));
+    booksByMainTitle.set(mainTitle, [...(booksByMainTitle.get(mainTitle) ?? []), book]);
+  }
+
+  return (kindleBook) => {
+    const title = getComparableTitle(kindleBook);
+    const mainTitle = getMainTitle(title);
+    const candidates = (booksByMainTitle.get(mainTitle) ?? []).filter((book) =>
+      haveCompatibleAuthors(book, kindleBook),
+    );
+    return (
+      bookByExternalId.get(kindleBook.externalId) ??
+      candidates.find((book) => book.title === kindleBook.title) ??
+      candidates.find((book) => getComparableTitle(book) === title) ??
+      candidates.find((book) => title === mainTitle || getComparableTitle(book) === mainTitle)
+    );
+  };
+}
+
+/** A Kindle title often ends with its series or imprint in parentheses. */
+function getComparableTitle({ title }: KindleBook): string {
+  return normalizeSearchText(title).replace(/ \(.*\)$/, '');
+}
+
+function haveCompatibleAuthors(first: KindleBook, second: KindleBook): boolean {
+  const firstWords = listAuthorWords(first);
+  const secondWords = listAuthorWords(second);
+  if (firstWords.length === 0 || secondWords.length === 0) return true;
+  return firstWords.some((word) => secondWords.includes(word));
+}
+
+/** Omits initials, which many authors share. */
+function listAuthorWords({ authors }: KindleBook): string[] {
+  return normalizeSearchText(authors.join(' '))
+    .split(/[\s.,]+/)
+    .filter((word) => word.length > 1);
+}

@@ -1,0 +1,102 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ChipGroup } from '@/components/ui/chip-group';
+import { EmptyState } from '@/components/ui/empty-state';
+import { MetricRow } from '@/components/ui/metric-row';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { VirtualList } from '@/components/ui/virtual-list';
+import type { NewKindleBookStatus } from '@/domain/kindle/apply-clippings';
+import type { ParsedClippings } from '@/domain/kindle/parse-clippings';
+import { planKindleImport } from '@/domain/kindle/plan-kindle-import';
+import { formatNumber } from '@/domain/text/format-number';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useSaveOnce } from '@/hooks/use-save-once';
+import { showSuccessToast } from '@/lib/toast';
+import { useLibraryStore } from '@/providers/library-provider';
+import { importKindleClippings } from '@/store/actions/quote-actions';
+
+import { BookClippingsCard } from './book-clippings-card';
+import { describeAdditions, describeSkippedEntries } from '../clipping-counts';
+
+const STATUS_OPTIONS = [
+  { value: 'tbr', label: 'TBR' },
+  { value: 'finished', label: 'Finished, no date' },
+] as const;
+
+interface KindlePreviewProps {
+  parsed: ParsedClippings;
+  onPickFile: () => void;
+}
+
+export function KindlePreview({ parsed, onPickFile }: KindlePreviewProps): ReactNode {
+  const navigation = useRootNavigation();
+  const store = useLibraryStore();
+  const saveOnce = useSaveOnce();
+  const [plan] = useState(() => planKindleImport(parsed.clippings, store.getState().books));
+  const [newBookStatus, setNewBookStatus] = useState<NewKindleBookStatus>('tbr');
+  const newBookCount = plan.additions.filter(({ libraryBook }) => libraryBook === undefined).length;
+  const skippedText = describeSkippedEntries(parsed, plan);
+
+  function importClippings(): void {
+    importKindleClippings(store, parsed.clippings, newBookStatus);
+    showSuccessToast(`Added ${describeAdditions(plan.quoteCount, plan.noteCount)}`);
+    navigation.popTo('Tabs', { screen: 'Quotes' });
+  }
+
+  if (plan.additions.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState pose="sleeping" title="Nothing new in this file" message={skippedText}>
+          <Button label="Choose another file" variant="tonal" onPress={onPickFile} />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+
+  const header = (
+    <>
+      <Card>
+        <MetricRow
+          metrics={[
+            { value: formatNumber(plan.quoteCount), label: 'Quotes' },
+            { value: formatNumber(plan.noteCount), label: 'Notes' },
+            { value: formatNumber(newBookCount), label: 'New books' },
+          ]}
+        />
+        <Text variant="caption" color="textMuted" align="center">
+          {skippedText}
+        </Text>
+      </Card>
+      {newBookCount > 0 && (
+        <Section title="Shelve new books as">
+          <ChipGroup
+            label="Shelve new books as"
+            options={STATUS_OPTIONS}
+            value={newBookStatus}
+            onChange={setNewBookStatus}
+            isSegmented
+          />
+        </Section>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <VirtualList
+        items={plan.additions}
+        getKey={({ kindleBook }) => kindleBook.externalId ?? kindleBook.title}
+        renderItem={(addition) => <BookClippingsCard {...addition} />}
+        header={header}
+      />
+      <ScreenFooter>
+        <Button label="Import" icon="download-outline" onPress={() => saveOnce(importClippings)} />
+      </ScreenFooter>
+    </>
+  );
+}

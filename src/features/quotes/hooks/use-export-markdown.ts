@@ -1,0 +1,32 @@
+import type { Book } from '@/domain/books/book';
+import { getMainTitle } from '@/domain/books/cover-design';
+import { formatMarkdown, hasQuotesOrNotes } from '@/domain/quotes/markdown';
+import { showErrorToast, showInfoToast } from '@/lib/toast';
+import { useLibraryStore } from '@/providers/library-provider';
+import { useServices } from '@/providers/services-context';
+
+// A file name holds 255 bytes, and a character takes up to four.
+const MAX_FILE_TITLE_LENGTH = 60;
+
+/** Returns a function that shares the quotes and notes of one book, or of all, as Markdown. */
+export function useExportMarkdown(): (book?: Book) => void {
+  const store = useLibraryStore();
+  const { shareSheet } = useServices();
+
+  return (book) => {
+    const books = book ? [book] : store.getState().books;
+    if (!books.some(hasQuotesOrNotes)) {
+      showInfoToast('No quotes or notes to export yet');
+      return;
+    }
+    const title = book ? getMainTitle(book.title) : 'Foxleaf quotes and notes';
+    const name = `${Array.from(title).slice(0, MAX_FILE_TITLE_LENGTH).join('')}.md`;
+    shareSheet
+      .shareFile({ name, mimeType: 'text/markdown', content: formatMarkdown(books) })
+      .catch(() =>
+        showErrorToast("The export didn't work", {
+          message: 'Check that your phone has free space.',
+        }),
+      );
+  };
+}
