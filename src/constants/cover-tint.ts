@@ -1,9 +1,9 @@
 import { COLORS, type ColorScheme, type Gradient } from './colors';
 
 interface CoverTint {
-  /** Fades a cover into the background. Muted text keeps 4.5:1 contrast over any cover. */
+  /** Fades a cover into the background. A lower opacity would cost the header's text its contrast. */
   overlay: Gradient;
-  /** Replaces `primary`, which lacks that contrast on a tint. */
+  /** Replaces `primary`, which lacks 4.5:1 contrast on a tint. */
   link: string;
 }
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Book, BookStatus } from '@/domain/books/book';
 import { STATUS_LABELS } from '@/domain/books/book-labels';
@@ -25,6 +26,7 @@ export function LibraryBookCard({ book, detail }: { book: Book; detail: string }
     <TouchableCard
       aria-label={`${book.title}, ${detail}, ${statusLabel}`}
       onPress={() => navigation.navigate('BookJournal', { bookId: book.id })}
+      style={styles.card}
     >
       <BookRow
         book={book}
@@ -34,3 +36,7 @@ export function LibraryBookCard({ book, detail }: { book: Book; detail: string }
     </TouchableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -48,3 +48,14 @@ it('lists once a book that several queries return', () => {
     findSimilarCatalogueBooks({ ...BOOK, seriesName: null }, [], [result, result]),
   ).toHaveLength(1);
 });
+
+it('omits a sequel of another series', () => {
+  const sequel = buildCatalogueBook({
+    title: 'The Two Towers',
+    genre: 'Fantasy',
+    seriesName: 'The Lord of the Rings',
+    seriesNumber: 2,
+  });
+
+  expect(findSimilarCatalogueBooks({ ...BOOK, seriesName: null }, [], [sequel])).toEqual([]);
+});

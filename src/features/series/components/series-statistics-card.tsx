@@ -16,7 +16,7 @@ export function SeriesStatisticsCard({ seriesBooks }: { seriesBooks: readonly Bo
     { value: formatNumber(pagesRead), label: 'pages read' },
     { value: formatMinutes(minutesRead), label: 'reading time' },
     { value: minutesLeft > 0 ? formatMinutes(minutesLeft) : null, label: 'to go' },
-    { value: averageRating?.toFixed(1) ?? null, label: 'average stars' },
+    { value: averageRating?.toFixed(1) ?? null, label: 'your rating' },
     { value: pagesPerHour === null ? null : formatNumber(pagesPerHour), label: 'pages an hour' },
     { value: formatNumber(ownedCount), label: 'owned' },
   ];

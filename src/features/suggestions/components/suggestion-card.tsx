@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { BookRow } from '@/components/books/book-row';
+import { BookCover } from '@/components/books/book-cover';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { formatAuthors } from '@/domain/books/book-labels';
 import type { SuggestedBook } from '@/domain/suggestions/suggested-book';
 
 import type { WishlistAdditions } from '../hooks/use-wishlist-additions';
@@ -14,6 +19,7 @@ interface SuggestionCardProps {
   additions: WishlistAdditions;
 }
 
+/** Unlike in a BookRow, the title runs above the button, so it stays legible on a small phone. */
 export function SuggestionCard({ book, detail, additions }: SuggestionCardProps): ReactNode {
   const action = additions.isAdded(book) ? (
     <Tag label="On wishlist" icon="checkmark" tone="accent" />
@@ -28,8 +34,29 @@ export function SuggestionCard({ book, detail, additions }: SuggestionCardProps)
     />
   );
   return (
-    <Card>
-      <BookRow book={{ ...book, coverUri: book.coverUrl }} detail={detail} trailing={action} />
+    <Card style={styles.card}>
+      <BookCover book={{ title: book.title, coverUri: book.coverUrl }} width={48} />
+      <Column gap="xs" isFlexible>
+        <Text variant="bookTitle" numberOfLines={2}>
+          {book.title}
+        </Text>
+        <Row gap="sm" style={styles.footer}>
+          <Column isFlexible>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {formatAuthors(book.authors)}
+            </Text>
+            <Text variant="label" color="primary">
+              {detail}
+            </Text>
+          </Column>
+          {action}
+        </Row>
+      </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  footer: { minHeight: MIN_TOUCH_SIZE },
+});

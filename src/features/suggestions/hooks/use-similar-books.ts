@@ -14,6 +14,9 @@ import { useSeries } from '@/hooks/use-series';
 
 import { useInitialBooks } from './use-initial-books';
 
+// Above the server's default, because sequels and library books are then removed.
+const GENRE_RESULT_LIMIT = 60;
+
 interface SimilarBooks {
   library: SimilarBook<Book>[];
   catalogue: SimilarBook<SuggestedBook>[];
@@ -27,7 +30,9 @@ export function useSimilarBooks(book: Book): SimilarBooks {
   const [author] = book.authors;
   const seriesSearch = useCatalogueSearch(seriesName === null ? null : { series: seriesName });
   const authorSearch = useCatalogueSearch(author === undefined ? null : { author });
-  const genreSearch = useCatalogueSearch(book.genre === null ? null : { genre: book.genre });
+  const genreSearch = useCatalogueSearch(
+    book.genre === null ? null : { genre: book.genre, limit: GENRE_RESULT_LIMIT },
+  );
 
   const library = useMemo(() => findSimilarLibraryBooks(book, books), [book, books]);
   const catalogue = useMemo(() => {
