@@ -1,0 +1,40 @@
+import { readFileSync, statSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { DATE_ORDERS } from '@/domain/import/fields/date';
+import { assertImportSize, describeImportError, ImportError } from '@/domain/import/import-error';
+
+import { previewImport } from '../import/preview-import';
+
+const USAGE = `Usage: npm run --silent import:preview -- FILE [--date-order ${DATE_ORDERS.join('|')}]`;
+
+function previewFile(): object {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { 'date-order': { type: 'string' } },
+  });
+  const [filePath] = positionals;
+  const dateOrder = DATE_ORDERS.find((order) => order === values['date-order']);
+  if (filePath === undefined || dateOrder !== values['date-order']) throw new Error(USAGE);
+
+  assertImportSize(statSync(filePath).size);
+  const text = new TextDecoder().decode(readFileSync(filePath));
+  return previewImport(text, dateOrder && { dateOrder });
+}
+
+function describeError(error: unknown): string {
+  if (!(error instanceof ImportError)) return error instanceof Error ? error.message : String(error);
+  const { title, advice } = describeImportError(error);
+  return `${title}. ${advice}`;
+}
+
+function printJson(value: object): void {
+  console.log(JSON.stringify(value, null, 2));
+}
+
+try {
+  printJson(previewFile());
+} catch (error) {
+  printJson({ error: describeError(error) });
+  process.exitCode = 1;
+}

@@ -1,0 +1,25 @@
+import { type ParseResult, UnreadableValue } from './unreadable-value';
+import { hasValidCheckDigit, parseIsbn } from '../../books/isbn';
+
+// Goodreads writes ="…", LibraryThing writes […], and a spreadsheet may add ' or a decimal zero.
+const WRAPPED_CODE_PATTERN = /^[="'[]*([^"\].,]*)(?:[.,]0+)?["\]]*$/;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
+const LOST_ZEROS_PATTERN = /^\d{7,9}$/;
+
+/** Returns the cell's ISBN-13, whose check digit may be wrong. */
+export function parseUncheckedIsbn(cell: string): ParseResult<string> {
+  const code = WRAPPED_CODE_PATTERN.exec(cell)?.[1] ?? cell;
+  if (code === '') return null;
+  const hasLostZeros = code.length < 10 && LOST_ZEROS_PATTERN.test(code);
+  const isbn13 = parseIsbn(hasLostZeros ? code.padStart(10, '0') : code);
+  if (isbn13 !== null) return isbn13;
+  return new UnreadableValue(
+    SCIENTIFIC_NOTATION_PATTERN.test(cell) ? 'lost its digits in a spreadsheet' : "isn't an ISBN",
+  );
+}
+
+export function parseCheckedIsbn(cell: string): ParseResult<string> {
+  const result = parseUncheckedIsbn(cell);
+  const hasWrongCheckDigit = typeof result === 'string' && !hasValidCheckDigit(result);
+  return hasWrongCheckDigit ? new UnreadableValue('has a wrong check digit') : result;
+}

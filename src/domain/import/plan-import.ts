@@ -1,0 +1,69 @@
+import { DuplicateIndex } from './duplicate-index';
+import type { BookRow, ParsedRow, RowIssue } from './parsed-row';
+import type { Book } from '../books/book';
+
+/** Each parsed row is in exactly one of `newRows`, `duplicates` and `failures`. */
+export interface ImportPlan {
+  /** In file order. */
+  newRows: BookRow[];
+  duplicates: RowIssue[];
+  failures: RowIssue[];
+  /** The unreadable cells of `newRows`. */
+  warnings: RowIssue[];
+}
+
+export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Book[]): ImportPlan {
+  const bookRows = rows.filter((row) => row.kind === 'book');
+  const originalByRow = findOriginals(bookRows, libraryBooks);
+
+  const newRows = new Set<BookRow>();
+  const duplicates: RowIssue[] = [];
+  for (const row of bookRows) {
+    const original = originalByRow.get(row) ?? row;
+    // A finished row takes the position of its first duplicate.
+    if (isBookRow(original)) newRows.add(original);
+    if (original === row) continue;
+    const cause = isBookRow(original)
+      ? `The same book as row ${original.rowNumber}`
+      : `Already in your library as “${original.title}”`;
+    duplicates.push({ rowNumber: row.rowNumber, title: row.title, cause });
+  }
+
+  return {
+    newRows: Array.from(newRows),
+    duplicates,
+    failures: rows.filter((row) => row.kind === 'failure'),
+    warnings: bookRows
+      .filter((row) => row.warnings.length > 0 && newRows.has(row))
+      .flatMap(listWarnings),
+  };
+}
+
+/**
+ * Maps each duplicate row to the library book or kept row that it repeats. Finished rows are kept
+ * in preference to others, because they carry the reading history.
+ */
+function findOriginals(
+  rows: readonly BookRow[],
+  libraryBooks: readonly Book[],
+): Map<BookRow, Book | BookRow> {
+  const index = new DuplicateIndex<Book | BookRow>();
+  libraryBooks.forEach((book) => index.addEntry(book));
+  const originalByRow = new Map<BookRow, Book | BookRow>();
+  const finishedRows = rows.filter(({ status }) => status === 'finished');
+  const otherRows = rows.filter(({ status }) => status !== 'finished');
+  for (const row of finishedRows.concat(otherRows)) {
+    const original = index.findByIsbn(row.uncheckedIsbn13) ?? index.findDuplicate(row);
+    if (original === undefined) index.addEntry(row);
+    else originalByRow.set(row, original);
+  }
+  return originalByRow;
+}
+
+function isBookRow(entry: Book | BookRow): entry is BookRow {
+  return 'rowNumber' in entry;
+}
+
+function listWarnings({ rowNumber, title, warnings }: BookRow): RowIssue[] {
+  return warnings.map(({ column, cause }) => ({ rowNumber, title, column, cause }));
+}
