@@ -1,5 +1,5 @@
 import { memoize } from './memoize';
-import type { BookRow } from './parsed-row';
+import type { ParsedBook } from './parsed-row';
 import type { Book } from '../books/book';
 import { createBook } from '../books/create-book';
 import type { ChangeContext } from '../change-context';
@@ -14,7 +14,7 @@ export interface ImportRecords {
   newSeries: Series[];
   newShelves: Shelf[];
   /** Its book can refer to `newSeries` and `newShelves`, so store those first. */
-  buildBook: (row: BookRow) => Book;
+  buildBook: (row: ParsedBook) => Book;
 }
 
 /** Records are looked up by lower-case name. */
@@ -25,7 +25,7 @@ interface NamedRecords<Item> {
 
 /** Only the tags in `shelfTags` become shelves. A book's other tags are kept in a note. */
 export function buildImportRecords(
-  rows: readonly BookRow[],
+  rows: readonly ParsedBook[],
   shelfTags: readonly string[],
   library: Pick<PortableRecords, 'series' | 'shelves'>,
   context: ChangeContext,
@@ -35,7 +35,7 @@ export function buildImportRecords(
   const importedAt = context.now.toISOString();
   const convertToTimestamp = memoize((date) => parseLocalDate(date).toISOString());
 
-  function buildBook(row: BookRow): Book {
+  function buildBook(row: ParsedBook): Book {
     const addedAt = row.addedOn === null ? importedAt : convertToTimestamp(row.addedOn);
     const { shelfIds, noteBodies } = assignTags(row, shelves.idByKey);
     return createBook(
@@ -70,7 +70,7 @@ export function buildImportRecords(
 }
 
 function assignTags(
-  { tags, notes }: BookRow,
+  { tags, notes }: ParsedBook,
   shelfIdByKey: ReadonlyMap<string, string>,
 ): { shelfIds: string[]; noteBodies: string[] } {
   const shelfIds: string[] = [];
@@ -85,7 +85,7 @@ function assignTags(
 }
 
 function resolveSeries(
-  rows: readonly BookRow[],
+  rows: readonly ParsedBook[],
   existingSeries: readonly Series[],
   context: ChangeContext,
 ): NamedRecords<Series> {
@@ -101,7 +101,7 @@ function resolveSeries(
 }
 
 function resolveShelves(
-  rows: readonly BookRow[],
+  rows: readonly ParsedBook[],
   shelfTags: readonly string[],
   existingShelves: readonly Shelf[],
   context: ChangeContext,

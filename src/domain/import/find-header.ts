@@ -8,8 +8,8 @@ const MAX_CANDIDATE_LINES = 10;
 const MAX_SEARCH_LENGTH = 64 * 1024;
 // Tab wins a tie, so a file with one column keeps the commas in its titles.
 const DELIMITERS = ['\t', ',', ';', '|'];
-// JSON, markup, PDF, or a NUL as in images and workbooks.
-const NON_TABLE_PATTERN = /^\s*(\{|\[\s*[{["]|<|%PDF)|\0/;
+// JSON, markup or PDF.
+const DOCUMENT_PATTERN = /^\s*(\{|\[\s*[{["]|<|%PDF)/;
 
 export interface HeaderLine {
   cells: string[];
@@ -26,13 +26,17 @@ export interface HeaderLine {
  */
 export function findHeaderLine(text: string): HeaderLine {
   const textStart = text.slice(0, MAX_SEARCH_LENGTH);
-  if (NON_TABLE_PATTERN.test(textStart)) throw new ImportError('notTable');
+  if (DOCUMENT_PATTERN.test(textStart)) throw new ImportError('notTable');
   const lines = listCandidateLines(textStart);
   if (lines.length === 0) throw new ImportError('noBookRows');
 
-  const headerLine = lines.find(hasTitleColumn) ?? findFirstTableLine(lines);
-  if (headerLine === undefined) throw new ImportError('notTable');
-  return headerLine;
+  const headerLine = lines.find(hasTitleColumn);
+  if (headerLine !== undefined) return headerLine;
+
+  const firstLine = findFirstTableLine(lines);
+  const isBinary = textStart.includes('\0');
+  if (firstLine === undefined || isBinary) throw new ImportError('notTable');
+  return firstLine;
 }
 
 export function splitLine(line: string, delimiter: string): string[] {

@@ -1,3 +1,4 @@
+import { ENCODING_ADVICE, hasEncodingError } from './encoding-errors';
 import { isAuthorName, joinNameSuffixes, reorderInvertedName } from './fields/authors';
 import { convertHtmlToText } from './fields/html';
 import { parseCheckedIsbn, parseUncheckedIsbn } from './fields/isbn';
@@ -8,15 +9,13 @@ import type { StatusCell } from './fields/status';
 import { isCustomTag } from './fields/tags';
 import type { ImportField } from './import-fields';
 import { normalizeText } from './normalize-text';
-import type { BookRow, ParsedRow } from './parsed-row';
+import type { ParsedBook, ParsedRow } from './parsed-row';
 import { buildReads, type DateRange, readDateRanges } from './read-history';
 import type { TableRow } from './read-table';
 import { type ParseContext, RowReader } from './row-reader';
 import type { BookStatus } from '../books/book';
 
-// What UTF-8 decoding puts in place of an invalid byte.
-const REPLACEMENT_CHARACTER = '\ufffd';
-const ENCODING_ADVICE = 'Save the file as “CSV UTF-8”';
+const TOTAL_PATTERN = /^(grand )?totals?:?$/i;
 const NOTE_FIELDS: ImportField[] = ['review', 'comment', 'privateNotes'];
 
 export function parseRow(row: TableRow, context: ParseContext): ParsedRow {
@@ -29,10 +28,6 @@ export function parseRow(row: TableRow, context: ParseContext): ParsedRow {
     : { kind: 'failure', rowNumber: row.rowNumber, title, cause };
 }
 
-export function hasEncodingError(text: string): boolean {
-  return text.includes(REPLACEMENT_CHARACTER);
-}
-
 function findFailureCause(
   { cells }: TableRow,
   columnCount: number,
@@ -40,6 +35,7 @@ function findFailureCause(
   authors: readonly string[],
 ): string | null {
   if (title === '') return 'It has no title';
+  if (authors.length === 0 && TOTAL_PATTERN.test(title)) return "It's a total, not a book";
   if (hasEncodingError(title) || authors.some(hasEncodingError)) {
     return `Its title or author has unreadable letters. ${ENCODING_ADVICE}`;
   }
@@ -55,7 +51,7 @@ function readBookRow(
   rowNumber: number,
   fullTitle: string,
   authors: string[],
-): BookRow {
+): ParsedBook {
   const { context } = reader;
   const { format } = context.table;
   const { title, seriesName, seriesNumber } = readTitleAndSeries(reader, fullTitle);

@@ -9,7 +9,7 @@ type BookDetails = Pick<
   'status' | 'owned' | 'pageCount' | 'rating' | 'format' | 'genre' | 'moods'
 >;
 
-export interface BookRow extends BookIdentity, BookDetails {
+export interface ParsedBook extends BookIdentity, BookDetails {
   kind: 'book';
   rowNumber: number;
   /** The ISBN-13 as written, for a row whose ISBN may have been refused for its check digit. */
@@ -36,4 +36,4 @@ interface FailedRow extends RowIssue {
   kind: 'failure';
 }
 
-export type ParsedRow = BookRow | FailedRow;
+export type ParsedRow = ParsedBook | FailedRow;

@@ -1,11 +1,11 @@
 import { DuplicateIndex } from './duplicate-index';
-import type { BookRow, ParsedRow, RowIssue } from './parsed-row';
+import type { ParsedBook, ParsedRow, RowIssue } from './parsed-row';
 import type { Book } from '../books/book';
 
 /** Each parsed row is in exactly one of `newRows`, `duplicates` and `failures`. */
 export interface ImportPlan {
   /** In file order. */
-  newRows: BookRow[];
+  newRows: ParsedBook[];
   duplicates: RowIssue[];
   failures: RowIssue[];
   /** The unreadable cells of `newRows`. */
@@ -16,14 +16,14 @@ export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Bo
   const bookRows = rows.filter((row) => row.kind === 'book');
   const originalByRow = findOriginals(bookRows, libraryBooks);
 
-  const newRows = new Set<BookRow>();
+  const newRows = new Set<ParsedBook>();
   const duplicates: RowIssue[] = [];
   for (const row of bookRows) {
     const original = originalByRow.get(row) ?? row;
     // A finished row takes the position of its first duplicate.
-    if (isBookRow(original)) newRows.add(original);
+    if (isParsedBook(original)) newRows.add(original);
     if (original === row) continue;
-    const cause = isBookRow(original)
+    const cause = isParsedBook(original)
       ? `The same book as row ${original.rowNumber}`
       : `Already in your library as “${original.title}”`;
     duplicates.push({ rowNumber: row.rowNumber, title: row.title, cause });
@@ -44,12 +44,12 @@ export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Bo
  * in preference to others, because they carry the reading history.
  */
 function findOriginals(
-  rows: readonly BookRow[],
+  rows: readonly ParsedBook[],
   libraryBooks: readonly Book[],
-): Map<BookRow, Book | BookRow> {
-  const index = new DuplicateIndex<Book | BookRow>();
+): Map<ParsedBook, Book | ParsedBook> {
+  const index = new DuplicateIndex<Book | ParsedBook>();
   libraryBooks.forEach((book) => index.addEntry(book));
-  const originalByRow = new Map<BookRow, Book | BookRow>();
+  const originalByRow = new Map<ParsedBook, Book | ParsedBook>();
   const finishedRows = rows.filter(({ status }) => status === 'finished');
   const otherRows = rows.filter(({ status }) => status !== 'finished');
   for (const row of finishedRows.concat(otherRows)) {
@@ -60,10 +60,10 @@ function findOriginals(
   return originalByRow;
 }
 
-function isBookRow(entry: Book | BookRow): entry is BookRow {
+function isParsedBook(entry: Book | ParsedBook): entry is ParsedBook {
   return 'rowNumber' in entry;
 }
 
-function listWarnings({ rowNumber, title, warnings }: BookRow): RowIssue[] {
+function listWarnings({ rowNumber, title, warnings }: ParsedBook): RowIssue[] {
   return warnings.map(({ column, cause }) => ({ rowNumber, title, column, cause }));
 }

@@ -6,6 +6,9 @@ import { ImportError, MAX_IMPORT_ROWS } from './import-error';
 import { normalizeName } from './normalize-text';
 import { detectSourceFormat, type SourceFormat } from './source-formats';
 
+// A table copied from Markdown keeps its code fences.
+const BLANK_CELL_PATTERN = /^(```\w*)?$/;
+
 export interface TableRow {
   /** As a spreadsheet numbers it: a cell that spans lines is in one row. */
   rowNumber: number;
@@ -85,7 +88,7 @@ function createRowFilter(
   const exclusionColumnIndex =
     excludedRows && header.map(normalizeName).indexOf(normalizeName(excludedRows.column));
   return (cells) => {
-    const isEmpty = cells.every((cell) => cell.trim() === '');
+    const isEmpty = cells.every((cell) => BLANK_CELL_PATTERN.test(cell.trim()));
     // Joined exports repeat the header.
     const isHeader = header.every((name, index) => name.trim() === getCell(cells, index));
     const isExcluded = excludedRows?.pattern.test(getCell(cells, exclusionColumnIndex));

@@ -9,12 +9,11 @@ import { type ParseResult, UnreadableValue } from './fields/unreadable-value';
 import type { ImportChoices } from './import-choices';
 import type { ImportField } from './import-fields';
 import { memoize } from './memoize';
+import { getExcerpt, normalizeDigits } from './normalize-text';
 import type { ImportTable, TableRow } from './read-table';
 import type { BookFormat } from '../books/book';
 import { removeFormulaGuard } from '../export/formula-guard';
 import type { LocalDate } from '../local-date';
-
-const MAX_QUOTED_LENGTH = 40;
 
 type CellParser<Value> = (cell: string) => ParseResult<Value>;
 
@@ -79,15 +78,18 @@ export class RowReader {
   /** Like `readValue`, for `text` that is a part of the field's cell. */
   readPart<Value>(field: ImportField, text: string, parseCell: CellParser<Value>): Value | null {
     if (text === '') return null;
-    const result = parseCell(text);
+    const result = parseCell(normalizeDigits(text));
     if (!(result instanceof UnreadableValue)) return result;
-    const excerpt = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-    this.addWarning(field, `“${excerpt}” ${result.cause}`);
+    this.addWarning(field, `“${getExcerpt(text)}” ${result.cause}`);
     return null;
   }
 
   addWarning(field: ImportField, cause: string): void {
     const { header, mapping } = this.context.table;
-    this.warnings.push({ column: getColumnName(header, mapping[field] ?? 0), cause });
+    const column = getColumnName(header, mapping[field] ?? 0);
+    // A cell with several dates can have several causes.
+    const previousWarning = this.warnings.at(-1);
+    if (previousWarning?.column === column) previousWarning.cause += `; ${cause}`;
+    else this.warnings.push({ column, cause });
   }
 }

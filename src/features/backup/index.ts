@@ -1,5 +1,12 @@
+import { TASK_SCREEN_OPTIONS } from '@/constants/screen-options';
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const backupScreens = {} satisfies ScreenConfigs;
+import { BackupScreen } from './screens/backup-screen';
+import { RecoveryScreen } from './screens/recovery-screen';
 
-export function useAutomaticBackup(): void {}
+export { useAutomaticBackup } from './hooks/use-automatic-backup';
+
+export const backupScreens = {
+  Backup: { screen: BackupScreen },
+  Recovery: { screen: RecoveryScreen, options: TASK_SCREEN_OPTIONS },
+} satisfies ScreenConfigs;

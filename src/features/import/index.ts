@@ -1,3 +1,7 @@
 import type { ScreenConfigs } from '@/types/navigation';
 
-export const importScreens = {} satisfies ScreenConfigs;
+import { ImportScreen } from './screens/import-screen';
+
+export const importScreens = {
+  Import: { screen: ImportScreen },
+} satisfies ScreenConfigs;

@@ -2,13 +2,14 @@ import { type ParseResult, UnreadableValue } from './unreadable-value';
 import { hasValidCheckDigit, parseIsbn } from '../../books/isbn';
 
 // Goodreads writes ="…", LibraryThing writes […], and a spreadsheet may add ' or a decimal zero.
-const WRAPPED_CODE_PATTERN = /^[="'[]*([^"\].,]*)(?:[.,]0+)?["\]]*$/;
+const WRAPPED_CODE_PATTERN = /^(?:="|['[])?([^"\].,]*)(?:[.,]0+)?["\]]?$/;
+const GROUPED_DIGITS_PATTERN = /^\d{1,3}([.,'’]\d{3})+$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
 const LOST_ZEROS_PATTERN = /^\d{7,9}$/;
 
 /** Returns the cell's ISBN-13, whose check digit may be wrong. */
 export function parseUncheckedIsbn(cell: string): ParseResult<string> {
-  const code = WRAPPED_CODE_PATTERN.exec(cell)?.[1] ?? cell;
+  const code = unwrapCode(cell);
   if (code === '') return null;
   const hasLostZeros = code.length < 10 && LOST_ZEROS_PATTERN.test(code);
   const isbn13 = parseIsbn(hasLostZeros ? code.padStart(10, '0') : code);
@@ -22,4 +23,9 @@ export function parseCheckedIsbn(cell: string): ParseResult<string> {
   const result = parseUncheckedIsbn(cell);
   const hasWrongCheckDigit = typeof result === 'string' && !hasValidCheckDigit(result);
   return hasWrongCheckDigit ? new UnreadableValue('has a wrong check digit') : result;
+}
+
+function unwrapCode(cell: string): string {
+  if (GROUPED_DIGITS_PATTERN.test(cell)) return cell.replace(/\D/g, '');
+  return WRAPPED_CODE_PATTERN.exec(cell)?.[1] ?? cell;
 }

@@ -1,0 +1,100 @@
+import {
+  strFromU8,
+  strToU8,
+  type Unzipped,
+  unzipSync,
+  ZipPassThrough,
+  zipSync,
+} from 'fflate';
+
+import { type Backup, listCoverPaths, parseBackup } from './backup';
+import { BackupError } from './backup-error';
+
+// An archive is held in memory while it is read or written.
+export const MAX_ARCHIVE_MEGABYTES = 250;
+const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_MEGABYTES * 1024 * 1024;
+
+const LIBRARY_PATH = 'library.json';
+const CHECKSUMS_PATH = 'checksums.txt';
+// The offset of the first entry's name in a ZIP file.
+const FIRST_NAME_OFFSET = 30;
+
+export interface BackupArchive {
+  backup: Backup;
+  /** The photographed covers, by their path in the document directory. */
+  covers: Record<string, Uint8Array>;
+}
+
+/** Call this before reading the file. */
+export function assertArchiveSize(byteCount: number): void {
+  if (byteCount > MAX_ARCHIVE_BYTES) throw new BackupError('tooLarge');
+}
+
+/** @throws BackupError for an archive that `unpackArchive` would refuse. */
+export function packArchive({ backup, covers }: BackupArchive): Uint8Array {
+  const text = JSON.stringify(backup);
+  parseBackup(text);
+  const library = strToU8(text);
+  const checksums = strToU8(formatChecksums({ [LIBRARY_PATH]: library, ...covers }));
+  // JPEG does not compress further, and level 1 is several times faster than the default.
+  const archive = zipSync(
+    { [LIBRARY_PATH]: [library, { level: 1 }], [CHECKSUMS_PATH]: checksums, ...covers },
+    { level: 0, mtime: backup.createdAt },
+  );
+  assertArchiveSize(archive.length + library.length);
+  return archive;
+}
+
+/** Validates the whole archive, and extracts only the covers that its books name. */
+export function unpackArchive(archive: Uint8Array): BackupArchive {
+  const entries = extractEntries(archive, [LIBRARY_PATH, CHECKSUMS_PATH]);
+  const { [LIBRARY_PATH]: library, [CHECKSUMS_PATH]: checksums } = entries;
+  if (library === undefined) throw createUnreadableError(archive);
+  const backup = parseBackup(strFromU8(library));
+
+  const covers = extractEntries(archive, listCoverPaths(backup.books));
+  const actualChecksums = formatChecksums({ [LIBRARY_PATH]: library, ...covers });
+  if (checksums === undefined || strFromU8(checksums) !== actualChecksums) {
+    throw new BackupError('damaged');
+  }
+  return { backup, covers };
+}
+
+function extractEntries(archive: Uint8Array, paths: readonly string[]): Unzipped {
+  const requestedPaths = new Set(paths);
+  let totalByteCount = 0;
+  try {
+    return unzipSync(archive, {
+      // fflate calls this before it inflates an entry, and keeps no more than `originalSize` bytes.
+      filter: ({ name, size, originalSize }) => {
+        if (!requestedPaths.has(name)) return false;
+        totalByteCount += Math.max(size, originalSize);
+        assertArchiveSize(totalByteCount);
+        return true;
+      },
+    });
+  } catch (error) {
+    throw error instanceof BackupError ? error : createUnreadableError(archive, error);
+  }
+}
+
+/** A truncated archive has lost its directory, but still starts with its first entry. */
+function createUnreadableError(archive: Uint8Array, cause?: unknown): BackupError {
+  const firstName = archive.subarray(FIRST_NAME_OFFSET, FIRST_NAME_OFFSET + LIBRARY_PATH.length);
+  return new BackupError(strFromU8(firstName, true) === LIBRARY_PATH ? 'damaged' : 'notBackup', cause);
+}
+
+/** `unzipSync` does not verify the ZIP format's own CRC-32 values, so the archive lists them. */
+function formatChecksums(entries: Unzipped): string {
+  return Object.entries(entries)
+    .map(([path, bytes]) => `${path} ${calculateCrc32(bytes).toString(16).padStart(8, '0')}\n`)
+    .sort()
+    .join('');
+}
+
+function calculateCrc32(bytes: Uint8Array): number {
+  const stream = new ZipPassThrough('');
+  stream.ondata = () => undefined;
+  stream.push(bytes, true);
+  return stream.crc >>> 0;
+}

@@ -1,0 +1,65 @@
+import { format } from 'date-fns/format';
+
+import { MAX_ARCHIVE_MEGABYTES } from '@/domain/backup/backup-archive';
+import { BackupError, type BackupErrorCode } from '@/domain/backup/backup-error';
+import { getBackupDate } from '@/domain/backup/local-backup';
+import type { LocalDate, Timestamp } from '@/domain/local-date';
+import { formatRelativeDate } from '@/domain/text/format-date';
+
+import { IncompleteRestoreError } from './restore-archive';
+
+interface ErrorText {
+  title: string;
+  message: string;
+}
+
+export const LOW_SPACE_ADVICE = 'Your phone may be out of space. Free some up and try again.';
+
+const OPEN_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
+  notBackup: {
+    title: "This isn't a Foxleaf backup",
+    message: 'Choose the ZIP file that “Save a full backup” made. For a CSV file, use Import.',
+  },
+  damaged: {
+    title: 'This backup is damaged',
+    message: 'It was cut short or altered. Download it again, or choose another copy.',
+  },
+  newerVersion: {
+    title: 'This backup needs a newer Foxleaf',
+    message: 'Update the app, then restore it again.',
+  },
+  tooLarge: {
+    title: `This file holds over ${MAX_ARCHIVE_MEGABYTES} MB`,
+    message: 'Foxleaf makes no backup that large. Check that you chose the right file.',
+  },
+};
+
+export function describeOpenError(error: Error): ErrorText {
+  if (error instanceof BackupError) return OPEN_ERROR_TEXTS[error.code];
+  return {
+    title: "That file didn't open",
+    message: "If it's in cloud storage, download it to this phone and try again.",
+  };
+}
+
+export function describeRestoreError(error: Error): ErrorText {
+  return error instanceof IncompleteRestoreError
+    ? {
+        title: "The restore isn't finished",
+        message: `A copy of your earlier library is safe. ${LOW_SPACE_ADVICE}`,
+      }
+    : { title: 'Nothing was restored', message: `Your library is unchanged. ${LOW_SPACE_ADVICE}` };
+}
+
+export function describeExportError(error: Error): string {
+  if (!(error instanceof BackupError)) return LOW_SPACE_ADVICE;
+  return error.code === 'tooLarge'
+    ? `With its cover photos, your library is over ${MAX_ARCHIVE_MEGABYTES} MB. Remove some photos.`
+    : 'A record in your library is damaged. Restore a copy from this phone, or export a CSV file.';
+}
+
+/** Gives `Today, 15:04` or `5 Oct, 09:30`. */
+export function formatBackupTime(createdAt: Timestamp, today: LocalDate): string {
+  const date = formatRelativeDate(getBackupDate({ createdAt }), today);
+  return `${date}, ${format(new Date(createdAt), 'HH:mm')}`;
+}

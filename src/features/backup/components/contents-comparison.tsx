@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ListCard } from '@/components/ui/list-card';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { countContents, type LibraryContents } from '@/domain/backup/count-contents';
+import type { Book } from '@/domain/books/book';
+import { formatNumber } from '@/domain/text/format-number';
+
+const ROWS: { label: string; key: keyof LibraryContents }[] = [
+  { label: 'Books', key: 'bookCount' },
+  { label: 'Sessions', key: 'sessionCount' },
+  { label: 'Quotes', key: 'quoteCount' },
+  { label: 'Notes', key: 'noteCount' },
+];
+
+interface ContentsComparisonProps {
+  currentBooks: readonly Book[];
+  backupBooks: readonly Book[];
+}
+
+export function ContentsComparison({
+  currentBooks,
+  backupBooks,
+}: ContentsComparisonProps): ReactNode {
+  const current = countContents(currentBooks);
+  const backup = countContents(backupBooks);
+  return (
+    <ListCard>
+      <Row aria-hidden justify="flex-end" style={styles.row}>
+        <Text variant="overline" color="textMuted" align="right" style={styles.cell}>
+          Now
+        </Text>
+        <Text variant="overline" color="primary" align="right" style={styles.cell}>
+          Backup
+        </Text>
+      </Row>
+      {ROWS.map(({ label, key }) => (
+        <Row
+          key={key}
+          accessible
+          role="group"
+          aria-label={`${label}: ${current[key]} now, ${backup[key]} in the backup`}
+          style={styles.row}
+        >
+          <Text variant="bodyStrong" style={styles.cell}>
+            {label}
+          </Text>
+          <Text color="textMuted" align="right" style={styles.cell}>
+            {formatNumber(current[key])}
+          </Text>
+          <Text variant="heading" color="primary" align="right" style={styles.cell}>
+            {formatNumber(backup[key])}
+          </Text>
+        </Row>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+  cell: { width: '33.3%' },
+});

@@ -1,0 +1,12 @@
+import { createBackup, listCoverPaths, type PortableLibrary } from '@/domain/backup/backup';
+import { type BackupArchive, packArchive } from '@/domain/backup/backup-archive';
+import type { Files } from '@/services/files/files';
+
+/** Packs the library with its photographed covers. A book whose photo is gone keeps its tile. */
+export async function createArchive(library: PortableLibrary, files: Files): Promise<Uint8Array> {
+  const covers: BackupArchive['covers'] = {};
+  for (const coverPath of listCoverPaths(library.books)) {
+    if (files.exists(coverPath)) covers[coverPath] = await files.readBytes(coverPath);
+  }
+  return packArchive({ backup: createBackup(library, new Date()), covers });
+}

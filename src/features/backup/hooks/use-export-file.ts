@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { exportLibraryCsv } from '@/domain/export/export-csv';
+import { toLocalDate } from '@/domain/local-date';
+import { showErrorToast } from '@/lib/toast';
+import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
+import { useLibraryStore } from '@/providers/library-provider';
+import { useServices } from '@/providers/services-context';
+import { writeCachedRecord } from '@/store/library-writes';
+
+import { describeExportError } from '../backup-texts';
+import { createArchive } from '../create-archive';
+
+interface FileExport {
+  startExport: () => void;
+  isExporting: boolean;
+}
+
+export function useExportArchive(): FileExport {
+  const store = useLibraryStore();
+  const { files, shareSheet } = useServices();
+  return useExportFile("The backup wasn't saved", async () => {
+    await shareSheet.shareFile({
+      name: `foxleaf-backup-${toLocalDate(new Date())}.zip`,
+      mimeType: 'application/zip',
+      content: await createArchive(store.getState(), files),
+    });
+    writeCachedRecord(store, 'lastExportedAt', new Date().toISOString());
+  });
+}
+
+export function useExportCsv(): FileExport {
+  const store = useLibraryStore();
+  const { shareSheet } = useServices();
+  return useExportFile("The CSV file wasn't saved", () =>
+    shareSheet.shareFile({
+      name: `foxleaf-library-${toLocalDate(new Date())}.csv`,
+      mimeType: 'text/csv',
+      content: exportLibraryCsv(store.getState()),
+    }),
+  );
+}
+
+function useExportFile(failureTitle: string, shareFile: () => Promise<void>): FileExport {
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => yieldToEventLoop().then(shareFile),
+    onError: (error) => showErrorToast(failureTitle, { message: describeExportError(error) }),
+  });
+
+  function startExport(): void {
+    if (!isPending) mutate();
+  }
+
+  return { startExport, isExporting: isPending };
+}

@@ -1,0 +1,32 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import type { BackupArchive } from '@/domain/backup/backup-archive';
+import { formatCount } from '@/domain/text/format-number';
+import { showSuccessToast } from '@/lib/toast';
+import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
+import { useLibraryStore } from '@/providers/library-provider';
+import { useServices } from '@/providers/services-context';
+
+import { useLibraryHealth } from './use-library-health';
+import { LOCAL_BACKUPS_KEY } from './use-local-backups';
+import { restoreArchive } from '../restore-archive';
+
+export function useRestoreArchive(): UseMutationResult<void, Error, BackupArchive> {
+  const store = useLibraryStore();
+  const { files } = useServices();
+  const queryClient = useQueryClient();
+  const { markResolved } = useLibraryHealth();
+  return useMutation({
+    mutationFn: async (archive) => {
+      await yieldToEventLoop();
+      await restoreArchive(store, files, archive);
+    },
+    onSuccess: () => {
+      markResolved();
+      const bookCount = store.getState().books.length;
+      showSuccessToast('Library restored', { message: `It has ${formatCount(bookCount, 'book')}.` });
+    },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: LOCAL_BACKUPS_KEY }),
+    gcTime: 0,
+  });
+}

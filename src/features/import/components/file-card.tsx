@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Text } from '@/components/ui/text';
+import { formatCount } from '@/domain/text/format-number';
+
+import type { ImportDraft } from '../hooks/use-import-draft';
+import type { PickedTable } from '../hooks/use-pick-table';
+
+interface FileCardProps {
+  picked: PickedTable;
+  draft: ImportDraft;
+  onPickFile: () => void;
+}
+
+export function FileCard({ picked, draft, onPickFile }: FileCardProps): ReactNode {
+  const { format, rows } = draft.table;
+  const isHeaderUncertain = picked.table.mapping.title === undefined;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon="document-text" />
+        <Column isFlexible>
+          <Text role="heading" variant="heading">
+            {format.name}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {formatCount(rows.length, 'row')} · {picked.fileName}
+          </Text>
+        </Column>
+        <Button
+          label="Change"
+          accessibilityLabel="Change file"
+          variant="tonal"
+          isCompact
+          onPress={onPickFile}
+        />
+      </Row>
+      {isHeaderUncertain && (
+        <SwitchRow
+          title="The first row is a book"
+          description="For a file without column names"
+          isOn={draft.isFirstRowBook}
+          onChange={draft.setIsFirstRowBook}
+        />
+      )}
+    </Card>
+  );
+}

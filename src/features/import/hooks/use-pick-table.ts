@@ -1,0 +1,24 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { assertImportSize } from '@/domain/import/import-error';
+import { type ImportTable, readTable } from '@/domain/import/read-table';
+import { useServices } from '@/providers/services-context';
+
+export interface PickedTable {
+  fileName: string;
+  table: ImportTable;
+}
+
+/** Its data is null when the reader cancels the file picker. */
+export function usePickTable(): UseMutationResult<PickedTable | null, Error, void> {
+  const { filePicker } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      const file = await filePicker.pickFile();
+      if (file === null) return null;
+      assertImportSize(file.size);
+      return { fileName: file.name, table: readTable(await file.readText()) };
+    },
+    gcTime: 0,
+  });
+}
