@@ -4,11 +4,10 @@ import type { RowIssue } from '@/domain/import/parsed-row';
 
 import { createEmptyStore, importText } from './import-text';
 
-interface PreviewBook
-  extends Pick<
-    Book,
-    'title' | 'authors' | 'isbn13' | 'pageCount' | 'status' | 'rating' | 'seriesNumber'
-  > {
+interface PreviewBook extends Pick<
+  Book,
+  'title' | 'authors' | 'isbn13' | 'pageCount' | 'status' | 'rating' | 'seriesNumber'
+> {
   finishedOn: string | null;
   seriesName: string | null;
 }

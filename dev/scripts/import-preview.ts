@@ -23,7 +23,8 @@ function previewFile(): object {
 }
 
 function describeError(error: unknown): string {
-  if (!(error instanceof ImportError)) return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof ImportError))
+    return error instanceof Error ? error.message : String(error);
   const { title, advice } = describeImportError(error);
   return `${title}. ${advice}`;
 }

@@ -1,11 +1,4 @@
-import {
-  strFromU8,
-  strToU8,
-  type Unzipped,
-  unzipSync,
-  ZipPassThrough,
-  zipSync,
-} from 'fflate';
+import { strFromU8, strToU8, type Unzipped, unzipSync, ZipPassThrough, zipSync } from 'fflate';
 
 import { type Backup, listCoverPaths, parseBackup } from './backup';
 import { BackupError } from './backup-error';
@@ -81,7 +74,10 @@ function extractEntries(archive: Uint8Array, paths: readonly string[]): Unzipped
 /** A truncated archive has lost its directory, but still starts with its first entry. */
 function createUnreadableError(archive: Uint8Array, cause?: unknown): BackupError {
   const firstName = archive.subarray(FIRST_NAME_OFFSET, FIRST_NAME_OFFSET + LIBRARY_PATH.length);
-  return new BackupError(strFromU8(firstName, true) === LIBRARY_PATH ? 'damaged' : 'notBackup', cause);
+  return new BackupError(
+    strFromU8(firstName, true) === LIBRARY_PATH ? 'damaged' : 'notBackup',
+    cause,
+  );
 }
 
 /** `unzipSync` does not verify the ZIP format's own CRC-32 values, so the archive lists them. */

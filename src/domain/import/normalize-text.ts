@@ -5,7 +5,11 @@ const MAX_EXCERPT_LENGTH = 40;
 /** Trims `text`, collapses its whitespace, and composes its accents. */
 export function normalizeText(text: string): string {
   if (!NEEDS_NORMALIZATION_PATTERN.test(text)) return text.trim();
-  return text.replace(/[\0\u200b]/g, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+  return text
+    .replace(/[\0\u200b]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
 }
 
 /** Returns the key by which column names and statuses are compared: `To-Read` gives `toread`. */

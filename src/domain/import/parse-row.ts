@@ -11,7 +11,7 @@ import type { ImportField } from './import-fields';
 import { normalizeText } from './normalize-text';
 import type { ParsedBook, ParsedRow } from './parsed-row';
 import { buildReads, type DateRange, readDateRanges } from './read-history';
-import type { TableRow } from './read-table';
+import type { ImportTable, TableRow } from './read-table';
 import { type ParseContext, RowReader } from './row-reader';
 import type { BookStatus } from '../books/book';
 
@@ -22,7 +22,7 @@ export function parseRow(row: TableRow, context: ParseContext): ParsedRow {
   const reader = new RowReader(row, context);
   const title = normalizeText(reader.getText('title'));
   const authors = readAuthors(reader);
-  const cause = findFailureCause(row, context.table.header.length, title, authors);
+  const cause = findFailureCause(row, context.table, title, authors);
   return cause === null
     ? readBookRow(reader, row.rowNumber, title, authors)
     : { kind: 'failure', rowNumber: row.rowNumber, title, cause };
@@ -30,17 +30,18 @@ export function parseRow(row: TableRow, context: ParseContext): ParsedRow {
 
 function findFailureCause(
   { cells }: TableRow,
-  columnCount: number,
+  { header, format }: ImportTable,
   title: string,
   authors: readonly string[],
 ): string | null {
   if (title === '') return 'It has no title';
-  if (authors.length === 0 && TOTAL_PATTERN.test(title)) return "It's a total, not a book";
+  const isTotal = !format.isVerbatim && authors.length === 0 && TOTAL_PATTERN.test(title);
+  if (isTotal) return "It's a total, not a book";
   if (hasEncodingError(title) || authors.some(hasEncodingError)) {
     return `Its title or author has unreadable letters. ${ENCODING_ADVICE}`;
   }
   // An unquoted delimiter has shifted the cells, so none can be trusted.
-  if (cells.length > columnCount && cells.slice(columnCount).join('').trim() !== '') {
+  if (cells.length > header.length && cells.slice(header.length).join('').trim() !== '') {
     return 'It has more cells than there are columns. Put text with a separator in quotation marks';
   }
   return null;
@@ -115,7 +116,9 @@ function readTitleAndSeries(
 }
 
 function readUncheckedIsbn(reader: RowReader): string | null {
-  const results = [reader.getText('isbn13'), reader.getText('fallbackIsbn')].map(parseUncheckedIsbn);
+  const results = [reader.getText('isbn13'), reader.getText('fallbackIsbn')].map(
+    parseUncheckedIsbn,
+  );
   return results.find((result) => typeof result === 'string') ?? null;
 }
 

@@ -1,5 +1,6 @@
 import { DuplicateIndex } from './duplicate-index';
 import type { ParsedBook, ParsedRow, RowIssue } from './parsed-row';
+import type { SourceFormat } from './source-formats';
 import type { Book } from '../books/book';
 
 /** Each parsed row is in exactly one of `newRows`, `duplicates` and `failures`. */
@@ -12,9 +13,9 @@ export interface ImportPlan {
   warnings: RowIssue[];
 }
 
-export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Book[]): ImportPlan {
+export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Book[], format: SourceFormat): ImportPlan {
   const bookRows = rows.filter((row) => row.kind === 'book');
-  const originalByRow = findOriginals(bookRows, libraryBooks);
+  const originalByRow = findOriginals(bookRows, libraryBooks, format);
 
   const newRows = new Set<ParsedBook>();
   const duplicates: RowIssue[] = [];
@@ -46,6 +47,7 @@ export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Bo
 function findOriginals(
   rows: readonly ParsedBook[],
   libraryBooks: readonly Book[],
+  { isVerbatim }: SourceFormat,
 ): Map<ParsedBook, Book | ParsedBook> {
   const index = new DuplicateIndex<Book | ParsedBook>();
   libraryBooks.forEach((book) => index.addEntry(book));
@@ -54,8 +56,9 @@ function findOriginals(
   const otherRows = rows.filter(({ status }) => status !== 'finished');
   for (const row of finishedRows.concat(otherRows)) {
     const original = index.findByIsbn(row.uncheckedIsbn13) ?? index.findDuplicate(row);
-    if (original === undefined) index.addEntry(row);
-    else originalByRow.set(row, original);
+    if (original !== undefined) originalByRow.set(row, original);
+    // A book repeated in Foxleaf's own export is a second copy that the reader chose to add.
+    else if (!isVerbatim) index.addEntry(row);
   }
   return originalByRow;
 }

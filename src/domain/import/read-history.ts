@@ -29,7 +29,10 @@ export function readDateRanges(reader: RowReader): DateRange[] {
   if (startedOn !== null && endedOn !== null && startedOn > endedOn) {
     // The start date belongs to a later read than the finish date.
     ranges.push({ startedOn: null, endedOn }, { startedOn, endedOn: null });
-  } else if ((startedOn ?? endedOn) !== null && !ranges.some((range) => range.endedOn === endedOn)) {
+  } else if (
+    (startedOn ?? endedOn) !== null &&
+    !ranges.some((range) => range.endedOn === endedOn)
+  ) {
     ranges.push({ startedOn, endedOn });
   }
   return table.format.isVerbatim || ranges.length < 2 ? ranges : ranges.sort(compareRanges);
@@ -59,7 +62,8 @@ export function buildReads(
   for (let index = 0; index < undatedCount; index += 1) {
     reads.unshift(createRead(UNDATED_RANGE, 'finished'));
   }
-  if (currentOutcome !== null) reads.push(createRead(currentRange ?? UNDATED_RANGE, currentOutcome));
+  if (currentOutcome !== null)
+    reads.push(createRead(currentRange ?? UNDATED_RANGE, currentOutcome));
   return reads;
 }
 

@@ -46,7 +46,7 @@ export function describeRestoreError(error: Error): ErrorText {
   return error instanceof IncompleteRestoreError
     ? {
         title: "The restore isn't finished",
-        message: `A copy of your earlier library is safe. ${LOW_SPACE_ADVICE}`,
+        message: `A copy of your earlier library is safe. ${LOW_SPACE_ADVICE} Foxleaf also tries each time it starts.`,
       }
     : { title: 'Nothing was restored', message: `Your library is unchanged. ${LOW_SPACE_ADVICE}` };
 }

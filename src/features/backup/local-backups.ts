@@ -1,4 +1,9 @@
-import { type Backup, createBackup, parseBackup, type PortableLibrary } from '@/domain/backup/backup';
+import {
+  type Backup,
+  createBackup,
+  parseBackup,
+  type PortableLibrary,
+} from '@/domain/backup/backup';
 import {
   findReplacedBackups,
   formatLocalBackupName,
@@ -48,5 +53,8 @@ export async function saveDailyBackup(files: Files, library: PortableLibrary): P
   const replacedBackups = findReplacedBackups(previousBackups, library.books.length, today);
   if (replacedBackups === null) return;
   const newFileName = await writeLocalBackup(files, 'daily', library);
-  deleteLocalBackups(files, replacedBackups.filter(({ fileName }) => fileName !== newFileName));
+  deleteLocalBackups(
+    files,
+    replacedBackups.filter(({ fileName }) => fileName !== newFileName),
+  );
 }

@@ -30,6 +30,7 @@ export async function restoreArchive(
   files: Files,
   { backup, covers }: BackupArchive,
 ): Promise<void> {
+  const isRetry = hasPendingRestore(files);
   await copyCurrentLibrary(store, files);
   for (const [coverPath, bytes] of Object.entries(covers)) {
     // A cover's name is never reused. The replaced library's covers stay, for its copy.
@@ -37,6 +38,8 @@ export async function restoreArchive(
   }
   await files.writeText(PENDING_RESTORE_PATH, JSON.stringify(backup));
   applyPendingRestore(store, files, backup);
+  // Copies of a partly restored library must not displace the copy of the original.
+  if (isRetry) return;
   deleteLocalBackups(files, listLocalBackups(files, 'before-restore').slice(LOCAL_BACKUP_LIMIT));
 }
 

@@ -49,7 +49,7 @@ export function* importInSteps(
     yield parsedRows.length / table.rows.length / 2;
   }
 
-  const { newRows, ...issues } = planImport(parsedRows, store.getState().books);
+  const { newRows, ...issues } = planImport(parsedRows, store.getState().books, table.format);
   const shelfTags = tags.slice(0, choices.shelfLimit).map(({ name }) => name);
   const records = buildImportRecords(newRows, shelfTags, store.getState(), context);
   const bookIds: string[] = [];

@@ -12,7 +12,15 @@ const STATUS_VALUES: Record<BookStatus, string[]> = {
   tbr: [...TO_READ_VALUES, 'unread', 'not begun', 'tbr', 'to be read'],
   reading: ['currently reading', 'reading', 'in progress', 'paused'],
   finished: ['read', 'finished', 'already read', 'completed', UNOWNED_VALUE],
-  dnf: ['did not finish', 'dnf', 'abandoned', 'dropped', 'wont finish', 'stopped', 'stopped reading'],
+  dnf: [
+    'did not finish',
+    'dnf',
+    'abandoned',
+    'dropped',
+    'wont finish',
+    'stopped',
+    'stopped reading',
+  ],
 };
 
 const STATUS_BY_KEY = new Map(

@@ -43,7 +43,8 @@ export function useDailyBackup(isEnabled: boolean): void {
       if (!backupDates.includes(today)) saveBackup();
     }, START_DELAY_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background' && store.getState().books !== lastSeenBooks.current) saveBackup();
+      if (appState === 'background' && store.getState().books !== lastSeenBooks.current)
+        saveBackup();
     });
     return () => {
       clearTimeout(timeoutId);

@@ -1,6 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { assertArchiveSize, type BackupArchive, unpackArchive } from '@/domain/backup/backup-archive';
+import {
+  assertArchiveSize,
+  type BackupArchive,
+  unpackArchive,
+} from '@/domain/backup/backup-archive';
 import type { LocalBackup } from '@/domain/backup/local-backup';
 import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 import { useServices } from '@/providers/services-context';

@@ -24,7 +24,9 @@ export function useRestoreArchive(): UseMutationResult<void, Error, BackupArchiv
     onSuccess: () => {
       markResolved();
       const bookCount = store.getState().books.length;
-      showSuccessToast('Library restored', { message: `It has ${formatCount(bookCount, 'book')}.` });
+      showSuccessToast('Library restored', {
+        message: `It has ${formatCount(bookCount, 'book')}.`,
+      });
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: LOCAL_BACKUPS_KEY }),
     gcTime: 0,

@@ -15,18 +15,18 @@ import { FileNotices } from './file-notices';
 import { QuestionSection } from './question-section';
 import { SampleSection } from './sample-section';
 import { ShelfSection } from './shelf-section';
-import { type ImportDraft, useImportDraft } from '../hooks/use-import-draft';
+import type { ImportDraft } from '../hooks/use-import-draft';
 import type { PickedTable } from '../hooks/use-pick-table';
 
 interface ImportPreviewProps {
   picked: PickedTable;
+  draft: ImportDraft;
   onPickFile: () => void;
   onImport: (request: ImportRequest) => void;
 }
 
-export function ImportPreview({ picked, onPickFile, onImport }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ picked, draft, onPickFile, onImport }: ImportPreviewProps): ReactNode {
   const isTwoPane = useIsTwoPane();
-  const draft = useImportDraft(picked.table);
   const { table, choices, analysis } = draft;
   const hasTitleColumn = table.mapping.title !== undefined;
   const missingAnswer = describeMissingAnswer(draft);

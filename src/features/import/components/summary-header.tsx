@@ -22,9 +22,24 @@ export function SummaryHeader({ result, onRetry }: SummaryHeaderProps): ReactNod
     <>
       <FoxHeading {...describeOutcome(result)} />
       <Row gap="sm" align="stretch">
-        <CountTile label="added" count={addedBookIds.length} icon="library" gradient={GRADIENTS.green} />
-        <CountTile label="skipped" count={duplicates.length} icon="copy" gradient={GRADIENTS.blue} />
-        <CountTile label="failed" count={failures.length} icon="alert-circle" gradient={GRADIENTS.orange} />
+        <CountTile
+          label="added"
+          count={addedBookIds.length}
+          icon="library"
+          gradient={GRADIENTS.green}
+        />
+        <CountTile
+          label="skipped"
+          count={duplicates.length}
+          icon="copy"
+          gradient={GRADIENTS.blue}
+        />
+        <CountTile
+          label="failed"
+          count={failures.length}
+          icon="alert-circle"
+          gradient={GRADIENTS.orange}
+        />
       </Row>
       {unsavedCount > 0 && (
         <Notice

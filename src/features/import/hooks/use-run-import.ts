@@ -5,7 +5,11 @@ import { playHaptic } from '@/lib/haptics';
 import { showErrorToast } from '@/lib/toast';
 import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 import { useLibraryStore } from '@/providers/library-provider';
-import { importInSteps, type ImportRequest, type ImportResult } from '@/store/actions/import-actions';
+import {
+  importInSteps,
+  type ImportRequest,
+  type ImportResult,
+} from '@/store/actions/import-actions';
 
 const IMPORT_KEY = ['import'];
 

@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import { packArchive, unpackArchive } from '@/domain/backup/backup-archive';
+import { MS_PER_MINUTE } from '@/domain/local-date';
+import { buildArchive } from '@test/builders/backup';
+import { buildBook } from '@test/builders/book';
+import { advanceTime } from '@test/device-events';
+import { openBackupScreen, pickBackupFile } from '@test/journeys/transfer';
+import { renderApp } from '@test/render-app';
+import { pressButton } from '@test/user-actions';
+
+const CURRENT_BOOKS = [buildBook()];
+const BACKUP_BOOKS = [buildBook({ title: 'Emma' }), buildBook({ title: 'Kim' })];
+const BACKUP_BYTES = packArchive(buildArchive({ books: BACKUP_BOOKS }));
+
+describe('export', () => {
+  it('shares a full backup and records when', async () => {
+    const { services } = await renderApp({ books: CURRENT_BOOKS });
+    await openBackupScreen();
+
+    await pressButton('Save a full backup');
+
+    expect(await screen.findByText('Last backup: Today, 15:00')).toBeOnTheScreen();
+    const bytes = services.shareSheet.sharedFiles[0]?.content as Uint8Array;
+    expect(unpackArchive(bytes).backup.books).toEqual(CURRENT_BOOKS);
+  });
+
+  it('records no backup when sharing fails', async () => {
+    const { services, readLibrary } = await renderApp({ books: CURRENT_BOOKS });
+    jest.spyOn(services.shareSheet, 'shareFile').mockRejectedValue(new Error('No space left'));
+    await openBackupScreen();
+
+    await pressButton('Save a full backup');
+
+    expect(await screen.findByText("The backup wasn't saved")).toBeOnTheScreen();
+    expect(readLibrary().lastExportedAt).toBeNull();
+  });
+
+  it('shares the books as CSV', async () => {
+    const { services } = await renderApp({ books: CURRENT_BOOKS });
+    await openBackupScreen();
+
+    await pressButton('Books as CSV');
+    await advanceTime(0);
+
+    expect(services.shareSheet.sharedFiles).toMatchObject([
+      { name: 'foxleaf-library-2026-10-09.csv', content: expect.stringContaining('Salt Roads') },
+    ]);
+  });
+});
+
+describe('restore', () => {
+  it('shows what a backup holds before it changes anything', async () => {
+    const { services, readLibrary } = await renderApp({ books: CURRENT_BOOKS });
+
+    await pickBackupFile(services, BACKUP_BYTES);
+
+    expect(await screen.findByLabelText('Books: 1 now, 2 in the backup')).toBeOnTheScreen();
+    expect(readLibrary().books).toEqual(CURRENT_BOOKS);
+  });
+
+  it('replaces the library after confirmation', async () => {
+    const { services, readLibrary } = await renderApp({ books: CURRENT_BOOKS });
+    await pickBackupFile(services, BACKUP_BYTES);
+
+    await pressButton('Restore library');
+
+    expect(await screen.findByText('Library restored')).toBeOnTheScreen();
+    expect(readLibrary().books).toEqual(BACKUP_BOOKS);
+  });
+
+  it('goes back to the library that a restore replaced', async () => {
+    const { services, readLibrary } = await renderApp({ books: CURRENT_BOOKS });
+    await pickBackupFile(services, BACKUP_BYTES);
+    await pressButton('Restore library');
+
+    await pressButton(/before a restore$/);
+    await pressButton('Restore library');
+
+    expect(await screen.findByText('It has 1 book.')).toBeOnTheScreen();
+    expect(readLibrary().books).toEqual(CURRENT_BOOKS);
+  });
+
+  it.each([
+    ['This backup is damaged', BACKUP_BYTES.slice(0, 200)],
+    ["This isn't a Foxleaf backup", 'Title,Author'],
+  ])('says "%s" and changes nothing', async (expectedText, content) => {
+    const { services, readLibrary } = await renderApp({ books: CURRENT_BOOKS });
+
+    await pickBackupFile(services, content);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(readLibrary().books).toEqual(CURRENT_BOOKS);
+  });
+
+  it('refuses an oversized file without reading it', async () => {
+    const { services } = await renderApp();
+
+    await pickBackupFile(services, BACKUP_BYTES, 2 ** 30);
+
+    expect(await screen.findByText('This file holds over 250 MB')).toBeOnTheScreen();
+    expect(services.filePicker.readCount).toBe(0);
+  });
+
+  it('completes an interrupted restore at the next launch', async () => {
+    const { services, readLibrary, restartApp } = await renderApp({ books: CURRENT_BOOKS });
+    await pickBackupFile(services, BACKUP_BYTES);
+    services.storage.failAfterWrites(3);
+    await pressButton('Restore library');
+    await screen.findByText("The restore isn't finished");
+    services.storage.failAfterWrites(Infinity);
+
+    await restartApp(MS_PER_MINUTE);
+
+    expect(readLibrary().books).toEqual(BACKUP_BOOKS);
+  });
+
+  it('says at launch when an interrupted restore still cannot finish', async () => {
+    const { services, restartApp } = await renderApp({ books: CURRENT_BOOKS });
+    await pickBackupFile(services, BACKUP_BYTES);
+    services.storage.failAfterWrites(3);
+    await pressButton('Restore library');
+    await screen.findByText("The restore isn't finished");
+
+    await restartApp(MS_PER_MINUTE);
+
+    expect(await screen.findByText("Your restore isn't finished")).toBeOnTheScreen();
+  });
+});
