@@ -24,7 +24,12 @@ test('start, refusal and manual mapping', async ({ page }) => {
   await pickFile(page, 'Choose a file', 'receipt.pdf', '%PDF-1.7');
   await page.getByText("This file isn't a table").waitFor();
   await captureScreen(page, 'import-refused');
-  await pickFile(page, 'Choose another file', 'bücher.csv', 'Titel;Autor\nMomo;Michael Ende\nこころ;夏目漱石');
+  await pickFile(
+    page,
+    'Choose another file',
+    'bücher.csv',
+    'Titel;Autor\nMomo;Michael Ende\nこころ;夏目漱石',
+  );
   await page.getByText('This file has no title column').waitFor();
   await captureScreen(page, 'import-no-title-column');
   await pressButton(page, 'Title: Choose');
@@ -34,7 +39,12 @@ test('start, refusal and manual mapping', async ({ page }) => {
 test('preview and summary', async ({ page }) => {
   const text = readFixtureText('import/goodreads-31-columns.csv');
   await openImport(page);
-  await pickFile(page, 'Choose a file', 'goodreads_library_export.csv', `${text}1,Stoner,John Williams`);
+  await pickFile(
+    page,
+    'Choose a file',
+    'goodreads_library_export.csv',
+    `${text}1,Stoner,John Williams`,
+  );
   await page.getByText('Before you import').waitFor();
   await captureScreen(page, 'import-preview');
   await page.getByRole('button', { name: 'Status: Exclusive Shelf' }).scrollIntoViewIfNeeded();
@@ -48,14 +58,22 @@ test('preview and summary', async ({ page }) => {
 
 test('failed rows and warnings', async ({ page }) => {
   await openImport(page);
-  await pickFile(page, 'Choose a file', 'books.csv', readFixtureBytes('import/generic-invalid-values.csv'));
+  await pickFile(
+    page,
+    'Choose a file',
+    'books.csv',
+    readFixtureBytes('import/generic-invalid-values.csv'),
+  );
   await runImport(page);
   await pressControl(page, 'tab', /^Warnings/);
   await captureScreen(page, 'import-summary-warnings');
 });
 
 test('many tags, ambiguous dates and progress', async ({ page }) => {
-  const rows = Array.from({ length: 10_000 }, (_, index) => `Book ${index},3/4/2021,tag ${index % 300}`);
+  const rows = Array.from(
+    { length: 10_000 },
+    (_, index) => `Book ${index},3/4/2021,tag ${index % 300}`,
+  );
   await openImport(page);
   await pickFile(page, 'Choose a file', 'books.csv', ['Title,Date Read,Tags', ...rows].join('\n'));
   await page.getByText('How are the dates written?').waitFor();
@@ -64,7 +82,8 @@ test('many tags, ambiguous dates and progress', async ({ page }) => {
   // Slows the import's steps, so that it is still running at the capture.
   await page.evaluate(() => {
     const scheduleTimeout = window.setTimeout;
-    const setTimeout = (handler: TimerHandler, delayMs = 0) => scheduleTimeout(handler, delayMs || 1000);
+    const setTimeout = (handler: TimerHandler, delayMs = 0) =>
+      scheduleTimeout(handler, delayMs || 1000);
     Object.assign(window, { setTimeout });
   });
   await pressButton(page, 'Import 10,000 rows');

@@ -12,5 +12,7 @@ export async function pickFile(
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   const buffer = Buffer.from(content);
-  await (await fileChooser).setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer });
+  await (
+    await fileChooser
+  ).setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer });
 }

@@ -17,8 +17,14 @@ export const bookArbitrary = fc
       pageCount: fc.option(fc.integer({ min: 1, max: 2000 })),
       rating: fc.option(fc.integer({ min: 1, max: 10 }).map((halfStarCount) => halfStarCount / 2)),
       coverUri: fc.option(fc.uuid().map((id) => `covers/${id}.jpg`)),
-      quotes: fc.array(textArbitrary.map((text) => buildQuote({ text })), { maxLength: 3 }),
-      sessions: fc.array(fc.nat(600).map((minutes) => buildSession({ minutes })), { maxLength: 3 }),
+      quotes: fc.array(
+        textArbitrary.map((text) => buildQuote({ text })),
+        { maxLength: 3 },
+      ),
+      sessions: fc.array(
+        fc.nat(600).map((minutes) => buildSession({ minutes })),
+        { maxLength: 3 },
+      ),
     },
     { noNullPrototype: true },
   )

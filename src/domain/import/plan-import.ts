@@ -13,7 +13,11 @@ export interface ImportPlan {
   warnings: RowIssue[];
 }
 
-export function planImport(rows: readonly ParsedRow[], libraryBooks: readonly Book[], format: SourceFormat): ImportPlan {
+export function planImport(
+  rows: readonly ParsedRow[],
+  libraryBooks: readonly Book[],
+  format: SourceFormat,
+): ImportPlan {
   const bookRows = rows.filter((row) => row.kind === 'book');
   const originalByRow = findOriginals(bookRows, libraryBooks, format);
 

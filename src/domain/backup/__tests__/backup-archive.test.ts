@@ -34,7 +34,12 @@ it('unpacks the records and covers that it packed', () => {
 
 it('holds no entitlement or share link', () => {
   const timestamp = NOW.toISOString();
-  const entitlement = { pro: true, purchasedAt: timestamp, lastVerified: timestamp, lastFailure: null };
+  const entitlement = {
+    pro: true,
+    purchasedAt: timestamp,
+    lastVerified: timestamp,
+    lastFailure: null,
+  };
 
   const entries = unzipSync(packArchive(buildArchive({ entitlement })));
 
@@ -48,8 +53,19 @@ it.each([
   ["another app's library.json", zipSync({ 'library.json': strToU8('{}') }), 'notBackup'],
   ['a truncated archive', packArchive(ARCHIVE).slice(0, -30), 'damaged'],
   ['an altered cover', replaceEntries({ [COVER_PATH]: new Uint8Array([1, 2, 4]) }), 'damaged'],
-  ['a newer version', replaceEntries({ 'library.json': strToU8(serializeBackup({ version: 2 })) }), 'newerVersion'],
-  ['an entry that inflates to 1 GB', declareLibrarySize(replaceEntries({ 'library.json': [new Uint8Array(2 ** 20), { level: 0 }] }), 2 ** 30), 'tooLarge'],
+  [
+    'a newer version',
+    replaceEntries({ 'library.json': strToU8(serializeBackup({ version: 2 })) }),
+    'newerVersion',
+  ],
+  [
+    'an entry that inflates to 1 GB',
+    declareLibrarySize(
+      replaceEntries({ 'library.json': [new Uint8Array(2 ** 20), { level: 0 }] }),
+      2 ** 30,
+    ),
+    'tooLarge',
+  ],
 ])('rejects %s', (_description, bytes, expectedCode) => {
   expect(() => unpackArchive(bytes)).toThrow(expectedCode);
 });
@@ -60,14 +76,19 @@ it('extracts no entry that a book does not name', () => {
   expect(Object.keys(unpackArchive(bytes).covers)).toEqual([COVER_PATH]);
 });
 
-it.each(['covers/../mmkv/foxleaf', 'covers/..', 'covers/', 'backups', '/covers/a.jpg', 'covers/%2e%2e', ''])(
-  'rejects the coverUri "%s"',
-  (coverUri) => {
-    const text = serializeBackup({ books: [buildBook({ coverUri })] });
+it.each([
+  'covers/../mmkv/foxleaf',
+  'covers/..',
+  'covers/',
+  'backups',
+  '/covers/a.jpg',
+  'covers/%2e%2e',
+  '',
+])('rejects the coverUri "%s"', (coverUri) => {
+  const text = serializeBackup({ books: [buildBook({ coverUri })] });
 
-    expect(() => parseBackup(text)).toThrow('damaged');
-  },
-);
+  expect(() => parseBackup(text)).toThrow('damaged');
+});
 
 it.each([
   ['an invalid last book', { books: [buildBook(), buildBook({ rating: 9 })] }],

@@ -25,7 +25,11 @@ function describeBooks({ books, series, shelves }: PortableLibrary) {
     state: [book.status, book.rating, book.owned, book.format, toLocalDate(new Date(book.addedAt))],
     series: [series.find(({ id }) => id === book.seriesId)?.name, book.seriesNumber],
     shelves: book.shelfIds.map((shelfId) => shelves.find(({ id }) => id === shelfId)?.name),
-    reads: book.readThroughs.map(({ startedOn, endedOn, outcome }) => [startedOn, endedOn, outcome]),
+    reads: book.readThroughs.map(({ startedOn, endedOn, outcome }) => [
+      startedOn,
+      endedOn,
+      outcome,
+    ]),
     notes: book.notes.map(({ body }) => body).join('\n\n'),
   }));
 }
@@ -37,9 +41,13 @@ function exportAndImport(library: PortableLibrary) {
 }
 
 it("starts with Goodreads' columns", () => {
-  const [goodreadsHeader] = readFixtureText('import/goodreads-24-columns-series.csv').split(/\r?\n/);
+  const [goodreadsHeader] = readFixtureText('import/goodreads-24-columns-series.csv').split(
+    /\r?\n/,
+  );
 
-  expect(exportLibraryCsv(buildLibrary({ books: [buildBook()] }))).toContain(`\ufeff${goodreadsHeader},`);
+  expect(exportLibraryCsv(buildLibrary({ books: [buildBook()] }))).toContain(
+    `\ufeff${goodreadsHeader},`,
+  );
 });
 
 it('reads the sample library back to the same books', () => {
@@ -53,7 +61,10 @@ it.each<[string, Partial<Book>]>([
   ['an apostrophe before a formula', { title: "'=1+1" }],
   ['a title that looks like a series', { title: 'Poems (Penguin, #1)' }],
   ['a title that looks like a total', { title: 'Total', authors: [] }],
-  ['commas and roles in its authors', { authors: ['King, Jr.', 'Lem, S.', 'A. Bell (Translator)'] }],
+  [
+    'commas and roles in its authors',
+    { authors: ['King, Jr.', 'Lem, S.', 'A. Bell (Translator)'] },
+  ],
   ['no copy owned', { owned: false }],
   [
     'an abandoned read after a finished one',
@@ -79,17 +90,25 @@ it('reads back two copies of a book', () => {
 it('reads back any punctuation in a title, author or mood', () => {
   const textArbitrary = fc.stringMatching(/^[a=+\-@'",;|(#1)]{1,4}( [a="',]{1,3})?$/);
   const listArbitrary = fc.uniqueArray(textArbitrary, { maxLength: 3 });
-  const property = fc.property(textArbitrary, listArbitrary, listArbitrary, (title, authors, moods) => {
-    const library = buildLibrary({ books: [buildBook({ title, authors, moods })] });
+  const property = fc.property(
+    textArbitrary,
+    listArbitrary,
+    listArbitrary,
+    (title, authors, moods) => {
+      const library = buildLibrary({ books: [buildBook({ title, authors, moods })] });
 
-    expect(describeBooks(exportAndImport(library))).toEqual(describeBooks(library));
-  });
+      expect(describeBooks(exportAndImport(library))).toEqual(describeBooks(library));
+    },
+  );
 
   fc.assert(property, { seed: 3, numRuns: 200 });
 });
 
-it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps the title %s as text in a spreadsheet', (title) => {
-  const csv = exportLibraryCsv(buildLibrary({ books: [buildBook({ title })] }));
+it.each(['=1+1', '+1', '-1', '@SUM(A1)'])(
+  'keeps the title %s as text in a spreadsheet',
+  (title) => {
+    const csv = exportLibraryCsv(buildLibrary({ books: [buildBook({ title })] }));
 
-  expect(Papa.parse(csv, { header: true }).data).toMatchObject([{ Title: `'${title}` }]);
-});
+    expect(Papa.parse(csv, { header: true }).data).toMatchObject([{ Title: `'${title}` }]);
+  },
+);

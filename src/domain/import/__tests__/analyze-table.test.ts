@@ -8,7 +8,10 @@ function analyzeText(text: string) {
 it('takes the date order from another column', () => {
   const analysis = analyzeText('Title,Date Read,Date Added\nEmma,3/4/2024,25/1/2020');
 
-  expect(analysis).toMatchObject({ ambiguousDate: null, defaultChoices: { dateOrder: 'day-first' } });
+  expect(analysis).toMatchObject({
+    ambiguousDate: null,
+    defaultChoices: { dateOrder: 'day-first' },
+  });
 });
 
 it.each([

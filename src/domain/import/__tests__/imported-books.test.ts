@@ -18,7 +18,11 @@ function importFixtureBook(fileName: string, title: string) {
 
 describe('reading history', () => {
   it.each([
-    ['storygraph.csv', 'This Is How You Lose the Time War', ['2022-02-01 2022-02-09 finished', '2024-03-02 2024-03-17 finished']],
+    [
+      'storygraph.csv',
+      'This Is How You Lose the Time War',
+      ['2022-02-01 2022-02-09 finished', '2024-03-02 2024-03-17 finished'],
+    ],
     ['storygraph.csv', 'Homegoing', ['2025-01-06 null inProgress']],
     ['storygraph.csv', 'The Luminaries', ['2023-01-02 2023-02-11 dnf']],
     ['goodreads-31-columns.csv', 'Middlemarch', ['null null finished', 'null 2019-12-31 finished']],
@@ -30,7 +34,9 @@ describe('reading history', () => {
     const book = importFixtureBook(fileName, title);
 
     expect(
-      book?.readThroughs.map(({ startedOn, endedOn, outcome }) => `${startedOn} ${endedOn} ${outcome}`),
+      book?.readThroughs.map(
+        ({ startedOn, endedOn, outcome }) => `${startedOn} ${endedOn} ${outcome}`,
+      ),
     ).toEqual(expectedReads);
   });
 
@@ -81,7 +87,9 @@ describe('details', () => {
   ])('fails the row %s', (row, expectedCause) => {
     const { failures } = importLibrary(`Title,Author\n${row}`);
 
-    expect(failures).toMatchObject([{ rowNumber: 2, cause: expect.stringContaining(expectedCause) }]);
+    expect(failures).toMatchObject([
+      { rowNumber: 2, cause: expect.stringContaining(expectedCause) },
+    ]);
   });
 });
 

@@ -15,7 +15,12 @@ import { FakeFiles } from '@test/fakes/fake-files';
 
 import { createArchive } from '../create-archive';
 import { listLocalBackups, readLocalBackup } from '../local-backups';
-import { hasPendingRestore, IncompleteRestoreError, restoreArchive, resumeRestore } from '../restore-archive';
+import {
+  hasPendingRestore,
+  IncompleteRestoreError,
+  restoreArchive,
+  resumeRestore,
+} from '../restore-archive';
 
 const CURRENT_LIBRARY = { books: [buildBook({ title: 'Emma' }), buildBook({ title: 'Kim' })] };
 const ARCHIVE = buildArchive(
@@ -40,7 +45,9 @@ it('restores any library, with its covers, on a phone that has other books', asy
     await restoreArchive(newPhone.store, newPhone.files, unpackArchive(bytes));
 
     expect(loadLibrary(newPhone.storage)).toEqual(loadLibrary(oldPhone.storage));
-    expect(await Promise.all(coverPaths.map((path) => newPhone.files.readText(path)))).toEqual(coverPaths);
+    expect(await Promise.all(coverPaths.map((path) => newPhone.files.readText(path)))).toEqual(
+      coverPaths,
+    );
   });
 
   await fc.assert(property, { seed: 3, numRuns: 50 });
@@ -48,7 +55,12 @@ it('restores any library, with its covers, on a phone that has other books', asy
 
 it("keeps this phone's entitlement", async () => {
   const timestamp = NOW.toISOString();
-  const entitlement = { pro: true, purchasedAt: timestamp, lastVerified: timestamp, lastFailure: null };
+  const entitlement = {
+    pro: true,
+    purchasedAt: timestamp,
+    lastVerified: timestamp,
+    lastFailure: null,
+  };
   const { store, storage } = createTestStore({ entitlement });
 
   await restoreArchive(store, new FakeFiles(), ARCHIVE);
@@ -71,30 +83,36 @@ it.each([0, 1, 2])('changes nothing when file write %i fails', async (writeIndex
 // The merged series and shelves, two new books, two removals, and then each record.
 const STORAGE_WRITE_COUNT = 6 + Object.keys(ARCHIVE.backup.records).length;
 
-describe.each([...Array(STORAGE_WRITE_COUNT).keys()])('when storage write %i fails', (writeIndex) => {
-  async function restoreWithFailure() {
-    const { store, storage } = createTestStore(CURRENT_LIBRARY);
-    const files = new FakeFiles();
-    storage.failAfterWrites(writeIndex);
-    await expect(restoreArchive(store, files, ARCHIVE)).rejects.toThrow(IncompleteRestoreError);
-    storage.failAfterWrites(Infinity);
-    return { storage, files };
-  }
+describe.each([...Array(STORAGE_WRITE_COUNT).keys()])(
+  'when storage write %i fails',
+  (writeIndex) => {
+    async function restoreWithFailure() {
+      const { store, storage } = createTestStore(CURRENT_LIBRARY);
+      const files = new FakeFiles();
+      storage.failAfterWrites(writeIndex);
+      await expect(restoreArchive(store, files, ARCHIVE)).rejects.toThrow(IncompleteRestoreError);
+      storage.failAfterWrites(Infinity);
+      return { storage, files };
+    }
 
-  it('has a copy of the whole earlier library', async () => {
-    const { files } = await restoreWithFailure();
+    it('has a copy of the whole earlier library', async () => {
+      const { files } = await restoreWithFailure();
 
-    const copy = await readLocalBackup(files, listLocalBackups(files, 'before-restore')[0]!);
+      const copy = await readLocalBackup(files, listLocalBackups(files, 'before-restore')[0]!);
 
-    expect(copy).toEqual({ ...buildArchive(CURRENT_LIBRARY).backup, createdAt: expect.any(String) });
-  });
+      expect(copy).toEqual({
+        ...buildArchive(CURRENT_LIBRARY).backup,
+        createdAt: expect.any(String),
+      });
+    });
 
-  it('completes the restore at the next launch', async () => {
-    const { storage, files } = await restoreWithFailure();
+    it('completes the restore at the next launch', async () => {
+      const { storage, files } = await restoreWithFailure();
 
-    await resumeRestore(createLibraryStore(storage, createTestId), files);
+      await resumeRestore(createLibraryStore(storage, createTestId), files);
 
-    expect(readStoredBackup(storage)).toEqual(ARCHIVE.backup);
-    expect(hasPendingRestore(files)).toBe(false);
-  });
-});
+      expect(readStoredBackup(storage)).toEqual(ARCHIVE.backup);
+      expect(hasPendingRestore(files)).toBe(false);
+    });
+  },
+);

@@ -15,7 +15,7 @@ export function EarnedBadges({ codes }: { codes: readonly BadgeCode[] }): ReactN
         <Row gap="xl" justify="center" isWrapping>
           {codes.map((code) => (
             <Column key={code} gap="xs" align="center">
-              <BadgeMedal code={code} finish="standard" isLocked={false} size={60} />
+              <BadgeMedal code={code} size={60} />
               <Text variant="footnote">{BADGE_RULES[code].name}</Text>
             </Column>
           ))}

@@ -25,5 +25,7 @@ export function FileImport({ picked, onPickFile }: FileImportProps): ReactNode {
 
   if (progress !== null) return <ImportProgress fraction={progress} />;
   if (result) return <ImportSummary result={result} onReturnToPreview={clearResult} />;
-  return <ImportPreview picked={picked} draft={draft} onPickFile={onPickFile} onImport={startImport} />;
+  return (
+    <ImportPreview picked={picked} draft={draft} onPickFile={onPickFile} onImport={startImport} />
+  );
 }

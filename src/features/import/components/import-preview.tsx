@@ -25,7 +25,12 @@ interface ImportPreviewProps {
   onImport: (request: ImportRequest) => void;
 }
 
-export function ImportPreview({ picked, draft, onPickFile, onImport }: ImportPreviewProps): ReactNode {
+export function ImportPreview({
+  picked,
+  draft,
+  onPickFile,
+  onImport,
+}: ImportPreviewProps): ReactNode {
   const isTwoPane = useIsTwoPane();
   const { table, choices, analysis } = draft;
   const hasTitleColumn = table.mapping.title !== undefined;
