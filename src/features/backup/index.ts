@@ -5,6 +5,7 @@ import { BackupScreen } from './screens/backup-screen';
 import { RecoveryScreen } from './screens/recovery-screen';
 
 export { useAutomaticBackup } from './hooks/use-automatic-backup';
+export { useLibraryHealth } from './hooks/use-library-health';
 
 export const backupScreens = {
   Backup: { screen: BackupScreen },
