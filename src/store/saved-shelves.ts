@@ -37,7 +37,10 @@ export function writeShelfCopy(storage: KeyValueStorage, code: string, copy: She
   const { books, etag, checkedAt } = copy;
   const summary = { bookCount: books.length, checkedAt, isRevoked: false };
   const shelves = readSavedShelves(storage);
-  storage.set(getSnapshotKey(code), JSON.stringify({ books, etag }));
+  const snapshotKey = getSnapshotKey(code);
+  const snapshotText = JSON.stringify({ books, etag });
+  // Most checks find no change, and MMKV appends every write to its file.
+  if (storage.getString(snapshotKey) !== snapshotText) storage.set(snapshotKey, snapshotText);
   if (shelves.some((shelf) => shelf.code === code)) updateSavedShelf(storage, code, summary);
   else writeSavedShelves(storage, [{ ...summary, code, name: '' }, ...shelves]);
 }

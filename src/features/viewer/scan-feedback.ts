@@ -17,7 +17,7 @@ export const SCAN_HEADINGS: Record<ScanResult['kind'], FoxHeadingProps> = {
     titleColor: 'primary',
     message: 'Best to pick another.',
   },
-  notFound: { pose: 'searching', title: 'Not found', message: "This edition isn't on their list." },
+  notFound: { pose: 'searching', title: 'Not found', message: "This ISBN isn't on their list." },
   notIsbn: {
     pose: 'searching',
     title: "This isn't a book barcode",

@@ -1,3 +1,4 @@
+import type { Book } from '@/domain/books/book';
 import type { ShareLink } from '@/domain/sharing/share-link';
 import { changesSnapshot } from '@/domain/sharing/snapshot';
 
@@ -56,10 +57,7 @@ export function markChangedShareLinks(store: LibraryStore, previousState: Librar
   const state = store.getState();
   if (state.shareLinks.length === 0 || state.books === previousState.books) return;
 
-  const candidateBooks = [
-    ...state.books.filter((book, index) => book !== previousState.books[index]),
-    ...previousState.books.filter((book, index) => book !== state.books[index]),
-  ];
+  const candidateBooks = listCandidateBooks(previousState, state);
   const changedLinks = state.shareLinks.filter(({ shelfIds }) =>
     candidateBooks.some(({ id }) =>
       changesSnapshot(selectBook(previousState, id), selectBook(state, id), shelfIds),
@@ -71,6 +69,14 @@ export function markChangedShareLinks(store: LibraryStore, previousState: Librar
     changedLinks.includes(link) ? { ...link, revision: link.revision + 1 } : link,
   );
   writeCachedRecord(store, 'shareLinks', nextLinks);
+}
+
+/** Lists every added, edited and deleted book, plus those whose index a deletion has shifted. */
+function listCandidateBooks(previousState: LibraryState, state: LibraryState): Book[] {
+  const writtenBooks = state.books.filter((book, index) => book !== previousState.books[index]);
+  if (state.bookIndexById === previousState.bookIndexById) return writtenBooks;
+  const deletedBooks = previousState.books.filter(({ id }) => !state.bookIndexById.has(id));
+  return [...deletedBooks, ...writtenBooks];
 }
 
 function applyChanges(

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { formatShareCode } from '@/domain/sharing/share-code';
 import { showApiErrorToast } from '@/lib/api/show-api-error-toast';
-import { showSuccessToast } from '@/lib/toast';
+import { showInfoToast, showSuccessToast } from '@/lib/toast';
 import { useConfirmation } from '@/providers/confirmation-context';
 import { useLibraryStore } from '@/providers/library-provider';
 import { markShareLinkRevoked } from '@/store/actions/share-link-actions';
@@ -26,8 +26,16 @@ export function useStopSharing(code: string): { stopSharing: () => void; isStopp
       showSuccessToast('Sharing stopped', { message: 'The list is deleted from our server.' });
       return queryClient.invalidateQueries({ queryKey: ACCOUNT_SHARES_QUERY_KEY });
     },
-    onError: (error, revokedCode): void =>
-      showApiErrorToast(error, () => revocation.mutate(revokedCode)),
+    onError: (error, revokedCode): void => {
+      const isPending = store
+        .getState()
+        .shareLinks.some((link) => link.code === revokedCode && link.revoked);
+      if (isPending)
+        showInfoToast('Not stopped yet', {
+          message: 'The link works until Foxleaf can tell the server.',
+        });
+      else showApiErrorToast(error, () => revocation.mutate(revokedCode));
+    },
   });
 
   function revokeLink(): void {

@@ -14,7 +14,7 @@ interface ImageSharingOptions {
   fileName: string;
 }
 
-interface ImageSharing {
+export interface ImageSharing {
   canvasRef: RefObject<View | null>;
   /** Returns the URI of a temporary PNG, 1080 pixels wide. */
   captureImage: () => Promise<string>;

@@ -1,11 +1,8 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Row } from '@/components/ui/stack';
 import { formatPeriod } from '@/domain/period';
 import {
   calculateRecap,
@@ -14,7 +11,7 @@ import {
   type Recap,
 } from '@/domain/stats/recap';
 import { listSelectableYears } from '@/domain/stats/selectable-years';
-import { CreateLinkButton, ImageCanvas, useImageSharing } from '@/features/image-sharing';
+import { ImageCanvas, ImageSharingFooter, useImageSharing } from '@/features/image-sharing';
 import { useFocusedLibrary } from '@/hooks/use-focused-library';
 import { useToday } from '@/hooks/use-today';
 
@@ -30,7 +27,7 @@ export function RecapScreen(): ReactNode {
     () => calculateRecap(books, activity, periodKey),
     [books, activity, periodKey],
   );
-  const { canvasRef, captureImage, shareImage, isSharing } = useImageSharing({
+  const { canvasRef, ...imageSharing } = useImageSharing({
     height: RECAP_HEIGHT,
     fileName: `reading-recap-${periodKey}.png`,
   });
@@ -49,18 +46,7 @@ export function RecapScreen(): ReactNode {
           <RecapArtwork recap={recap} />
         </ImageCanvas>
       </ScrollContent>
-      <ScreenFooter>
-        <Row gap="md">
-          <CreateLinkButton captureImage={captureImage} variant="tonal" isFlexible />
-          <Button
-            label="Share"
-            icon="share-outline"
-            isFlexible
-            isLoading={isSharing}
-            onPress={shareImage}
-          />
-        </Row>
-      </ScreenFooter>
+      <ImageSharingFooter {...imageSharing} />
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ export function ShareLinkActions({ link }: { link: ShareLink }): ReactNode {
   const { sendText } = useTextSharing();
   const { stopSharing } = useStopSharing(link.code);
   const message = `Buying me a book? Check my shelf first: ${link.url}\nIn Foxleaf, the code is ${formatShareCode(link.code)}.`;
+  // Before the first upload, every scan against the link would give "Not found".
+  const hasUploaded = link.uploadedRevision > 0;
 
   return (
     <>
@@ -25,7 +27,12 @@ export function ShareLinkActions({ link }: { link: ShareLink }): ReactNode {
         }
       />
       <Column gap="md">
-        <Button label="Send link" icon="share-outline" onPress={() => sendText(message)} />
+        <Button
+          label="Send link"
+          icon="share-outline"
+          isDisabled={!hasUploaded}
+          onPress={() => sendText(message)}
+        />
         <WishlistCardButton />
         <Button label="Stop sharing" variant="destructiveText" onPress={stopSharing} />
       </Column>

@@ -11,9 +11,5 @@ import { UPLOAD_BLOCKER_TEXT } from '../sharing-text';
 export function ShareLinkNotice({ link }: { link: ShareLink }): ReactNode {
   const blocker = useLibrary((state) => findUploadBlocker(state, link.shelfIds));
   if (blocker !== null) return <Notice icon="pause-circle" {...UPLOAD_BLOCKER_TEXT[blocker]} />;
-  return (
-    hasPendingUpload(link) && (
-      <SyncDelayNotice link={link} title="Your latest changes aren't shared yet" />
-    )
-  );
+  return hasPendingUpload(link) && <SyncDelayNotice link={link} title="Changes not shared yet" />;
 }

@@ -1,13 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list-card';
-import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { findWishlistLink, type WishlistCard } from '@/domain/sharing/wishlist-card';
-import { CreateLinkButton, ImageCanvas, useImageSharing } from '@/features/image-sharing';
+import { ImageCanvas, ImageSharingFooter, useImageSharing } from '@/features/image-sharing';
 import { useLibrary } from '@/providers/library-provider';
 
 import { getWishlistCardHeight } from '../wishlist-card-layout';
@@ -17,7 +14,7 @@ export function WishlistCardPreview({ card }: { card: WishlistCard }): ReactNode
   const wishlistLink = useLibrary((state) => findWishlistLink(state.shareLinks));
   const [isLinkIncluded, setIsLinkIncluded] = useState(false);
   const height = getWishlistCardHeight(card);
-  const { canvasRef, captureImage, shareImage, isSharing } = useImageSharing({
+  const { canvasRef, ...imageSharing } = useImageSharing({
     height,
     fileName: 'wishlist.png',
   });
@@ -43,18 +40,7 @@ export function WishlistCardPreview({ card }: { card: WishlistCard }): ReactNode
           </ListCard>
         )}
       </ScrollContent>
-      <ScreenFooter>
-        <Row gap="md">
-          <CreateLinkButton captureImage={captureImage} variant="tonal" isFlexible />
-          <Button
-            label="Share"
-            icon="share-outline"
-            isFlexible
-            isLoading={isSharing}
-            onPress={shareImage}
-          />
-        </Row>
-      </ScreenFooter>
+      <ImageSharingFooter {...imageSharing} />
     </>
   );
 }

@@ -1,7 +1,8 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SnapshotBookList } from '@/components/books/snapshot-book-list';
+import { SnapshotSkeleton } from '@/components/books/snapshot-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -20,9 +21,14 @@ import { UPLOAD_BLOCKER_TEXT } from '../sharing-text';
 
 export function SharePreviewScreen({ route }: ScreenProps<'SharePreview'>): ReactNode {
   const { shelfIds, isShared } = route.params;
-  const books = useLibrary((state) => state.books);
   const blocker = useLibrary((state) => findUploadBlocker(state, shelfIds));
-  const snapshot = useMemo(() => buildSnapshot(books, shelfIds), [books, shelfIds]);
+  const books = useLibrary((state) => state.books);
+  // Null in the first render, so that sorting a large library does not delay the screen.
+  const deferredBooks = useDeferredValue<typeof books | null>(books, null);
+  const snapshot = useMemo(
+    () => deferredBooks && buildSnapshot(deferredBooks, shelfIds),
+    [deferredBooks, shelfIds],
+  );
 
   const header = (
     <Column gap="lg" style={styles.header}>
@@ -36,27 +42,31 @@ export function SharePreviewScreen({ route }: ScreenProps<'SharePreview'>): Reac
       ) : (
         <Notice icon="pause-circle" {...UPLOAD_BLOCKER_TEXT[blocker]} />
       )}
-      {snapshot.length > 0 ? (
-        <Text role="heading" variant="overline" color="textMuted">
-          {formatCount(snapshot.length, 'book')}
-        </Text>
-      ) : (
-        <EmptyState
-          pose="searching"
-          isCompact
-          title="Nothing to show yet"
-          message="These shelves have no book that you own or wish for."
-        />
-      )}
+      {snapshot === null ? <SnapshotSkeleton /> : <BookCount bookCount={snapshot.length} />}
     </Column>
   );
 
   return (
     <Screen>
       <ScreenHeader title={isShared ? 'Your shared list' : 'Preview'} />
-      <SnapshotBookList books={snapshot} header={header} />
+      <SnapshotBookList books={snapshot ?? []} header={header} />
       {!isShared && blocker === null && <CreateShareFooter shelfIds={shelfIds} />}
     </Screen>
+  );
+}
+
+function BookCount({ bookCount }: { bookCount: number }): ReactNode {
+  return bookCount > 0 ? (
+    <Text role="heading" variant="overline" color="textMuted">
+      {formatCount(bookCount, 'book')}
+    </Text>
+  ) : (
+    <EmptyState
+      pose="searching"
+      isCompact
+      title="Nothing to show yet"
+      message="These shelves have no book that you own or wish for."
+    />
   );
 }
 

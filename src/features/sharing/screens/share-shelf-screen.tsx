@@ -7,12 +7,12 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SplitColumns } from '@/components/ui/split-columns';
 import { formatShareCode } from '@/domain/sharing/share-code';
-import { useAccountShares } from '@/features/account';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibrary } from '@/providers/library-provider';
 import type { ScreenProps } from '@/types/navigation';
 
+import { OtherPhoneLinksCard } from '../components/other-phone-links-card';
 import { PendingRevocationNotice } from '../components/pending-revocation-notice';
 import { ShareIntroduction } from '../components/share-introduction';
 import { ShareLinkActions } from '../components/share-link-actions';
@@ -27,8 +27,6 @@ export function ShareShelfScreen({ route }: ScreenProps<'ShareShelf'>): ReactNod
   const revokedLinks = shareLinks.filter((link) => link.revoked);
   const selectedLink =
     activeLinks.find(({ code }) => code === route.params?.code) ?? activeLinks[0];
-  // Fetching the list removes a link that another phone has revoked.
-  useAccountShares();
 
   return (
     <Screen>
@@ -68,6 +66,7 @@ export function ShareShelfScreen({ route }: ScreenProps<'ShareShelf'>): ReactNod
         ) : (
           <ShareIntroduction />
         )}
+        <OtherPhoneLinksCard />
       </ScrollContent>
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { describeApiError } from '@/lib/api/describe-api-error';
 
 import { SavedShelfMenu } from './saved-shelf-menu';
-import { SnapshotSkeleton } from './snapshot-skeleton';
+import { SnapshotSkeleton } from '@/components/books/snapshot-skeleton';
 import { useSavedShelf, useSharedShelfTitle } from '../hooks/use-saved-shelves';
 
 interface UnavailableShelfProps {

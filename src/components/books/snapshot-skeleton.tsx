@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/card';
-import { Skeleton } from '@/components/ui/skeleton';
-import { Column, Row } from '@/components/ui/stack';
+import { Card } from '../ui/card';
+import { Skeleton } from '../ui/skeleton';
+import { Column, Row } from '../ui/stack';
 import { BUTTON_HEIGHT } from '@/constants/layout';
 
 const TITLE_WIDTHS = ['70%', '50%', '80%', '60%'] as const;
