@@ -53,8 +53,8 @@ export function MedalArtwork({
       {RIBBON_TRANSFORMS.map((transform) => (
         <G key={transform} transform={transform}>
           <Path d={RIBBON_PATH} fill={ribbonPalette.base} />
-          <Path d={RIBBON_PATH} fill={ribbonPalette.dark} opacity={0.45} />
-          <Path d={RIBBON_STRIPE_PATH} fill={palette.light} />
+          <Path d={RIBBON_PATH} fill={ribbonPalette.dark} opacity={0.6} />
+          <Path d={RIBBON_STRIPE_PATH} fill={palette.base} />
         </G>
       ))}
       <G strokeLinejoin="round">

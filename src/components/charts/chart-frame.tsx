@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { RADII } from '@/constants/layout';
 import { useColors } from '@/providers/theme-context';
 
 import { BASELINE_Y, CHART_HEIGHT } from './chart-geometry';
 import { ChartLabel } from './chart-label';
 
 const INITIAL_WIDTH = 300;
+const UNDERLINE_HEIGHT = 3;
 
 interface ChartFrameProps {
   /** Spoken by screen readers in place of the drawing. */
@@ -39,11 +39,12 @@ export function ChartFrame({
       <Svg aria-hidden width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
         {highlightedIndex !== undefined && (
           <Rect
-            x={highlightedIndex * columnWidth}
-            width={columnWidth}
-            height={CHART_HEIGHT}
-            rx={RADII.tag}
-            fill={colors.primaryContainer}
+            x={(highlightedIndex + 0.15) * columnWidth}
+            y={CHART_HEIGHT - UNDERLINE_HEIGHT}
+            width={columnWidth * 0.7}
+            height={UNDERLINE_HEIGHT}
+            rx={UNDERLINE_HEIGHT / 2}
+            fill={colors.streak}
           />
         )}
         {renderPlot(columnWidth)}

@@ -7,7 +7,9 @@ import { ChartFrame } from './chart-frame';
 import { BASELINE_Y, formatChartValue, scaleHeight } from './chart-geometry';
 import { ChartLabel } from './chart-label';
 
-export const COMPARISON_OPACITY = 0.45;
+export const COMPARISON_OPACITY = 0.28;
+
+const BAR_RADIUS = 5;
 
 // A value of 0 still shows as a mark on the baseline.
 const MIN_BAR_HEIGHT = 2;
@@ -25,33 +27,34 @@ interface ColumnChartProps {
   highlightedIndex: number;
 }
 
-/** A pair of bars per category: the comparison in grey, then the labelled value. */
+/** A labelled bar per category, in front of a wider grey bar for its comparison value. */
 export function ColumnChart({ summary, columns, highlightedIndex }: ColumnChartProps): ReactNode {
   const colors = useColors();
-  const maxValue = Math.max(...columns.map(getTallerValue));
+  const maxValue = Math.max(
+    ...columns.flatMap(({ value, comparisonValue }) => [value ?? 0, comparisonValue]),
+  );
 
   function renderColumn(column: ChartColumn, index: number, columnWidth: number): ReactNode {
     const centerX = (index + 0.5) * columnWidth;
-    const barWidth = columnWidth * 0.34;
+    const height = scaleHeight(column.value ?? 0, maxValue);
+    const comparisonHeight = scaleHeight(column.comparisonValue, maxValue);
     return (
       <G key={column.category}>
         <Rect
-          {...calculateBarShape(column.comparisonValue, maxValue, barWidth)}
-          x={centerX - barWidth - 1}
+          {...calculateBarShape(centerX, columnWidth * 0.88, comparisonHeight)}
           fill={colors.outline}
           opacity={COMPARISON_OPACITY}
         />
         {column.value !== null && (
           <>
             <Rect
-              {...calculateBarShape(column.value, maxValue, barWidth)}
-              x={centerX + 1}
+              {...calculateBarShape(centerX, columnWidth * 0.52, height)}
               fill={colors.primary}
             />
             <ChartLabel
               text={formatChartValue(column.value)}
               x={centerX}
-              y={BASELINE_Y - scaleHeight(getTallerValue(column), maxValue) - 7}
+              y={BASELINE_Y - height - 6}
               columnWidth={columnWidth}
             />
           </>
@@ -72,11 +75,8 @@ export function ColumnChart({ summary, columns, highlightedIndex }: ColumnChartP
   );
 }
 
-function getTallerValue({ value, comparisonValue }: ChartColumn): number {
-  return Math.max(value ?? 0, comparisonValue);
-}
-
-function calculateBarShape(value: number, maxValue: number, width: number): RectProps {
-  const height = Math.max(MIN_BAR_HEIGHT, scaleHeight(value, maxValue));
-  return { y: BASELINE_Y - height, width, height, rx: Math.min(width / 2.5, height / 2) };
+function calculateBarShape(centerX: number, width: number, scaledHeight: number): RectProps {
+  const height = Math.max(MIN_BAR_HEIGHT, scaledHeight);
+  const rx = Math.min(BAR_RADIUS, height / 2);
+  return { x: centerX - width / 2, y: BASELINE_Y - height, width, height, rx };
 }

@@ -1,12 +1,14 @@
 import { buildBook } from '@test/builders/book';
-import { buildChangeContext } from '@test/builders/change-context';
+import { buildChangeContext, TODAY } from '@test/builders/change-context';
 import { PROJECT_TIME_ZONE, runInTimeZone } from '@test/time-zone';
 
+import { parseDate } from '../import/fields/date';
 import { toLocalDate } from '../local-date';
 import { buildActivity, calculatePeriodTotals } from '../reading/activity';
 import { finishBook } from '../reading/finish-book';
 import { logSession } from '../reading/session-log';
 import { calculateCurrentStreak } from '../reading/streak';
+import { formatShortDate } from '../text/format-date';
 
 function logReadingAt(timestamp: string) {
   const now = new Date(timestamp);
@@ -52,6 +54,14 @@ it.each(['Pacific/Pago_Pago', 'America/Chicago', 'UTC', 'Pacific/Kiritimati'])(
     expect(totals.finishedCount).toBe(1);
   },
 );
+
+it('shows an imported 2026/01/01 as 1 January in São Paulo', () => {
+  const dateText = runInTimeZone('America/Sao_Paulo', () =>
+    formatShortDate(String(parseDate('2026/01/01', null, TODAY)), TODAY),
+  );
+
+  expect(dateText).toBe('1 Jan');
+});
 
 it('counts 28, 29 and 30 March 2026 in Amsterdam, across the clock change, as 3 days', () => {
   const timestamps = ['2026-03-28T23:30+01:00', '2026-03-29T23:30+02:00', '2026-03-30T00:30+02:00'];

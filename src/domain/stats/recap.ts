@@ -57,7 +57,7 @@ export function listRecapFigures(recap: Recap): RecapFigure[] {
     createCountFigure(countTotalPages(totals), 'page', 'pages'),
     createTimeFigure(totals.minutes),
     createCountFigure(readingDayCount, 'day read', 'days read'),
-    createCountFigure(authorCount, 'author', 'authors'),
+    authorCount > 1 ? { value: formatNumber(authorCount), label: 'authors' } : null,
     topGenre === null ? null : { value: topGenre, label: 'top genre' },
   ]
     .filter((figure) => figure !== null)

@@ -1,7 +1,7 @@
 import { COVER_HEIGHT_RATIO } from '@/components/books/book-cover';
 import { CANVAS_WIDTH } from '@/features/image-sharing';
 
-export const RECAP_HEIGHT = 840;
+export const RECAP_HEIGHT = 880;
 export const RECAP_PADDING = 40;
 
 export const COVER_GAP = 6;
@@ -9,7 +9,7 @@ export const BOARD_HEIGHT = 6;
 export const ROW_GAP = 10;
 
 const GRID_WIDTH = CANVAS_WIDTH - 2 * RECAP_PADDING;
-const GRID_HEIGHT = 340;
+const GRID_HEIGHT = 368;
 
 const LARGEST_GRID = { rowCount: 4, columnCount: 9 };
 const GRIDS = [{ rowCount: 2, columnCount: 5 }, { rowCount: 3, columnCount: 7 }, LARGEST_GRID];

@@ -31,12 +31,15 @@ it('shows books, pages, time and days', () => {
 });
 
 it('shows authors and the top genre when there are no sessions', () => {
-  const books = [buildFinishedBook(TODAY, { genre: 'Fantasy' }), buildFinishedBook(TODAY)];
+  const books = [
+    buildFinishedBook(TODAY, { genre: 'Fantasy' }),
+    buildFinishedBook(TODAY, { authors: ['A. Lindqvist'] }),
+  ];
 
   expect(listFigureTexts(books)).toEqual([
     '2 books finished',
     '640 pages',
-    '1 author',
+    '2 authors',
     'Fantasy top genre',
   ]);
 });

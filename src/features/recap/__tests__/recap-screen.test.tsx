@@ -13,9 +13,9 @@ async function renderRecap(books: Book[]) {
 
 it.each([
   [0, 'no reading'],
-  [1, '1 book finished, 320 pages, 1 author'],
-  [3, '3 books finished, 960 pages, 1 author'],
-  [150, '150 books finished, 48,000 pages, 1 author'],
+  [1, '1 book finished, 320 pages'],
+  [3, '3 books finished, 960 pages'],
+  [150, '150 books finished, 48,000 pages'],
 ])('describes a month of %i books', async (bookCount, expectedText) => {
   await renderRecap(buildFinishedBooks(bookCount));
 
@@ -66,7 +66,7 @@ it('hands an image 1080 pixels wide to the share sheet', async () => {
   await waitFor(() =>
     expect(services.shareSheet.sharedImages).toMatchObject([{ name: 'reading-recap-2026-10.png' }]),
   );
-  expect(services.viewCapture.captures).toMatchObject([{ width: 1080, height: 1680 }]);
+  expect(services.viewCapture.captures).toMatchObject([{ width: 1080, height: 1760 }]);
 });
 
 it('asks the reader to sign in before it creates a link', async () => {
@@ -74,5 +74,5 @@ it('asks the reader to sign in before it creates a link', async () => {
 
   await pressButton('Create link');
 
-  expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });

@@ -11,10 +11,11 @@ import { CanvasText } from '@/features/image-sharing';
 const MAX_LARGE_VALUE_LENGTH = 8;
 
 export function RecapFigures({ figures }: { figures: readonly RecapFigure[] }): ReactNode {
+  const hasOddCount = figures.length % 2 === 1;
   return (
     <Row gap="md" isWrapping>
-      {figures.map(({ value, label }) => (
-        <View key={label} style={styles.tile}>
+      {figures.map(({ value, label }, index) => (
+        <View key={label} style={[styles.tile, hasOddCount && index === 0 && styles.wideTile]}>
           <CanvasText
             numberOfLines={1}
             style={[styles.value, value.length > MAX_LARGE_VALUE_LENGTH && styles.longValue]}
@@ -36,6 +37,14 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
     borderRadius: RADII.card,
     backgroundColor: RECAP_COLORS.panel,
+  },
+  wideTile: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: 12,
+    paddingVertical: 20,
   },
   value: { fontFamily: FONT_FAMILIES.bold, fontSize: 36, lineHeight: 46, color: RECAP_COLORS.text },
   longValue: { fontSize: 21 },

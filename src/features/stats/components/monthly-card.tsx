@@ -6,7 +6,6 @@ import { Divider } from '@/components/ui/divider';
 import { Stepper } from '@/components/ui/stepper';
 import { getMonthKey, type LocalDate } from '@/domain/local-date';
 import { formatPeriod, type PeriodKey } from '@/domain/period';
-import { hasReading } from '@/domain/reading/reading-totals';
 import type { MonthStatistics, YearStatistics } from '@/domain/stats/year-statistics';
 import { formatCount, formatNumber } from '@/domain/text/format-number';
 
@@ -14,9 +13,14 @@ import { ChartCard } from './chart-card';
 import { MonthComparison } from './month-comparison';
 import { YearLegend } from './year-legend';
 import { describeBestMonth } from '../chart-text';
-import { MONTHLY_METRICS, type MonthlyMetric } from '../monthly-metrics';
+import {
+  MONTHLY_METRIC_NAMES,
+  MONTHLY_METRICS,
+  type MonthlyMetric,
+  type MonthlyMetricName,
+} from '../monthly-metrics';
 
-const METRIC_OPTIONS = MONTHLY_METRICS.map((metric) => ({ value: metric, label: metric.label }));
+const METRIC_OPTIONS = MONTHLY_METRIC_NAMES.map((name) => ({ value: name, label: name }));
 
 interface MonthlyCardProps {
   statistics: YearStatistics;
@@ -24,12 +28,11 @@ interface MonthlyCardProps {
 }
 
 export function MonthlyCard({ statistics, today }: MonthlyCardProps): ReactNode {
-  const [metric, setMetric] = useState(MONTHLY_METRICS[0]);
+  const [metricName, setMetricName] = useState<MonthlyMetricName>('Pages');
   const [selectedMonthKey, setSelectedMonthKey] = useState<PeriodKey>();
-  const title = `${metric.label} by month`;
-  const startedMonths = statistics.months.filter(
-    ({ monthKey, totals }) => monthKey <= getMonthKey(today) || hasReading(totals),
-  );
+  const metric = MONTHLY_METRICS[metricName];
+  const title = `${metricName} by month`;
+  const startedMonths = statistics.months.filter(({ monthKey }) => monthKey <= getMonthKey(today));
   const selectedMonth =
     startedMonths.find(({ monthKey }) => monthKey === selectedMonthKey) ?? startedMonths.at(-1);
 
@@ -54,9 +57,9 @@ export function MonthlyCard({ statistics, today }: MonthlyCardProps): ReactNode 
       <ChipGroup
         label="What to chart"
         options={METRIC_OPTIONS}
-        value={metric}
+        value={metricName}
         isSegmented
-        onChange={setMetric}
+        onChange={setMetricName}
       />
       {selectedMonth && (
         <>
