@@ -2,7 +2,7 @@ import { calculateDailyTotals, type TotalsByDate } from './daily-totals';
 import { addTotals, createEmptyTotals, hasReading, type ReadingTotals } from './reading-totals';
 import type { Book } from '../books/book';
 import { getMonthKey, type LocalDate } from '../local-date';
-import type { PeriodKey } from '../period';
+import { getPeriodUnit, listMonthKeys, type PeriodKey } from '../period';
 
 /**
  * An in-memory index of the library's daily totals, which goals, streaks, badges, statistics and
@@ -37,9 +37,8 @@ export function getDayTotals(activity: Activity, date: LocalDate): ReadingTotals
 
 /** Returns the totals of the period's active days. An undated finish is in no period. */
 export function listDayTotals(activity: Activity, periodKey: PeriodKey): ReadingTotals[] {
-  return Object.keys(activity.daysByMonth)
-    .filter((monthKey) => monthKey.startsWith(periodKey))
-    .flatMap((monthKey) => Object.values(activity.daysByMonth[monthKey] ?? {}));
+  const monthKeys = getPeriodUnit(periodKey) === 'year' ? listMonthKeys(periodKey) : [periodKey];
+  return monthKeys.flatMap((monthKey) => Object.values(activity.daysByMonth[monthKey] ?? {}));
 }
 
 export function calculatePeriodTotals(activity: Activity, periodKey: PeriodKey): ReadingTotals {
