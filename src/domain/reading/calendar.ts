@@ -1,7 +1,7 @@
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
 
 import { addLocalDays, type LocalDate, parseLocalDate } from '../local-date';
+import { getPeriodEnd, getPeriodStart } from '../period';
 
 export const WEEKDAY_NAMES = [
   'Monday',
@@ -21,8 +21,8 @@ export function listWeekDates(date: LocalDate): LocalDate[] {
 
 /** Returns the whole weeks that cover a month (`YYYY-MM`), including adjacent months' dates. */
 export function listMonthWeeks(monthKey: string): LocalDate[][] {
-  const firstDate = `${monthKey}-01`;
-  const lastDate = addLocalDays(firstDate, getDaysInMonth(parseLocalDate(firstDate)) - 1);
+  const firstDate = getPeriodStart(monthKey);
+  const lastDate = getPeriodEnd(monthKey);
   const weeks: LocalDate[][] = [];
   for (let date = findMonday(firstDate); date <= lastDate; date = addLocalDays(date, 7)) {
     weeks.push(listWeekDates(date));

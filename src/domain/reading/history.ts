@@ -1,4 +1,4 @@
-import { type Activity, getDayTotals } from './activity';
+import type { Activity } from './activity';
 import type { Session } from './session';
 import type { Book } from '../books/book';
 import type { LocalDate } from '../local-date';
@@ -32,13 +32,7 @@ export function listRecentActiveDates(activity: Activity, dayCount: number): Loc
 
 /** Returns the dates of one month that have reading or a finish, newest first. */
 export function listActiveDates(activity: Activity, monthKey: string): LocalDate[] {
-  return Object.keys(activity.daysByMonth[monthKey] ?? {})
-    .filter((date) => {
-      const { finishedCount, streakSessionCount } = getDayTotals(activity, date);
-      return finishedCount > 0 || streakSessionCount > 0;
-    })
-    .sort()
-    .reverse();
+  return Object.keys(activity.daysByMonth[monthKey] ?? {}).sort().reverse();
 }
 
 /** Returns what was read on each of `dates`, in their order. It omits a date without entries. */

@@ -13,9 +13,12 @@ import { formatAuthors } from '@/domain/books/book-labels';
 import { useStartTimer } from '@/features/timer';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 
+import { useMainAction } from '../hooks/use-main-action';
+
 export function CurrentBookCard({ book }: { book: Book }): ReactNode {
   const navigation = useRootNavigation();
   const startTimer = useStartTimer();
+  const mainAction = useMainAction(book);
   return (
     <Card>
       <Touchable
@@ -39,10 +42,8 @@ export function CurrentBookCard({ book }: { book: Book }): ReactNode {
       </Touchable>
       <Row gap="sm" isWrapping>
         <Button
-          label="Log progress"
-          accessibilityLabel={`Log progress: ${book.title}`}
-          icon="bookmark"
-          onPress={() => navigation.navigate('LogProgress', { bookId: book.id })}
+          {...mainAction}
+          accessibilityLabel={`${mainAction.label}: ${book.title}`}
           style={styles.mainButton}
         />
         <Button

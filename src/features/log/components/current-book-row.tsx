@@ -9,9 +9,12 @@ import { EntryRow } from '@/features/progress';
 import { useStartTimer } from '@/features/timer';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 
+import { useMainAction } from '../hooks/use-main-action';
+
 export function CurrentBookRow({ book }: { book: Book }): ReactNode {
   const navigation = useRootNavigation();
   const startTimer = useStartTimer();
+  const mainAction = useMainAction(book);
   const description = describeProgress(book);
   return (
     <Row gap="sm">
@@ -24,12 +27,7 @@ export function CurrentBookRow({ book }: { book: Book }): ReactNode {
           onPress={() => navigation.navigate('BookJournal', { bookId: book.id })}
         />
       </Column>
-      <IconButton
-        icon="bookmark"
-        label={`Log progress: ${book.title}`}
-        variant="primary"
-        onPress={() => navigation.navigate('LogProgress', { bookId: book.id })}
-      />
+      <IconButton {...mainAction} label={`${mainAction.label}: ${book.title}`} variant="primary" />
       <IconButton
         icon="play"
         label={`Timer: ${book.title}`}

@@ -1,11 +1,10 @@
-import { addMonths } from 'date-fns/addMonths';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { getMonthKey, type LocalDate, parseLocalDate } from '@/domain/local-date';
+import { getMonthKey, type LocalDate } from '@/domain/local-date';
+import { formatPeriod, shiftPeriod } from '@/domain/period';
 import { type Activity, calculatePeriodTotals } from '@/domain/reading/activity';
 import { countTotalPages } from '@/domain/reading/reading-totals';
 import { formatReadingAmount } from '@/domain/reading/session-labels';
@@ -24,12 +23,7 @@ export function MonthSelector({
   today,
   onChange,
 }: MonthSelectorProps): ReactNode {
-  const firstDay = parseLocalDate(`${monthKey}-01`);
   const totals = calculatePeriodTotals(activity, monthKey);
-
-  function shiftMonth(monthCount: number): void {
-    onChange(format(addMonths(firstDay, monthCount), 'yyyy-MM'));
-  }
 
   return (
     <Row gap="md">
@@ -37,11 +31,11 @@ export function MonthSelector({
         icon="arrow-back"
         label="Previous month"
         variant="tonal"
-        onPress={() => shiftMonth(-1)}
+        onPress={() => onChange(shiftPeriod(monthKey, -1))}
       />
       <Column aria-live="polite" isFlexible>
         <Text role="heading" variant="headline" align="center">
-          {format(firstDay, 'MMMM yyyy')}
+          {formatPeriod(monthKey)}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
           {formatReadingAmount(countTotalPages(totals), totals.minutes) || 'No pages or minutes'}
@@ -52,7 +46,7 @@ export function MonthSelector({
         label="Next month"
         variant="tonal"
         isDisabled={monthKey >= getMonthKey(today)}
-        onPress={() => shiftMonth(1)}
+        onPress={() => onChange(shiftPeriod(monthKey, 1))}
       />
     </Row>
   );

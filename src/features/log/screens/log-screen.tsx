@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/tab-header';
 import { parseLocalDate } from '@/domain/local-date';
+import { GoalCards } from '@/features/goals';
 import { useFocusedLibrary } from '@/hooks/use-focused-library';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -20,7 +21,7 @@ export function LogScreen(): ReactNode {
   const navigation = useRootNavigation();
   const isTwoPane = useIsTwoPane();
   const today = useToday();
-  const { activity, books } = useFocusedLibrary();
+  const { activity, books, goals } = useFocusedLibrary();
   const { days, loadNextPage } = useRecentHistory(books, activity);
 
   return (
@@ -53,6 +54,7 @@ export function LogScreen(): ReactNode {
       >
         <CurrentBooks books={books} />
         <StreakCard activity={activity} today={today} />
+        <GoalCards goals={goals} activity={activity} today={today} />
       </HistoryLayout>
     </Screen>
   );

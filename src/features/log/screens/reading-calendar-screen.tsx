@@ -35,7 +35,7 @@ export function ReadingCalendarScreen(): ReactNode {
             pose="sleeping"
             isCompact
             title="Nothing logged this month"
-            message="Missed a day? Log progress and change its date."
+            message="Forgot to log a day? You can choose an earlier date in Log progress."
           />
         }
       >

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/icon';
+import { BadgeMedal } from '@/components/badges/badge-medal';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { BADGE_RULES, type BadgeMetric } from '@/constants/badges';
@@ -24,7 +24,7 @@ export function BadgeCelebration({ badges }: { badges: readonly Badge[] }): Reac
   return (
     <>
       <CelebrationHero>
-        <Icon name="ribbon" color="star" size={140} />
+        <BadgeMedal code={firstBadge.code} finish={firstBadge.finish} size={140} />
       </CelebrationHero>
       <Column gap="xs">
         <Text variant="overline" color="accent" align="center">

@@ -31,5 +31,10 @@ const styles = StyleSheet.create({
   hero: { height: 232 },
   circle: { position: 'absolute', width: 208, height: 208, borderRadius: RADII.round },
   artwork: { flexDirection: 'row', alignItems: 'flex-end', paddingLeft: SPACING.md },
-  subject: { marginRight: -SPACING.xl, marginBottom: SPACING.sm, transform: [{ rotate: '-7deg' }] },
+  subject: {
+    zIndex: -1,
+    marginRight: -SPACING.xl,
+    marginBottom: SPACING.sm,
+    transform: [{ rotate: '-7deg' }],
+  },
 });

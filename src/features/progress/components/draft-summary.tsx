@@ -52,6 +52,6 @@ function describeAmount(book: Book, { endPage }: SessionDraft, unit: ProgressUni
     case 'pagesRead':
       return `to page ${formatNumber(endPage)}`;
     case 'percent':
-      return `per cent is page ${formatNumber(endPage)}`;
+      return `% · page ${formatNumber(endPage)}`;
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/icon';
+import { BadgeMedal } from '@/components/badges/badge-medal';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -11,7 +11,7 @@ export function EarnedBadgeCard({ badge }: { badge: Badge }): ReactNode {
   return (
     <Card>
       <Row gap="lg">
-        <Icon name="ribbon" color="star" size={56} />
+        <BadgeMedal code={badge.code} finish={badge.finish} size={56} />
         <Column isFlexible>
           <Text variant="overline" color="accent">
             Badge earned

@@ -49,7 +49,7 @@ export function FinishOffer({
         pose="celebrating"
         isCompact
         title="You reached the end!"
-        message={`Your progress is saved. Move ${book.title} to Finished?`}
+        message={`Shall we move ${book.title} to Finished?`}
       >
         <Button label="Mark finished" icon="checkmark" onPress={() => saveFinish(finishBook)} />
         <Button label="Not yet" variant="text" onPress={onDecline} />

@@ -20,7 +20,7 @@ interface NumberStepperProps {
   onSubmit: () => void;
 }
 
-/** The form's main number. It takes the focus, so the reader can type at once. */
+/** The form's main number. When empty it takes the focus, so the reader can type at once. */
 export function NumberStepper({
   control,
   name,
@@ -44,7 +44,7 @@ export function NumberStepper({
       <NumberInput
         aria-label={label}
         variant="display"
-        autoFocus
+        autoFocus={value === ''}
         placeholder={String(emptyValue)}
         value={value}
         onChangeText={onChange}

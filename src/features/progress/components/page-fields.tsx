@@ -34,11 +34,6 @@ interface PageFieldsProps {
 
 /** The unit and amount of progress. Changing the unit keeps the typed digits. */
 export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProps): ReactNode {
-  function changeUnit(nextUnit: ProgressUnit): void {
-    form.setValue('unit', nextUnit);
-    form.clearErrors();
-  }
-
   return (
     <Column gap="lg">
       <ChipGroup
@@ -46,7 +41,7 @@ export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProp
         options={book.pageCount === null ? PAGE_OPTIONS : [...PAGE_OPTIONS, PERCENT_OPTION]}
         value={unit}
         isSegmented
-        onChange={changeUnit}
+        onChange={(nextUnit) => form.setValue('unit', nextUnit)}
       />
       <NumberStepper
         control={form.control}

@@ -6,14 +6,11 @@ import { DateButton } from '@/components/ui/date-button';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
+import { BORDER_WIDTH, RADII } from '@/constants/layout';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { NumberInput } from './number-input';
 import type { SessionFormApi } from '../hooks/use-session-editor';
-
-// The form reports a conflict between its fields on `amount`, so a change here revalidates it.
-const FIELD_RULES = { deps: 'amount' } as const;
 
 interface SessionDetailFieldsProps {
   control: SessionFormApi['control'];
@@ -28,8 +25,8 @@ export function SessionDetailFields({
   onSubmit,
 }: SessionDetailFieldsProps): ReactNode {
   const styles = useStyles();
-  const date = useController({ control, name: 'date', rules: FIELD_RULES }).field;
-  const minutes = useController({ control, name: 'minutes', rules: FIELD_RULES }).field;
+  const date = useController({ control, name: 'date' }).field;
+  const minutes = useController({ control, name: 'minutes' }).field;
   const [isMinutesInputShown, setIsMinutesInputShown] = useState(minutes.value !== '');
 
   const minutesField = isMinutesInputShown ? (
@@ -68,7 +65,7 @@ export function SessionDetailFields({
 
 const useStyles = createThemedStyles((colors) => ({
   minutesField: {
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: 14,
     borderRadius: RADII.chip,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,

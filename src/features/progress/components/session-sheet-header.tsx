@@ -6,9 +6,21 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Book } from '@/domain/books/book';
 import { calculateProgress } from '@/domain/reading/progress';
+import type { Session } from '@/domain/reading/session';
+import { describeSession } from '@/domain/reading/session-labels';
 import { formatMinutes, formatNumber } from '@/domain/text/format-number';
 
-export function SessionSheetHeader({ title, book }: { title: string; book: Book }): ReactNode {
+interface SessionSheetHeaderProps {
+  title: string;
+  book: Book;
+  editedSession: Session | undefined;
+}
+
+export function SessionSheetHeader({
+  title,
+  book,
+  editedSession,
+}: SessionSheetHeaderProps): ReactNode {
   return (
     <Row gap="md">
       <BookCover book={book} width={36} />
@@ -20,8 +32,8 @@ export function SessionSheetHeader({ title, book }: { title: string; book: Book 
           <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.bookTitle}>
             {book.title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            · {describePosition(book)}
+          <Text variant="caption" color="textMuted" style={styles.position}>
+            · {editedSession ? describeSession(book, editedSession) : describePosition(book)}
           </Text>
         </Row>
       </Column>
@@ -37,4 +49,5 @@ function describePosition(book: Book): string {
 
 const styles = StyleSheet.create({
   bookTitle: { flexShrink: 1 },
+  position: { flexShrink: 0, maxWidth: '75%' },
 });

@@ -34,7 +34,7 @@ export function SessionSheet({
   onUndone,
   ...editorOptions
 }: SessionSheetProps): ReactNode {
-  const { book } = editorOptions;
+  const { book, editedSession } = editorOptions;
   const isTwoPane = useIsTwoPane();
   const announceChange = useAnnounceChange();
   const [finalSession, setFinalSession] = useState<SavedSession | null>(null);
@@ -54,7 +54,9 @@ export function SessionSheet({
     else completeSession(finalSession);
   }
 
-  const header = finalSession === null && <SessionSheetHeader title={title} book={book} />;
+  const header = finalSession === null && (
+    <SessionSheetHeader title={title} book={book} editedSession={editedSession} />
+  );
   return (
     <Sheet title={title} header={false} isWide={isTwoPane} onClose={handleClose}>
       <SplitColumns

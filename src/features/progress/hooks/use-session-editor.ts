@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -53,6 +54,8 @@ export function useSessionEditor(options: SessionEditorOptions): SessionEditorAp
   const announceChange = useAnnounceChange();
   const form: SessionFormApi = useForm({
     resolver: zodResolver(createSessionFormSchema(book, today, editedSession)),
+    // The first digits of a valid page are a lower page, which must not show an error.
+    reValidateMode: 'onSubmit',
     defaultValues: {
       unit: 'currentPage',
       amount: editedSession ? String(editedSession.endPage) : '',
@@ -60,6 +63,10 @@ export function useSessionEditor(options: SessionEditorOptions): SessionEditorAp
       date: initialDate,
     },
   });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => form.clearErrors() }),
+    [form],
+  );
   const { dirtyFields } = form.formState;
   const { allowLeaving } = useDiscardGuard(Boolean(dirtyFields.amount || dirtyFields.minutes));
 

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 
 import { listReminderInstants } from '@/domain/reading/reminder-schedule';
 import { isReadingDay } from '@/domain/reading/streak';
+import { usePermission } from '@/hooks/use-permission';
 import { useToday } from '@/hooks/use-today';
 import { showErrorToast } from '@/lib/toast';
 import { useLibrary } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
 
-import { useNotificationPermission } from './use-notification-permission';
 import { REMINDER_CONTENT } from '../reminder-content';
 
 /** Keeps the scheduled notifications in step with the reminder time and today's reading. */
@@ -16,7 +16,7 @@ export function useReminderSync(): void {
   const today = useToday();
   const reminderTime = useLibrary((state) => state.preferences.reminderTime);
   const hasReadToday = useLibrary((state) => isReadingDay(state.activity, today));
-  const isPermitted = useNotificationPermission().status === 'granted';
+  const isPermitted = usePermission('notifications').status === 'granted';
 
   // `today` is a dependency so that each new day extends the schedule.
   useEffect(() => {

@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { DEFAULT_REMINDER_TIME } from '@/domain/reading/reminder-schedule';
+import { usePermission } from '@/hooks/use-permission';
 import { useLibrary, useLibraryStore } from '@/providers/library-provider';
 import { updatePreferences } from '@/store/actions/preference-actions';
 import { attemptWrite } from '@/store/attempt-write';
@@ -13,12 +14,11 @@ import { attemptWrite } from '@/store/attempt-write';
 import { PermissionNotice } from '../components/permission-notice';
 import { ReminderPreview } from '../components/reminder-preview';
 import { ReminderTimeRow } from '../components/reminder-time-row';
-import { useNotificationPermission } from '../hooks/use-notification-permission';
 
 export function ReminderScreen(): ReactNode {
   const store = useLibraryStore();
   const reminderTime = useLibrary((state) => state.preferences.reminderTime);
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, requestPermission } = usePermission('notifications');
   const lacksPermission = status !== undefined && status !== 'granted';
 
   function saveTime(time: string | null): boolean {
@@ -42,7 +42,7 @@ export function ReminderScreen(): ReactNode {
           <SwitchRow
             icon="notifications"
             title="Daily reminder"
-            description="Skipped on days you've already read"
+            description="Skipped if you've read that day"
             isOn={reminderTime !== null}
             onChange={toggleReminder}
           />

@@ -4,8 +4,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { formatStopwatch } from '@/domain/text/format-stopwatch';
 
-const DIGIT_WIDTH_EM = 0.68;
-const COLON_WIDTH_EM = 0.3;
+const SECONDS_WIDTH_EM = 1.32;
 const LINE_HEIGHT_EM = 1.3;
 
 interface StopwatchDigitsProps {
@@ -13,26 +12,22 @@ interface StopwatchDigitsProps {
   fontSize: number;
 }
 
-/** Poppins has no tabular figures, so each character gets a fixed width to keep the text still. */
+/** Poppins has no tabular figures, so the seconds reserve their widest size to keep the text still. */
 export function StopwatchDigits({ elapsedMs, fontSize }: StopwatchDigitsProps): ReactNode {
   const text = formatStopwatch(elapsedMs);
+  const sizeStyle = { fontSize, lineHeight: fontSize * LINE_HEIGHT_EM };
   return (
     <Row accessible role="timer" aria-label={text}>
-      {[...text].map((character, index) => (
-        <Text
-          key={index}
-          variant="display"
-          align="center"
-          allowFontScaling={false}
-          style={{
-            width: fontSize * (character === ':' ? COLON_WIDTH_EM : DIGIT_WIDTH_EM),
-            fontSize,
-            lineHeight: fontSize * LINE_HEIGHT_EM,
-          }}
-        >
-          {character}
-        </Text>
-      ))}
+      <Text variant="display" allowFontScaling={false} style={sizeStyle}>
+        {text.slice(0, -2)}
+      </Text>
+      <Text
+        variant="display"
+        allowFontScaling={false}
+        style={[sizeStyle, { minWidth: fontSize * SECONDS_WIDTH_EM }]}
+      >
+        {text.slice(-2)}
+      </Text>
     </Row>
   );
 }

@@ -1,31 +1,28 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useOnForeground } from '@/hooks/use-on-foreground';
 import { showErrorToast } from '@/lib/toast';
 import { useServices } from '@/providers/services-context';
 import type { PermissionStatus } from '@/services/permission-status';
 
-const QUERY_KEY = ['notificationPermission'];
+import { useOnForeground } from './use-on-foreground';
 
-interface NotificationPermission {
+interface Permission {
   /** Undefined until the system has responded, and while its prompt is open. */
   status: PermissionStatus | undefined;
   requestPermission: () => void;
 }
 
-export function useNotificationPermission(): NotificationPermission {
-  const { notifications } = useServices();
+/** Reads the status again on each return to the foreground, as after a visit to the settings. */
+export function usePermission(serviceName: 'barcodeScanner' | 'notifications'): Permission {
+  const service = useServices()[serviceName];
   const queryClient = useQueryClient();
-  const query = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => notifications.getPermissionStatus(),
-  });
+  const queryKey = ['permission', serviceName];
+  const query = useQuery({ queryKey, queryFn: () => service.getPermissionStatus(), gcTime: 0 });
   const request = useMutation({
-    mutationFn: () => notifications.requestPermission(),
-    onSuccess: (status) => queryClient.setQueryData(QUERY_KEY, status),
-    onError: () => showErrorToast("Foxleaf couldn't ask to send notifications"),
+    mutationFn: () => service.requestPermission(),
+    onSuccess: (status) => queryClient.setQueryData(queryKey, status),
+    onError: () => showErrorToast("Foxleaf couldn't ask for permission"),
   });
-  // The reader may return from the system settings.
   useOnForeground(() => void query.refetch());
 
   const status = query.isError ? 'undetermined' : query.data;
