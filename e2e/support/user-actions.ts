@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -22,4 +22,15 @@ export async function fillField(page: Page, label: Name, text: string) {
     .and(page.locator('input, textarea'))
     .last()
     .fill(text);
+}
+
+/** Presses a button that opens the file or photo picker, and picks `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: Name,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
 }

@@ -6,7 +6,7 @@ import { CanvasText } from '@/features/image-sharing';
 import type { CardTemplate } from '../templates/card-template';
 
 /** In canvas points. The smallest is 34 pixels in the image, which a phone's feed still shows legibly. */
-const FONT_SIZES = [60, 53, 47, 42, 37, 33, 29, 26, 23, 21, 19, 17];
+const FONT_SIZES = [46, 41, 37, 33, 29, 26, 23, 21, 19, 17];
 const OVERFLOW_FONT_SIZE = 26;
 const RIGHT_TO_LEFT_START_PATTERN = /^[^A-Za-z]*[\u0590-\u08ff]/;
 

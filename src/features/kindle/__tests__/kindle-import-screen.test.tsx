@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildClippingsFile } from '@test/builders/clippings';
+import { renderApp } from '@test/render-app';
+import { pressButton, selectTab } from '@test/user-actions';
+
+const FILE_TEXT = buildClippingsFile({}, { position: 'Your Bookmark on page 9', text: '' });
+
+async function chooseFile() {
+  await pressButton('Import and export');
+  await pressButton('Kindle highlights');
+  await pressButton('Choose file');
+}
+
+async function previewFile(fileText = FILE_TEXT, size?: number) {
+  const app = await renderApp();
+  app.services.filePicker.setFile('My Clippings.txt', fileText, size);
+  await selectTab('Quotes');
+  await chooseFile();
+  return app;
+}
+
+it('previews without saving', async () => {
+  const { readLibrary } = await previewFile();
+
+  expect(await screen.findByText('Skipped: 1 bookmark.')).toBeOnTheScreen();
+  expect(readLibrary().books).toEqual([]);
+});
+
+it('creates the book with its highlights', async () => {
+  const { readLibrary } = await previewFile();
+
+  await pressButton('Import');
+
+  expect(readLibrary().books).toMatchObject([
+    {
+      title: 'Jane Eyre',
+      authors: ['Charlotte Brontë'],
+      quotes: [{ text: 'I am no bird.', page: 4 }],
+    },
+  ]);
+});
+
+it('finds nothing new in a second import', async () => {
+  await previewFile();
+  await pressButton('Import');
+
+  await chooseFile();
+
+  expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
+});
+
+it('refuses another kind of file', async () => {
+  await previewFile('Title,Author\nEmma,Jane Austen');
+
+  expect(await screen.findByText('This file has no Kindle highlights')).toBeOnTheScreen();
+});
+
+it('refuses a file over the size limit without reading it', async () => {
+  const { services } = await previewFile(FILE_TEXT, 11 * 1024 * 1024);
+
+  expect(await screen.findByText('This file is over 10 MB')).toBeOnTheScreen();
+  expect(services.filePicker.readCount).toBe(0);
+});
