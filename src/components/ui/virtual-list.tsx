@@ -9,7 +9,7 @@ import { Column } from './stack';
 
 const CELL_GAP = SPACING.md;
 
-export interface VirtualListProps<Item> {
+interface VirtualListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;

@@ -19,15 +19,19 @@ const STANDARD_MOODS = [
 ];
 
 export function listMoodOptions(book: Book): string[] {
-  return [...new Set([...STANDARD_MOODS, ...book.moods])];
+  return [...new Set([...STANDARD_MOODS, ...book.moods.map((mood) => mood.toLowerCase())])];
 }
 
-/** Moods are stored in lower case. */
+/** `mood` is in lower case, but an imported book's moods may not be. */
+export function hasMood(book: Book, mood: string): boolean {
+  return book.moods.some((bookMood) => bookMood.toLowerCase() === mood);
+}
+
 export function formatMood(mood: string): string {
   return mood.charAt(0).toUpperCase() + mood.slice(1);
 }
 
 export function toggleMood(book: Book, mood: string): Book {
-  const otherMoods = book.moods.filter((otherMood) => otherMood !== mood);
-  return { ...book, moods: book.moods.includes(mood) ? otherMoods : [...otherMoods, mood] };
+  const otherMoods = book.moods.filter((otherMood) => otherMood.toLowerCase() !== mood);
+  return { ...book, moods: hasMood(book, mood) ? otherMoods : [...otherMoods, mood] };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import type { Book, Note } from './book';
+import { createPageFieldSchema } from './page-field';
 import type { ChangeContext } from '../change-context';
-import { formatCount, formatNumber } from '../text/format-number';
+import { formatNumber } from '../text/format-number';
 
 const MAX_NOTE_LENGTH = 20_000;
 
@@ -18,15 +19,7 @@ export function createNoteFormSchema(
       .trim()
       .min(1, 'Write your note first.')
       .max(MAX_NOTE_LENGTH, `A note holds up to ${formatNumber(MAX_NOTE_LENGTH)} characters.`),
-    page: z
-      .string()
-      .trim()
-      .regex(/^\d{0,6}$/, 'Enter the page as a whole number.')
-      .transform((text) => (text === '' ? null : Number(text)))
-      .refine(
-        (page) => page === null || pageCount === null || page <= pageCount,
-        `This book has ${formatCount(pageCount ?? 0, 'page')}.`,
-      ),
+    page: createPageFieldSchema(pageCount),
   });
 }
 

@@ -77,6 +77,14 @@ describe('lists', () => {
 });
 
 describe('details', () => {
+  it('opens the book form from Edit', async () => {
+    await renderJournal();
+
+    await pressButton('Edit');
+
+    expect(await screen.findByDisplayValue('Salt Roads')).toBeOnTheScreen();
+  });
+
   it('shows the ISBN', async () => {
     await renderJournal({ isbn13: '9780000000017' });
 
@@ -111,6 +119,14 @@ describe('details', () => {
     await pressControl('checkbox', mood);
 
     expect(readBook()?.moods).toEqual(expectedMoods);
+  });
+
+  it('recognises an imported mood in another case', async () => {
+    await renderJournal({ moods: ['DARK'] });
+
+    await pressButton('Mood');
+
+    expect(screen.getByRole('checkbox', { name: 'Dark' })).toBeChecked();
   });
 
   it('marks a borrowed book as not owned', async () => {

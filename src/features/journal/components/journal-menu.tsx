@@ -4,6 +4,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Book } from '@/domain/books/book';
 import { getMainTitle } from '@/domain/books/cover-design';
+import { useExportMarkdown } from '@/features/quotes';
 import { useBookUpdate } from '@/hooks/use-book-update';
 import { useDeleteBooks } from '@/hooks/use-delete-books';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -11,6 +12,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 /** The Edit button, and the button that opens the less frequent commands. */
 export function JournalMenu({ book }: { book: Book }): ReactNode {
   const navigation = useRootNavigation();
+  const exportMarkdown = useExportMarkdown();
   const requestDeletion = useDeleteBooks();
   const { applyUndoableUpdate } = useBookUpdate(book.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -27,6 +29,7 @@ export function JournalMenu({ book }: { book: Book }): ReactNode {
       icon: 'document-text',
       onPress: () => navigation.navigate('NoteEditor', { bookId: book.id }),
     },
+    { title: 'Export quotes and notes', icon: 'share', onPress: () => exportMarkdown(book) },
     ...(book.rating === null ? [] : [clearRatingAction]),
     { title: 'Delete book', icon: 'trash', tone: 'error', onPress: () => requestDeletion([book]) },
   ];

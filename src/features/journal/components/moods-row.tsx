@@ -6,7 +6,7 @@ import { TouchableRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
 import type { Book } from '@/domain/books/book';
-import { formatMood, listMoodOptions, toggleMood } from '@/domain/books/moods';
+import { formatMood, hasMood, listMoodOptions, toggleMood } from '@/domain/books/moods';
 import { useBookUpdate } from '@/hooks/use-book-update';
 
 export function MoodsRow({ book }: { book: Book }): ReactNode {
@@ -36,7 +36,7 @@ function MoodsSheet({ book, onClose }: { book: Book; onClose: () => void }): Rea
             key={mood}
             role="checkbox"
             label={formatMood(mood)}
-            isSelected={book.moods.includes(mood)}
+            isSelected={hasMood(book, mood)}
             onPress={() => applyUpdate((current) => toggleMood(current, mood))}
           />
         ))}

@@ -10,7 +10,7 @@ import {
   type NoteFormValues,
   updateNote,
 } from '@/domain/books/notes';
-import { calculateProgress } from '@/domain/reading/progress';
+import { getDefaultPageText } from '@/domain/books/page-field';
 import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
@@ -55,7 +55,5 @@ export function useNoteForm(book: Book, note: Note | undefined): NoteForm {
 
 function getDefaultValues(book: Book, note: Note | undefined): NoteFormValues {
   if (note !== undefined) return { body: note.body, page: String(note.page ?? '') };
-  const { currentPage } = calculateProgress(book);
-  const hasPosition = book.status === 'reading' && currentPage > 0;
-  return { body: '', page: hasPosition ? String(currentPage) : '' };
+  return { body: '', page: getDefaultPageText(book) };
 }
