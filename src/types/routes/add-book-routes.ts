@@ -8,11 +8,11 @@ export type AddBookRoutes = {
   ShelfPhoto: { shelfId?: string };
   /** `titles` are the spine titles that have not become books yet. */
   SpineMatches: { titles: string[]; shelfId?: string };
-  /** Saving returns to SpineMatches with `otherTitles`. `statusShelfId` is the chosen status. */
+  /** Saving returns to SpineMatches with `otherTitles`. */
   CompleteSpineTitle: {
     title: string;
     otherTitles: string[];
-    statusShelfId: string;
+    status: 'wishlist' | 'tbr' | 'reading' | 'finished' | 'dnf';
     shelfId?: string;
   };
 };

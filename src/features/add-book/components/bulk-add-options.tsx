@@ -26,7 +26,7 @@ export function BulkAddOptions({ shelfId }: { shelfId: string | undefined }): Re
           icon="time"
           tone="accent"
           title="Saved scans"
-          description={`${formatCount(pendingCount, 'book')} to complete`}
+          description={`${formatCount(pendingCount, 'scan')} to complete`}
           onPress={() => navigation.navigate('PendingIsbns')}
         />
       )}

@@ -7,12 +7,12 @@ import type { ScreenProps } from '@/types/navigation';
 import { DraftEditor } from '../components/draft-editor';
 
 export function CompleteSpineTitleScreen({ route }: ScreenProps<'CompleteSpineTitle'>): ReactNode {
-  const { title, otherTitles, statusShelfId, shelfId } = route.params;
+  const { title, otherTitles, status, shelfId } = route.params;
   const navigation = useRootNavigation();
   return (
     <DraftEditor
       draft={{ source: 'photo', title }}
-      destination={{ ...getDestination(shelfId), status: getDestination(statusShelfId).status }}
+      destination={{ ...getDestination(shelfId), status }}
       onSaved={() => navigation.popTo('SpineMatches', { titles: otherTitles, shelfId })}
     />
   );

@@ -1,21 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { contentStyles } from '@/components/ui/content-styles';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Column } from '@/components/ui/stack';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { formatCount } from '@/domain/text/format-number';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibrary } from '@/providers/library-provider';
 
-import { ListGap } from '../components/list-gap';
 import { PendingIsbnCard } from '../components/scan/pending-isbn-card';
 import { LOOKUP_FAILURE_TITLES } from '../hooks/use-isbn-lookup';
 import { usePendingLookups } from '../hooks/use-pending-lookups';
@@ -23,6 +21,7 @@ import { usePendingLookups } from '../hooks/use-pending-lookups';
 export function PendingIsbnsScreen(): ReactNode {
   const pendingIsbns = useLibrary((state) => state.pendingIsbns);
   const isOnline = useIsOnline();
+  const isTwoPane = useIsTwoPane();
   const lookups = usePendingLookups();
   return (
     <Screen>
@@ -31,21 +30,15 @@ export function PendingIsbnsScreen(): ReactNode {
         <NoPendingIsbns />
       ) : (
         <>
-          <Column isFlexible style={contentStyles.column}>
-            <FlashList
-              data={pendingIsbns}
-              keyExtractor={(pendingIsbn) => pendingIsbn.isbn13}
-              ItemSeparatorComponent={ListGap}
-              ListHeaderComponent={
-                <ListHeader pendingCount={pendingIsbns.length} isOnline={isOnline} />
-              }
-              maintainVisibleContentPosition={{ disabled: true }}
-              showsVerticalScrollIndicator={false}
-              renderItem={({ item }) => (
-                <PendingIsbnCard pendingIsbn={item} lookups={lookups} isOnline={isOnline} />
-              )}
-            />
-          </Column>
+          <VirtualList
+            items={pendingIsbns}
+            getKey={(pendingIsbn) => pendingIsbn.isbn13}
+            columnCount={isTwoPane ? 2 : 1}
+            header={<ListHeader pendingCount={pendingIsbns.length} isOnline={isOnline} />}
+            renderItem={(pendingIsbn) => (
+              <PendingIsbnCard pendingIsbn={pendingIsbn} lookups={lookups} isOnline={isOnline} />
+            )}
+          />
           <ScreenFooter>
             <Button
               label="Look up all"
@@ -68,24 +61,19 @@ function ListHeader({
   pendingCount: number;
   isOnline: boolean;
 }): ReactNode {
-  return (
-    <>
-      {isOnline ? (
-        <Notice
-          icon="time"
-          tone="primary"
-          title={`${formatCount(pendingCount, 'book')} to complete`}
-          message="Scans wait here when you're offline or the catalogue doesn't know them."
-        />
-      ) : (
-        <Notice
-          icon="cloud-offline"
-          title={LOOKUP_FAILURE_TITLES.offline}
-          message="Your scans are safe. Look them up later, or add the details yourself."
-        />
-      )}
-      <ListGap />
-    </>
+  return isOnline ? (
+    <Notice
+      icon="time"
+      tone="primary"
+      title={`${formatCount(pendingCount, 'scan')} to complete`}
+      message="Scans wait here when you're offline or the catalogue doesn't know them."
+    />
+  ) : (
+    <Notice
+      icon="cloud-offline"
+      title={LOOKUP_FAILURE_TITLES.offline}
+      message="Your scans are safe. Look them up later, or add the details yourself."
+    />
   );
 }
 

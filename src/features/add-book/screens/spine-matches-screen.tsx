@@ -48,7 +48,7 @@ export function SpineMatchesScreen({ route }: ScreenProps<'SpineMatches'>): Reac
     navigation.navigate('CompleteSpineTitle', {
       title,
       otherTitles,
-      statusShelfId: status,
+      status,
       shelfId,
     });
   }

@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Fox } from '@/components/fox/fox';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
 import type { BookAddition } from '@/store/actions/book-actions';
 
 import { BatchEntryRow } from './batch-entry-row';
 import type { BatchEntry } from '../../hooks/use-batch-scan';
-import { ListGap } from '../list-gap';
 
 interface BatchEntryListProps {
   entries: readonly BatchEntry[];
@@ -35,7 +36,7 @@ export function BatchEntryList({ entries, onUndo }: BatchEntryListProps): ReactN
         data={entries}
         keyExtractor={(entry) => entry.isbn13}
         getItemType={(entry) => entry.kind}
-        ItemSeparatorComponent={ListGap}
+        ItemSeparatorComponent={RowSeparator}
         // The default keeps the older rows in view, which hides each new first row.
         maintainVisibleContentPosition={{ disabled: true }}
         tabIndex={0}
@@ -44,3 +45,11 @@ export function BatchEntryList({ entries, onUndo }: BatchEntryListProps): ReactN
     </Column>
   );
 }
+
+function RowSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  separator: { height: SPACING.md },
+});

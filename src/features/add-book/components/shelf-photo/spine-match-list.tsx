@@ -1,16 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { contentStyles } from '@/components/ui/content-styles';
-import { Column } from '@/components/ui/stack';
+import { VirtualList } from '@/components/ui/virtual-list';
+import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 
 import { CandidateSheet } from './candidate-sheet';
 import { SpineMatchCard } from './spine-match-card';
 import type { MatchChoice, SpineMatch } from '../../hooks/use-spine-matches';
-import { ListGap } from '../list-gap';
 
 interface SpineMatchListProps {
-  header: ReactElement;
+  header: ReactNode;
   matches: readonly SpineMatch[];
   onChoose: (title: string, choice: MatchChoice) => void;
   onEnterManually: (title: string) => void;
@@ -22,18 +20,16 @@ export function SpineMatchList({
   onChoose,
   onEnterManually,
 }: SpineMatchListProps): ReactNode {
+  const isTwoPane = useIsTwoPane();
   const [openMatch, setOpenMatch] = useState<SpineMatch | null>(null);
   return (
-    <Column isFlexible style={contentStyles.column}>
-      <FlashList
-        data={matches}
-        keyExtractor={(match) => match.title}
-        getItemType={(match) => match.kind}
-        ItemSeparatorComponent={ListGap}
-        ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
-        renderItem={({ item: match }) => (
+    <>
+      <VirtualList
+        items={matches}
+        getKey={(match) => match.title}
+        columnCount={isTwoPane ? 2 : 1}
+        header={header}
+        renderItem={(match) => (
           <SpineMatchCard
             match={match}
             onChoose={(choice) => onChoose(match.title, choice)}
@@ -50,6 +46,6 @@ export function SpineMatchList({
           onClose={() => setOpenMatch(null)}
         />
       )}
-    </Column>
+    </>
   );
 }

@@ -1,0 +1,66 @@
+import { buildBook, buildReadThrough, buildSession } from '@test/builders/book';
+import { buildChangeContext } from '@test/builders/change-context';
+
+import type { Book } from '../../books/book';
+import type { BookFields } from '../book-fields';
+import { editBook, findHighestLoggedPage, getBookFields, hasReadingHistory } from '../edit-book';
+
+const FINISHED = buildReadThrough({ outcome: 'finished', endedOn: '2024-03-01' });
+
+function applyChanges(book: Book, changes: Partial<BookFields>) {
+  const fields = { ...getBookFields(book, []), ...changes, seriesId: null };
+  return editBook(book, fields, buildChangeContext());
+}
+
+it.each<[string, Partial<Book>, boolean]>([
+  ['an unread book', { status: 'tbr' }, false],
+  ['a book only marked as reading', { status: 'reading' }, false],
+  ['a book added as finished', { status: 'finished', readThroughs: [FINISHED] }, false],
+  ['a session', { status: 'reading', sessions: [buildSession()] }, true],
+  [
+    'a start page',
+    { status: 'reading', readThroughs: [buildReadThrough({ startPage: 40 })] },
+    true,
+  ],
+  ['a finished book back on TBR', { status: 'tbr', readThroughs: [FINISHED] }, true],
+  ['a re-read', { status: 'reading', readThroughs: [FINISHED, buildReadThrough()] }, true],
+  [
+    'a start and an end date',
+    { status: 'finished', readThroughs: [{ ...FINISHED, startedOn: '2024-02-01' }] },
+    true,
+  ],
+])('classifies the reading history of %s', (_description, overrides, expected) => {
+  expect(hasReadingHistory(buildBook(overrides))).toBe(expected);
+});
+
+it('ignores a status change on a book with reading history', () => {
+  const book = buildBook({ status: 'reading', sessions: [buildSession()] });
+
+  expect(applyChanges(book, { status: 'wishlist' })).toMatchObject({
+    status: 'reading',
+    owned: true,
+  });
+});
+
+it('keeps the start date when the status is unchanged', () => {
+  const readThroughs = [buildReadThrough({ startedOn: '2026-01-05' })];
+  const book = buildBook({ status: 'reading', readThroughs });
+
+  expect(applyChanges(book, { title: 'Renamed' }).readThroughs).toEqual(readThroughs);
+});
+
+it('changes the finish date of a book added as finished', () => {
+  const book = buildBook({ status: 'finished' });
+
+  expect(applyChanges(book, { finishedOn: '2019-05-04' }).finishedAt).toBe('2019-05-04');
+});
+
+it('marks a book as owned when it leaves the wishlist', () => {
+  expect(applyChanges(buildBook({ status: 'wishlist' }), { status: 'tbr' }).owned).toBe(true);
+});
+
+it('counts a start page as a logged position', () => {
+  const book = buildBook({ readThroughs: [buildReadThrough({ startPage: 40 })] });
+
+  expect(findHighestLoggedPage(book)).toBe(40);
+});
