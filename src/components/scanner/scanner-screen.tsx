@@ -1,16 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/layout';
+import { SCANNER_SCRIM_GRADIENT } from '@/constants/scanner-colors';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { Scanner, type ScannerProps } from './scanner';
 import { contentStyles } from '../ui/content-styles';
 import { ScreenHeader } from '../ui/screen-header';
+
+const SCRIM_HEIGHT = 120;
 
 interface ScannerScreenProps
   extends PropsWithChildren, Omit<ScannerProps, 'renderHeader' | 'style'> {
@@ -46,7 +50,13 @@ export function ScannerScreen({
       <Scanner
         {...scannerProps}
         renderHeader={(torchButton) => (
-          <ScreenHeader title={title} backKind="close" actions={torchButton} />
+          <>
+            <LinearGradient
+              colors={SCANNER_SCRIM_GRADIENT}
+              style={[styles.scrim, { height: insets.top + SCRIM_HEIGHT }]}
+            />
+            <ScreenHeader title={title} backKind="close" actions={torchButton} />
+          </>
         )}
         style={[{ paddingTop: insets.top }, isTwoPane ? styles.leftScanner : styles.topScanner]}
       />
@@ -66,6 +76,7 @@ export function ScannerScreen({
 // The scanner's negative margin extends the preview behind the panel's rounded corners.
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1 },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   sideBySide: { flexDirection: 'row' },
   topScanner: { marginBottom: -RADII.sheet, paddingBottom: RADII.sheet },
   leftScanner: { marginRight: -RADII.sheet, paddingRight: RADII.sheet },

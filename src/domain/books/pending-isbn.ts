@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { BOOK_STATUSES } from './book';
 import type { Destination } from '../book-entry/book-fields';
 import { timestampSchema } from '../local-date';
+import type { Shelf } from '../shelves/shelf';
 
 /** An ISBN that was scanned offline or is missing from the catalogue, and awaits its details. */
 export const pendingIsbnSchema = z.object({
@@ -14,6 +15,10 @@ export const pendingIsbnSchema = z.object({
 });
 export type PendingIsbn = z.infer<typeof pendingIsbnSchema>;
 
-export function getPendingDestination({ status, shelfIds = [] }: PendingIsbn): Destination {
-  return { status, shelfIds };
+/** Omits a shelf that was deleted after the scan. */
+export function getPendingDestination(
+  { status, shelfIds = [] }: PendingIsbn,
+  shelves: readonly Shelf[],
+): Destination {
+  return { status, shelfIds: shelfIds.filter((id) => shelves.some((shelf) => shelf.id === id)) };
 }

@@ -106,6 +106,16 @@ describe('the camera', () => {
     expect(services.barcodeScanner.viewProps).toBeUndefined();
   });
 
+  it('is released while the app is in the background', async () => {
+    await openAddBook('Scan');
+    const preview = screen.getByTestId('scanner-view');
+
+    await suspendApp(5000);
+
+    expect(preview).not.toBeOnTheScreen();
+    expect(screen.getByTestId('scanner-view')).toBeOnTheScreen();
+  });
+
   it('starts once the reader grants the permission', async () => {
     const { services } = await openScanWithPermission('undetermined');
 

@@ -39,7 +39,7 @@ export function useDraftForm(destination: Destination): DraftForm {
   }
 
   function selectDraft(nextDraft: BookDraft | null): void {
-    if (!form.hasEnteredDetails) {
+    if (!form.hasEnteredDetails()) {
       replaceDraft(nextDraft);
       return;
     }

@@ -7,7 +7,11 @@ import {
   createBookFields,
   type Destination,
 } from '@/domain/book-entry/book-fields';
-import { type BookFormOutput, toBookFormValues } from '@/domain/book-entry/book-form';
+import {
+  type BookFormOutput,
+  type BookFormValues,
+  toBookFormValues,
+} from '@/domain/book-entry/book-form';
 import type { Book } from '@/domain/books/book';
 import { findDuplicateBook } from '@/domain/books/duplicates';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -34,7 +38,7 @@ interface NewBookFormOptions {
 
 export interface NewBookForm extends BookFieldProps {
   /** Whether `loadDraft` would overwrite something that the reader entered. */
-  hasEnteredDetails: boolean;
+  hasEnteredDetails: () => boolean;
   loadDraft: (draft: BookDraft) => void;
   submitForm: () => void;
   /** Set while a submitted book awaits the reader's decision about its duplicate. */
@@ -46,10 +50,16 @@ export function useNewBookForm({ draft, destination, onAdded }: NewBookFormOptio
   const navigation = useRootNavigation();
   const today = useToday();
   const initialFields: BookFields = { ...createBookFields(draft, destination), finishedOn: today };
-  const { control, formState, getValues, handleSubmit, reset } = useBookForm(initialFields);
+  const { control, formState, getFieldState, getValues, handleSubmit, reset } =
+    useBookForm(initialFields);
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const saveWithCover = useSaveWithCover();
   const [duplicate, setDuplicate] = useState<{ book: Book; output: BookFormOutput } | null>(null);
+
+  function hasEnteredDetails(): boolean {
+    const names = Object.keys(getValues()) as (keyof BookFormValues)[];
+    return names.some((name) => !DESTINATION_FIELDS.includes(name) && getFieldState(name).isDirty);
+  }
 
   function loadDraft(nextDraft: BookDraft): void {
     const { status, shelfIds, finishedOn } = getValues();
@@ -81,9 +91,7 @@ export function useNewBookForm({ draft, destination, onAdded }: NewBookFormOptio
 
   return {
     control,
-    hasEnteredDetails: Object.keys(formState.dirtyFields).some(
-      (name) => !DESTINATION_FIELDS.includes(name),
-    ),
+    hasEnteredDetails,
     loadDraft,
     submitForm: () => void handleSubmit(saveUnlessDuplicate)(),
     duplicateWarning: duplicate && {

@@ -15,9 +15,10 @@ export function useResolvePendingIsbn(): (pendingIsbn: PendingIsbn) => Promise<P
   return async (pendingIsbn) => {
     const result = await lookUpIsbn(pendingIsbn.isbn13);
     if (result.kind !== 'found') return result;
+    const destination = getPendingDestination(pendingIsbn, store.getState().shelves);
     let outcome: PendingIsbnOutcome = { kind: 'writeFailed' };
     attemptWrite(() => {
-      outcome = addDraftUnlessDuplicate(store, result.draft, getPendingDestination(pendingIsbn));
+      outcome = addDraftUnlessDuplicate(store, result.draft, destination);
     });
     return outcome;
   };

@@ -13,6 +13,7 @@ export function CompletePendingIsbnScreen({
 }: ScreenProps<'CompletePendingIsbn'>): ReactNode {
   const { isbn13 } = route.params;
   const navigation = useRootNavigation();
+  const shelves = useLibrary((state) => state.shelves);
   // Undefined after the save, while the screen closes.
   const pendingIsbn = useLibrary((state) =>
     state.pendingIsbns.find((entry) => entry.isbn13 === isbn13),
@@ -20,7 +21,7 @@ export function CompletePendingIsbnScreen({
   return (
     <DraftEditor
       draft={{ source: 'scan', isbn13 }}
-      destination={pendingIsbn ? getPendingDestination(pendingIsbn) : getDestination()}
+      destination={pendingIsbn ? getPendingDestination(pendingIsbn, shelves) : getDestination()}
       onSaved={() => navigation.goBack()}
     />
   );

@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { getDestination } from '@/domain/book-entry/book-fields';
@@ -15,6 +13,7 @@ import { addDraftUnlessDuplicate } from '@/store/actions/book-entry-actions';
 import { attemptWrite } from '@/store/attempt-write';
 import type { ScreenProps } from '@/types/navigation';
 
+import { SpineMatchFooter } from '../components/shelf-photo/spine-match-footer';
 import { SpineMatchHeader } from '../components/shelf-photo/spine-match-header';
 import { SpineMatchList } from '../components/shelf-photo/spine-match-list';
 import { useAnnounceAdditions } from '../hooks/use-announce-additions';
@@ -79,22 +78,12 @@ export function SpineMatchesScreen({ route }: ScreenProps<'SpineMatches'>): Reac
           onEnterManually={openManualEntry}
         />
       )}
-      <ScreenFooter>
-        {selectedBooks.length > 0 ? (
-          <Button
-            label={`Add ${formatCount(selectedBooks.length, 'book')}`}
-            icon="add"
-            onPress={() => attemptWrite(addSelectedBooks)}
-          />
-        ) : (
-          <Button
-            label="Done"
-            variant="tonal"
-            isLoading={matches.some(({ kind }) => kind === 'loading')}
-            onPress={() => navigation.popToTop()}
-          />
-        )}
-      </ScreenFooter>
+      <SpineMatchFooter
+        selectedCount={selectedBooks.length}
+        unmatchedCount={unmatchedTitles.length}
+        isSearching={matches.some(({ kind }) => kind === 'loading')}
+        onAdd={() => attemptWrite(addSelectedBooks)}
+      />
     </Screen>
   );
 }

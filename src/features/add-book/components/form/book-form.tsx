@@ -18,7 +18,7 @@ interface BookFormProps extends BookFieldProps {
   notice?: ReactNode;
   shouldFocusTitle?: boolean;
   isStatusLocked?: boolean;
-  /** Shows the optional details from the start. */
+  /** Shows every status and the optional details from the start. */
   isExpanded?: boolean;
   /** For a form that has only half of a landscape tablet. */
   isSingleColumn?: boolean;
@@ -39,7 +39,7 @@ export function BookForm({
     <>
       {notice}
       <MainFields control={control} shouldFocusTitle={shouldFocusTitle} />
-      <StatusField control={control} isLocked={isStatusLocked} />
+      <StatusField control={control} isLocked={isStatusLocked} isCompact={!isExpanded} />
       <ShelvesField control={control} />
     </>
   );

@@ -74,7 +74,11 @@ function CoverPreview({ title, coverUri, photoUri }: CoverPreviewProps): ReactNo
   const styles = useStyles();
   if (photoUri !== null) {
     return (
-      <Image source={{ uri: photoUri }} alt="" style={[StyleSheet.absoluteFill, styles.photo]} />
+      <Image
+        source={{ uri: photoUri }}
+        accessibilityLabel="Your cover photo"
+        style={[StyleSheet.absoluteFill, styles.photo]}
+      />
     );
   }
   if (title !== '' || coverUri !== null) {

@@ -35,7 +35,6 @@ export function MainFields({ control, shouldFocusTitle }: MainFieldsProps): Reac
             control={control}
             name="authors"
             label="Authors"
-            placeholder="Name, name"
             autoCapitalize="words"
             autoCorrect={false}
             maxLength={MAX_TEXT_LENGTH}

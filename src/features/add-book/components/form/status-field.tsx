@@ -11,9 +11,10 @@ import { StatusChips } from '../status-chips';
 
 interface StatusFieldProps extends BookFieldProps {
   isLocked: boolean;
+  isCompact: boolean;
 }
 
-export function StatusField({ control, isLocked }: StatusFieldProps): ReactNode {
+export function StatusField({ control, isLocked, isCompact }: StatusFieldProps): ReactNode {
   const { field } = useController({ control, name: 'status' });
   if (isLocked) {
     return (
@@ -30,7 +31,7 @@ export function StatusField({ control, isLocked }: StatusFieldProps): ReactNode 
   return (
     <>
       <FieldGroup label="Status">
-        <StatusChips value={field.value} onChange={field.onChange} />
+        <StatusChips value={field.value} onChange={field.onChange} isCompact={isCompact} />
       </FieldGroup>
       {field.value === 'finished' && <FinishDateField control={control} />}
     </>

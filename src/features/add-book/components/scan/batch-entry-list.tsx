@@ -22,7 +22,7 @@ export function BatchEntryList({ entries, onUndo }: BatchEntryListProps): ReactN
       <Row gap="md" isFlexible>
         <Fox pose="searching" size={104} />
         <Column isFlexible>
-          <Text variant="bodyStrong">Keep them coming</Text>
+          <Text variant="bodyStrong">Ready when you are</Text>
           <Text variant="caption" color="textMuted">
             Each book is saved the moment you scan it, even without a signal.
           </Text>

@@ -49,8 +49,7 @@ export function ScanPane({ shelfId, onDraft }: ScanPaneProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   scanner: {
-    // The height of the permission prompt.
-    minHeight: 330,
+    minHeight: 270,
     borderRadius: RADII.sheet,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,

@@ -43,7 +43,7 @@ export function SpineMatchCard({
     return (
       <UnmatchedCard
         title={match.title}
-        reason={LOOKUP_FAILURE_TITLES[match.kind]}
+        reason={match.kind === 'missing' ? LOOKUP_FAILURE_TITLES.missing : 'Not searched yet'}
         onEnterManually={onEnterManually}
       />
     );
@@ -51,7 +51,7 @@ export function SpineMatchCard({
 
   const { book, isSelected, title } = match;
   return (
-    <Card style={styles.card}>
+    <Card>
       {match.isInLibrary ? (
         <CatalogueBookRow book={book} trailing={<InLibraryTag />} />
       ) : (
@@ -65,7 +65,7 @@ export function SpineMatchCard({
           <CatalogueBookRow book={book} trailing={<SelectionMark isSelected={isSelected} />} />
         </Touchable>
       )}
-      <Column>
+      <Column style={styles.footer}>
         <Divider />
         <Row gap="sm">
           <Column isFlexible>
@@ -114,6 +114,6 @@ function UnmatchedCard({ title, reason, onEnterManually }: UnmatchedCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 0 },
+  footer: { marginBottom: -SPACING.md },
   changeButton: { marginRight: -SPACING.md },
 });

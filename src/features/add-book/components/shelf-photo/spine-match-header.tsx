@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { Column } from '@/components/ui/stack';
-import { SPACING } from '@/constants/layout';
 import type { BookStatus } from '@/domain/books/book';
 
 import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
@@ -26,7 +23,7 @@ export function SpineMatchHeader({
   onRetry,
 }: SpineMatchHeaderProps): ReactNode {
   return (
-    <Column gap="md" style={styles.header}>
+    <>
       {matches.some(({ kind }) => kind === 'offline') && (
         <Notice
           icon="cloud-offline"
@@ -42,10 +39,6 @@ export function SpineMatchHeader({
       <FieldGroup label="Add to">
         <StatusChips value={status} onChange={onStatusChange} isCompact />
       </FieldGroup>
-    </Column>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.lg },
-});

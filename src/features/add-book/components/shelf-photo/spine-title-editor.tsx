@@ -51,7 +51,7 @@ export function SpineTitleEditor({
     <>
       <Image
         source={{ uri: shelf.photoUri }}
-        alt="Your shelf photo"
+        accessibilityLabel="Your shelf photo"
         style={[styles.photo, isTwoPane && styles.largePhoto]}
       />
       <Row gap="md">
