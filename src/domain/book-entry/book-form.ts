@@ -17,7 +17,7 @@ const optionalTextSchema = textSchema.transform((text) => (text === '' ? null : 
 
 function createNumberSchema(pattern: RegExp, message: string): z.ZodType<number | null, string> {
   return textSchema
-    .refine((text) => text === '' || pattern.test(text), message)
+    .refine((text) => text === '' || pattern.test(text), { message, abort: true })
     .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))));
 }
 

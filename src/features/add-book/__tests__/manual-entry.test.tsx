@@ -85,7 +85,7 @@ describe('a finished book', () => {
 
     const { books, activity } = readLibrary();
     expect(books).toMatchObject([{ status: 'finished', finishedAt: null }]);
-    expect(calculatePeriodTotals(activity, '2026').finishedBookCount).toBe(0);
+    expect(calculatePeriodTotals(activity, '2026').finishedCount).toBe(0);
   });
 
   it('takes the picked finish date', async () => {

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/http-client';
 import type { PermissionStatus } from '@/services/permission-status';
 import { buildBook } from '@test/builders/book';
 import { advanceTime, suspendApp } from '@test/device-events';
@@ -60,7 +59,7 @@ describe('a scan', () => {
     const { services } = await openAddBook('Scan');
     services.server.setNetworkCondition('unresponsive');
     await scanBarcodes(services, SALT_ROADS_ISBN);
-    await advanceTime(REQUEST_TIMEOUT_MS);
+    await advanceTime(10_000);
     services.server.setNetworkCondition('online');
 
     await pressAsyncButton('Retry');

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { REQUEST_TIMEOUT_MS } from '@/lib/api/http-client';
 import { buildBook } from '@test/builders/book';
 import {
   advanceTime,
@@ -114,7 +113,7 @@ describe('failures', () => {
     const { services } = await openAddBook('Search');
     services.server.setNetworkCondition('unresponsive');
     await searchCatalogue('salt');
-    await advanceTime(REQUEST_TIMEOUT_MS);
+    await advanceTime(10_000);
     services.server.setNetworkCondition('online');
 
     await pressAsyncButton('Retry');
