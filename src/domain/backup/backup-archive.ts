@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, type Unzipped, unzipSync, ZipPassThrough, zipSync } from 'fflate';
 
-import { type Backup, listCoverPaths, parseBackup } from './backup';
+import { type Backup, listCoverPaths, parseBackup, validateBackup } from './backup';
 import { BackupError } from './backup-error';
 
 // An archive is held in memory while it is read or written.
@@ -25,9 +25,7 @@ export function assertArchiveSize(byteCount: number): void {
 
 /** @throws BackupError for an archive that `unpackArchive` would refuse. */
 export function packArchive({ backup, covers }: BackupArchive): Uint8Array {
-  const text = JSON.stringify(backup);
-  parseBackup(text);
-  const library = strToU8(text);
+  const library = strToU8(JSON.stringify(validateBackup(backup)));
   const checksums = strToU8(formatChecksums({ [LIBRARY_PATH]: library, ...covers }));
   // JPEG does not compress further, and level 1 is several times faster than the default.
   const archive = zipSync(

@@ -14,12 +14,12 @@ const COVER_PATH_PATTERN = /^covers\/[\w-][\w.-]{0,99}$/;
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
+const safeBookSchema = bookSchema.refine(hasSafeCoverPath, 'coverUri is outside covers/');
+
 const backupSchema = headerSchema.extend({
   createdAt: timestampSchema,
   records: portableRecordsSchema.refine(hasSystemShelves, 'shelves lacks a system shelf'),
-  books: z
-    .array(bookSchema.refine(hasSafeCoverPath, 'coverUri is outside covers/'))
-    .refine(hasDistinctIds, 'books repeats an id'),
+  books: z.array(safeBookSchema).refine(hasDistinctIds, 'books repeats an id'),
 });
 export type Backup = z.infer<typeof backupSchema>;
 
@@ -39,15 +39,23 @@ export function createBackup(library: PortableLibrary, now: Date): Backup {
   };
 }
 
-/** Validates every record. @throws BackupError */
+/** @throws BackupError */
 export function parseBackup(text: string): Backup {
-  const value = parseJson(text);
+  return validateBackup(parseJson(text));
+}
+
+/** Checks every field of every record. @throws BackupError */
+export function validateBackup(value: unknown): Backup {
   const header = headerSchema.safeParse(value);
   if (!header.success) throw new BackupError('notBackup', header.error);
   if (header.data.version > BACKUP_VERSION) throw new BackupError('newerVersion');
   const backup = backupSchema.safeParse(value);
   if (!backup.success) throw new BackupError('damaged', backup.error);
   return backup.data;
+}
+
+export function findInvalidBook(books: readonly Book[]): Book | undefined {
+  return books.find((book) => !safeBookSchema.safeParse(book).success);
 }
 
 export function listCoverPaths(books: readonly Book[]): string[] {

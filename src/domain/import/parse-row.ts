@@ -1,5 +1,5 @@
 import { ENCODING_ADVICE, hasEncodingError } from './encoding-errors';
-import { isAuthorName, joinNameSuffixes, reorderInvertedName } from './fields/authors';
+import { isAuthorName, joinNameSuffixes } from './fields/authors';
 import { convertHtmlToText } from './fields/html';
 import { parseCheckedIsbn, parseUncheckedIsbn } from './fields/isbn';
 import { removeRepeatedNames, splitList } from './fields/list';
@@ -14,6 +14,7 @@ import { buildReads, type DateRange, readDateRanges } from './read-history';
 import type { ImportTable, TableRow } from './read-table';
 import { type ParseContext, RowReader } from './row-reader';
 import type { BookStatus } from '../books/book';
+import { reorderInvertedName } from '../text/inverted-name';
 
 const TOTAL_PATTERN = /^(grand )?totals?:?$/i;
 const NOTE_FIELDS: ImportField[] = ['review', 'comment', 'privateNotes'];

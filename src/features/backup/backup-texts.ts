@@ -1,8 +1,10 @@
 import { format } from 'date-fns/format';
 
+import { findInvalidBook } from '@/domain/backup/backup';
 import { MAX_ARCHIVE_MEGABYTES } from '@/domain/backup/backup-archive';
 import { BackupError, type BackupErrorCode } from '@/domain/backup/backup-error';
 import { getBackupDate } from '@/domain/backup/local-backup';
+import type { Book } from '@/domain/books/book';
 import type { LocalDate, Timestamp } from '@/domain/local-date';
 import { formatRelativeDate } from '@/domain/text/format-date';
 
@@ -51,11 +53,15 @@ export function describeRestoreError(error: Error): ErrorText {
     : { title: 'Nothing was restored', message: `Your library is unchanged. ${LOW_SPACE_ADVICE}` };
 }
 
-export function describeExportError(error: Error): string {
+export function describeSaveError(error: Error, books: readonly Book[]): string {
   if (!(error instanceof BackupError)) return LOW_SPACE_ADVICE;
-  return error.code === 'tooLarge'
-    ? `With its cover photos, your library is over ${MAX_ARCHIVE_MEGABYTES} MB. Remove some photos.`
-    : 'A record in your library is damaged. Restore a copy from this phone, or export a CSV file.';
+  if (error.code === 'tooLarge') {
+    return `With its cover photos, your library is over ${MAX_ARCHIVE_MEGABYTES} MB. Remove some photos.`;
+  }
+  const invalidBook = findInvalidBook(books);
+  return invalidBook
+    ? `The record of “${invalidBook.title}” is damaged. Restore an earlier copy, or delete that book.`
+    : 'A record in your library is damaged. Restore an earlier copy.';
 }
 
 /** Gives `Today, 15:04` or `5 Oct, 09:30`. */

@@ -1,9 +1,12 @@
 import {
   type Backup,
   createBackup,
+  findInvalidBook,
   parseBackup,
   type PortableLibrary,
+  validateBackup,
 } from '@/domain/backup/backup';
+import { BackupError } from '@/domain/backup/backup-error';
 import {
   findReplacedBackups,
   formatLocalBackupName,
@@ -11,10 +14,14 @@ import {
   type LocalBackupKind,
   parseLocalBackupNames,
 } from '@/domain/backup/local-backup';
+import type { Book } from '@/domain/books/book';
 import { toLocalDate } from '@/domain/local-date';
+import { splitIntoBatches } from '@/lib/split-into-batches';
+import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 import type { Files } from '@/services/files/files';
 
 const BACKUP_DIRECTORY = 'backups';
+const VALIDATION_BATCH_SIZE = 50;
 
 export function getBackupPath(fileName: string): string {
   return `${BACKUP_DIRECTORY}/${fileName}`;
@@ -46,15 +53,33 @@ export function deleteLocalBackups(files: Files, backups: readonly LocalBackup[]
   for (const { fileName } of backups) files.delete(getBackupPath(fileName));
 }
 
-/** Writes under a new name before it deletes, so an interruption loses no copy. */
-export async function saveDailyBackup(files: Files, library: PortableLibrary): Promise<void> {
+/**
+ * Validates the library, and writes under a new name before it deletes, so that no restorable copy
+ * is lost. `unchangedBooks` are already in a copy and skip validation.
+ */
+export async function saveDailyBackup(
+  files: Files,
+  library: PortableLibrary,
+  unchangedBooks: ReadonlySet<Book> = new Set(),
+): Promise<void> {
   const previousBackups = listLocalBackups(files, 'daily');
   const today = toLocalDate(new Date());
   const replacedBackups = findReplacedBackups(previousBackups, library.books.length, today);
   if (replacedBackups === null) return;
+  const changedBooks = library.books.filter((book) => !unchangedBooks.has(book));
+  await validateInBatches({ ...library, books: changedBooks });
   const newFileName = await writeLocalBackup(files, 'daily', library);
   deleteLocalBackups(
     files,
     replacedBackups.filter(({ fileName }) => fileName !== newFileName),
   );
+}
+
+async function validateInBatches(library: PortableLibrary): Promise<void> {
+  const [firstBatch = [], ...laterBatches] = splitIntoBatches(library.books, VALIDATION_BATCH_SIZE);
+  validateBackup(createBackup({ ...library, books: firstBatch }, new Date()));
+  for (const books of laterBatches) {
+    await yieldToEventLoop();
+    if (findInvalidBook(books) !== undefined) throw new BackupError('damaged');
+  }
 }

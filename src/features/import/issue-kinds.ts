@@ -20,6 +20,6 @@ export const ISSUE_KINDS: Record<
   warnings: {
     label: 'Warnings',
     tone: 'accent',
-    explanation: "These were added, but one detail couldn't be read.",
+    explanation: "These were added, but a detail couldn't be read.",
   },
 };

@@ -15,9 +15,3 @@ export function joinNameSuffixes(names: readonly string[]): string[] {
 export function isAuthorName(name: string): boolean {
   return name.toLowerCase() !== 'unknown' && !(name.endsWith(')') && ROLE_PATTERN.test(name));
 }
-
-/** `Miller, Walter M., Jr.` gives `Walter M. Miller Jr.`. */
-export function reorderInvertedName(name: string): string {
-  const [lastName, firstName, ...suffixes] = name.split(',').map((part) => part.trim());
-  return [firstName, lastName, ...suffixes].filter(Boolean).join(' ');
-}

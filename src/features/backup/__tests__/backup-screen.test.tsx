@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { packArchive, unpackArchive } from '@/domain/backup/backup-archive';
 import { MS_PER_MINUTE } from '@/domain/local-date';
 import { buildArchive } from '@test/builders/backup';
-import { buildBook } from '@test/builders/book';
+import { buildBook, buildQuote } from '@test/builders/book';
 import { advanceTime } from '@test/device-events';
 import { openBackupScreen, pickBackupFile } from '@test/journeys/transfer';
 import { renderApp } from '@test/render-app';
@@ -34,6 +34,24 @@ describe('export', () => {
 
     expect(await screen.findByText("The backup wasn't saved")).toBeOnTheScreen();
     expect(readLibrary().lastExportedAt).toBeNull();
+  });
+
+  it('names a damaged book that would make the backup unrestorable', async () => {
+    await renderApp({ books: [buildBook({ updatedAt: 'garbled' })] });
+    await openBackupScreen();
+
+    await pressButton('Save a full backup');
+
+    expect(await screen.findByText(/The record of “Salt Roads” is damaged/)).toBeOnTheScreen();
+  });
+
+  it('shares the quotes and notes as Markdown', async () => {
+    const { services } = await renderApp({ books: [buildBook({ quotes: [buildQuote()] })] });
+    await openBackupScreen();
+
+    await pressButton('Quotes and notes');
+
+    expect(services.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'text/markdown' }]);
   });
 
   it('shares the books as CSV', async () => {

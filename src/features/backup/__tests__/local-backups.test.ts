@@ -64,3 +64,13 @@ it('deletes no copy when the new one cannot be written', async () => {
 
   expect(listBookCounts(files)).toEqual([7, 6, 5, 4, 3, 2, 1]);
 });
+
+it('replaces no copy with one that could not be restored', async () => {
+  const files = new FakeFiles();
+  await saveBackups(files, [1], MS_PER_MINUTE);
+  const books = [buildBook(), buildBook({ addedAt: 'garbled' })];
+
+  await expect(saveDailyBackup(files, { ...DEFAULT_RECORDS, books })).rejects.toThrow('damaged');
+
+  expect(listBookCounts(files)).toEqual([1]);
+});

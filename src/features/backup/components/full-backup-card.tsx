@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FoxHeading } from '@/components/fox/fox-heading';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import { useToday } from '@/hooks/use-today';
@@ -31,12 +32,13 @@ export function FullBackupCard({ opening }: { opening: BackupOpening }): ReactNo
   if (!hasBooks) {
     return (
       <Card>
-        <FoxHeading
-          pose="searching"
+        <EmptyState
+          pose="reading"
           title="New phone?"
           message="Save a full backup on the old one, send it here, and everything comes back."
-        />
-        {restoreButton}
+        >
+          {restoreButton}
+        </EmptyState>
       </Card>
     );
   }

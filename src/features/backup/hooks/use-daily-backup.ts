@@ -3,12 +3,14 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { getBackupDate } from '@/domain/backup/local-backup';
+import type { Book } from '@/domain/books/book';
 import { useToday } from '@/hooks/use-today';
 import { showErrorToast } from '@/lib/toast';
 import { useLibrary, useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
 
 import { LOCAL_BACKUPS_KEY } from './use-local-backups';
+import { describeSaveError } from '../backup-texts';
 import { listLocalBackups, saveDailyBackup } from '../local-backups';
 import { hasPendingRestore } from '../restore-archive';
 
@@ -22,16 +24,19 @@ export function useDailyBackup(isEnabled: boolean): void {
   const queryClient = useQueryClient();
   const today = useToday();
   const hasBooks = useLibrary((state) => state.books.length > 0);
-  const lastSeenBooks = useRef(store.getState().books);
+  const backedUpBooks = useRef(store.getState().books);
 
-  const saveBackup = useEffectEvent(() => {
+  const saveBackup = useEffectEvent((unchangedBooks: readonly Book[]) => {
     if (hasPendingRestore(files)) return;
-    lastSeenBooks.current = store.getState().books;
-    saveDailyBackup(files, store.getState()).then(
-      () => queryClient.invalidateQueries({ queryKey: LOCAL_BACKUPS_KEY }),
-      () =>
+    const library = store.getState();
+    saveDailyBackup(files, library, new Set(unchangedBooks)).then(
+      () => {
+        backedUpBooks.current = library.books;
+        return queryClient.invalidateQueries({ queryKey: LOCAL_BACKUPS_KEY });
+      },
+      (error: Error) =>
         showErrorToast("Today's automatic backup didn't save", {
-          message: 'Your phone may be out of space. Earlier copies are still there.',
+          message: describeSaveError(error, library.books),
         }),
     );
   });
@@ -40,11 +45,11 @@ export function useDailyBackup(isEnabled: boolean): void {
     if (!isEnabled || !hasBooks) return undefined;
     const timeoutId = setTimeout(() => {
       const backupDates = listLocalBackups(files, 'daily').map(getBackupDate);
-      if (!backupDates.includes(today)) saveBackup();
+      if (!backupDates.includes(today)) saveBackup([]);
     }, START_DELAY_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'background' && store.getState().books !== lastSeenBooks.current)
-        saveBackup();
+      const hasChanges = store.getState().books !== backedUpBooks.current;
+      if (appState === 'background' && hasChanges) saveBackup(backedUpBooks.current);
     });
     return () => {
       clearTimeout(timeoutId);

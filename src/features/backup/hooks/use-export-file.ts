@@ -8,7 +8,7 @@ import { useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
 import { writeCachedRecord } from '@/store/library-writes';
 
-import { describeExportError } from '../backup-texts';
+import { describeSaveError } from '../backup-texts';
 import { createArchive } from '../create-archive';
 
 interface FileExport {
@@ -42,9 +42,11 @@ export function useExportCsv(): FileExport {
 }
 
 function useExportFile(failureTitle: string, shareFile: () => Promise<void>): FileExport {
+  const store = useLibraryStore();
   const { mutate, isPending } = useMutation({
     mutationFn: () => yieldToEventLoop().then(shareFile),
-    onError: (error) => showErrorToast(failureTitle, { message: describeExportError(error) }),
+    onError: (error) =>
+      showErrorToast(failureTitle, { message: describeSaveError(error, store.getState().books) }),
   });
 
   function startExport(): void {

@@ -50,6 +50,16 @@ describe('the preview', () => {
     expect(readLibrary().books).toEqual([]);
   });
 
+  it('stays when the reader cancels changing the file', async () => {
+    const { services } = await renderPreview('Title\nEmma');
+    await screen.findByText('1 row · export.csv');
+    services.filePicker.file = null;
+
+    await pressButton('Change file');
+
+    expect(await screen.findByText('1 row · export.csv')).toBeOnTheScreen();
+  });
+
   it('lets the reader choose the title column', async () => {
     const { readLibrary } = await renderPreview('Titel,Autor\nMomo,Michael Ende');
 

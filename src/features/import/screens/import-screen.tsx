@@ -1,20 +1,29 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
 import { FileImport } from '../components/file-import';
 import { ImportStart } from '../components/import-start';
-import { usePickTable } from '../hooks/use-pick-table';
+import { type PickedTable, usePickTable } from '../hooks/use-pick-table';
 
 export function ImportScreen(): ReactNode {
   const picking = usePickTable();
-  const pickFile = (): void => picking.mutate();
+  const [picked, setPicked] = useState<PickedTable | null>(null);
+
+  function pickFile(): void {
+    picking.mutate(undefined, {
+      // Cancelling the picker keeps the current file.
+      onSuccess: (nextPicked) => setPicked(nextPicked ?? picked),
+      onError: () => setPicked(null),
+    });
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Import" />
-      {picking.data ? (
-        <FileImport key={picking.submittedAt} picked={picking.data} onPickFile={pickFile} />
+      {picked ? (
+        <FileImport key={picked.id} picked={picked} onPickFile={pickFile} />
       ) : (
         <ImportStart error={picking.error} isReading={picking.isPending} onPickFile={pickFile} />
       )}
