@@ -1,7 +1,8 @@
 import { createUniqueEmail } from '@test/backend/unique-email';
+import { buildBook } from '@test/builders/book';
 
 import { captureScreen } from '../support/capture-screen';
-import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
+import { launchApp } from '../support/launch-app';
 import { shareWholeLibrary } from '../support/sharing-journeys';
 import { expect, test } from '../support/test';
 import { fillField, pressButton, selectTab } from '../support/user-actions';
@@ -22,11 +23,12 @@ test('signing in', async ({ page }) => {
 });
 
 test('a signed-in account', async ({ page }) => {
-  await launchApp(page, { library: SAMPLE_LIBRARY });
+  await launchApp(page, { library: { books: [buildBook({ status: 'wishlist' })] } });
   await shareWholeLibrary(page);
   await pressButton(page, 'Make a wishlist card');
   await pressButton(page, 'Create link');
   await expect(page.getByRole('button', { name: 'Delete link' })).toBeVisible();
+  await captureScreen(page, 'account-image-link');
 
   await page.goto('/');
   await selectTab(page, 'Profile');

@@ -23,17 +23,18 @@ export interface ShareLink {
 interface ShareableLibrary {
   books: readonly Book[];
   shelves: readonly Shelf[];
-  unreadableKeys: readonly string[];
+  /** False when a record is unreadable or a book is missing. */
+  isComplete: boolean;
 }
 
 export type UploadBlocker = 'incompleteLibrary' | 'missingShelf' | 'tooManyBooks';
 
 /** Returns why a snapshot of `shelfIds` must not be uploaded, or null when it can be. */
 export function findUploadBlocker(
-  { books, shelves, unreadableKeys }: ShareableLibrary,
+  { books, shelves, isComplete }: ShareableLibrary,
   shelfIds: readonly string[],
 ): UploadBlocker | null {
-  if (unreadableKeys.length > 0) return 'incompleteLibrary';
+  if (!isComplete) return 'incompleteLibrary';
   if (!shelfIds.every((id) => shelves.some((shelf) => shelf.id === id))) return 'missingShelf';
   const isTooLarge =
     books.length > MAX_SNAPSHOT_BOOK_COUNT &&

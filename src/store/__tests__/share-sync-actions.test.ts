@@ -10,6 +10,7 @@ import { fetchAccountShares, syncShareLinks } from '../actions/share-sync-action
 import { createLibraryStore, type LibraryStore } from '../library-store';
 
 const BOOK = buildBook({ status: 'reading' });
+const SYNC_OPTIONS = { isLibraryComplete: true };
 
 async function createSharingStore(books = [BOOK], shelfIds = ['all']) {
   const phone = await createSharingPhone(books, shelfIds);
@@ -36,7 +37,7 @@ it('sends no request after progress is logged in a library of 10,000 books', asy
   const requestCount = server.requests.length;
 
   updateBook(store, BOOK.id, (book) => ({ ...book, sessions: [buildSession()] }));
-  await syncShareLinks(store, client);
+  await syncShareLinks(store, client, SYNC_OPTIONS);
 
   expect(server.requests).toHaveLength(requestCount);
 });
@@ -45,7 +46,7 @@ it('uploads an added book', async () => {
   const { store, client, fetchTitles } = await createSharingStore();
 
   addBook(store, { title: 'Emma', authors: [], status: 'wishlist', source: 'manual' });
-  await syncShareLinks(store, client);
+  await syncShareLinks(store, client, SYNC_OPTIONS);
 
   expect(await fetchTitles()).toEqual(['Emma', 'Salt Roads']);
 });
@@ -57,7 +58,7 @@ it('uploads the deletion of a book', async () => {
   ]);
 
   deleteBooks(store, [BOOK.id]);
-  await syncShareLinks(store, client);
+  await syncShareLinks(store, client, SYNC_OPTIONS);
 
   expect(await fetchTitles()).toEqual(['Emma']);
 });
@@ -71,7 +72,7 @@ it('keeps a change that is made during an upload pending', async () => {
   });
 
   renameBook(store, 'First title');
-  await syncShareLinks(store, client);
+  await syncShareLinks(store, client, SYNC_OPTIONS);
 
   expect(store.getState().shareLinks.map(hasPendingUpload)).toEqual([true]);
 });
@@ -80,17 +81,16 @@ it('does not overwrite a share when one of its shelves is missing', async () => 
   const { store, client, fetchTitles } = await createSharingStore([BOOK], ['reading', 'deleted']);
 
   renameBook(store, 'Emma');
-  await syncShareLinks(store, client);
+  await syncShareLinks(store, client, SYNC_OPTIONS);
 
   expect(await fetchTitles()).toEqual(['Salt Roads']);
 });
 
-it('does not overwrite a share while a record is unreadable', async () => {
+it('does not overwrite a share from an incomplete library', async () => {
   const { store, client, fetchTitles } = await createSharingStore();
-  store.setState({ unreadableKeys: ['book:damaged'] });
 
   renameBook(store, 'Emma');
-  await syncShareLinks(store, client);
+  await syncShareLinks(store, client, { isLibraryComplete: false });
 
   expect(await fetchTitles()).toEqual(['Salt Roads']);
 });
@@ -112,7 +112,7 @@ it.each(['unreachable', 'captivePortal200', 'captivePortal404'] as const)(
     server.setNetworkCondition(condition);
 
     markShareLinkRevoked(store, code);
-    await expect(syncShareLinks(store, client)).rejects.toThrow();
+    await expect(syncShareLinks(store, client, SYNC_OPTIONS)).rejects.toThrow();
 
     expect(store.getState().shareLinks).toMatchObject([{ code, revoked: true }]);
   },
@@ -126,7 +126,7 @@ it.each([
   await revokeShare();
 
   renameBook(store, 'Emma');
-  await sendRequest(store, client);
+  await sendRequest(store, client, SYNC_OPTIONS);
 
   expect(store.getState().shareLinks).toEqual([]);
 });

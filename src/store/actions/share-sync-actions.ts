@@ -14,11 +14,14 @@ export interface AccountClient extends Credentials {
 }
 
 /** Sends the account's pending revocations, then its pending snapshots. What fails stays pending. */
-export async function syncShareLinks(store: LibraryStore, client: AccountClient): Promise<void> {
+export async function syncShareLinks(
+  store: LibraryStore,
+  client: AccountClient,
+  { isLibraryComplete }: { isLibraryComplete: boolean },
+): Promise<void> {
   await sendPendingRevocations(store, client);
-  const links = selectOwnLinks(store, client).filter((link) =>
-    isReadyToUpload(link, store.getState()),
-  );
+  const library = { ...store.getState(), isComplete: isLibraryComplete };
+  const links = selectOwnLinks(store, client).filter((link) => isReadyToUpload(link, library));
   await waitForAll(links.map((link) => uploadSnapshot(store, client, link)));
 }
 

@@ -10,10 +10,7 @@ it.each([
 ])('for %i TBR books and shelves %j gives the blocker %s', (bookCount, shelfIds, expected) => {
   const books = Array(bookCount).fill(buildBook());
 
-  const blocker = findUploadBlocker(
-    { books, shelves: SYSTEM_SHELVES, unreadableKeys: [] },
-    shelfIds,
-  );
+  const blocker = findUploadBlocker({ books, shelves: SYSTEM_SHELVES, isComplete: true }, shelfIds);
 
   expect(blocker).toBe(expected);
 });

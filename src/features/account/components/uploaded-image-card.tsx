@@ -1,10 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { contentStyles } from '@/components/ui/content-styles';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -37,45 +35,43 @@ export function UploadedImageCard({ image }: { image: MediaItem }): ReactNode {
   }
 
   return (
-    <View style={contentStyles.column}>
-      <Card style={styles.card}>
-        <Image
-          source={{ uri: image.url }}
-          accessibilityLabel="Uploaded image"
-          contentPosition="top"
-          style={styles.thumbnail}
-        />
-        <Column gap="md" isFlexible>
-          <Column>
-            <Text variant="bodyStrong">Uploaded {dateText}</Text>
-            <Text variant="caption" color="textMuted">
-              Open to anyone with the link
-            </Text>
-          </Column>
-          <Row gap="sm">
-            <Button
-              label="Send link"
-              icon="share-outline"
-              variant="tonal"
-              isCompact
-              isFlexible
-              onPress={() => sendText(image.url)}
-            />
-            <IconButton
-              icon="trash-outline"
-              label={`Delete the image of ${dateText}`}
-              variant="destructive"
-              isDisabled={deletion.isPending}
-              onPress={confirmDeletion}
-            />
-          </Row>
+    <Card style={styles.card}>
+      <Image
+        source={{ uri: image.url }}
+        accessibilityLabel="Uploaded image"
+        contentPosition="top"
+        style={styles.thumbnail}
+      />
+      <Column gap="md" isFlexible>
+        <Column>
+          <Text variant="bodyStrong">Uploaded {dateText}</Text>
+          <Text variant="caption" color="textMuted">
+            Open to anyone with the link
+          </Text>
         </Column>
-      </Card>
-    </View>
+        <Row gap="sm">
+          <Button
+            label="Send link"
+            icon="share-outline"
+            variant="tonal"
+            isCompact
+            isFlexible
+            onPress={() => sendText(image.url)}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={`Delete the image of ${dateText}`}
+            variant="destructive"
+            isDisabled={deletion.isPending}
+            onPress={confirmDeletion}
+          />
+        </Row>
+      </Column>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, marginBottom: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   thumbnail: { width: 84, height: 105, borderRadius: RADII.tag, backgroundColor: colors.border },
 }));

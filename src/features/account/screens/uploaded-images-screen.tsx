@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -6,6 +5,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Skeleton } from '@/components/ui/skeleton';
+import { VirtualList } from '@/components/ui/virtual-list';
 
 import { RequestErrorNotice } from '../components/request-error-notice';
 import { SignInPrompt } from '../components/sign-in-prompt';
@@ -33,11 +33,11 @@ function UploadedImageList(): ReactNode {
   const images = useUploadedImages();
   if (images.isSuccess && images.data.length > 0) {
     return (
-      <FlashList
-        data={images.data}
-        keyExtractor={(image) => image.id}
+      <VirtualList
+        items={images.data}
+        getKey={(image) => image.id}
         // The key stops a recycled row from keeping the previous image's pending deletion.
-        renderItem={({ item }) => <UploadedImageCard key={item.id} image={item} />}
+        renderItem={(image) => <UploadedImageCard key={image.id} image={image} />}
       />
     );
   }

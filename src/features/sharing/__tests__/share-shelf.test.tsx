@@ -76,6 +76,7 @@ it('shows that updates are paused while a record is unreadable', async () => {
   const { services } = await createSharingPhone([buildBook()]);
   services.storage.set('book:damaged', '{');
   await renderApp({ services });
+  await pressButton('Close');
 
   await openProfileRow('Share a shelf');
 

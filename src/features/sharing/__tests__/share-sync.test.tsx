@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getBookKey } from '@/store/storage-keys';
 import { buildBook } from '@test/builders/book';
+import { buildShareLink } from '@test/builders/sharing';
 import { advanceTime } from '@test/device-events';
 import {
   openProfileRow,
@@ -91,6 +93,20 @@ it('offers sign-in when a background upload finds the token expired', async () =
   await pressButton('Sign in');
 
   expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('owner@example.com');
+});
+
+it('does not overwrite a share after storage has lost a book', async () => {
+  const book = buildBook();
+  const { services, code } = await createSharingPhone([book]);
+  await renderApp({ services });
+  await waitForShareSync();
+  await screen.unmountAsync();
+  services.storage.remove(getBookKey(book.id));
+
+  await renderApp({ services, shareLinks: [buildShareLink({ code, revision: 2 })] });
+  await waitForShareSync();
+
+  expect(await fetchSnapshot(services, code)).toMatchObject(OWNED_SNAPSHOT);
 });
 
 describe('an offline revocation', () => {

@@ -32,7 +32,7 @@ it("adds the shelf's QR code only on request", async () => {
   await renderWishlistCard();
   expect(screen.queryByLabelText('QR code of the link')).not.toBeOnTheScreen();
 
-  await fireEventAsync(screen.getByRole('switch'), 'valueChange', true);
+  await fireEventAsync(screen.getByLabelText("Add my shelf's QR code"), 'valueChange', true);
 
   expect(screen.getByLabelText('QR code of the link')).toBeOnTheScreen();
 });

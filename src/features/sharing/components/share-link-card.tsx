@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import { formatShareCode } from '@/domain/sharing/share-code';
-import { findUploadBlocker, hasPendingUpload, type ShareLink } from '@/domain/sharing/share-link';
+import { hasPendingUpload, type ShareLink } from '@/domain/sharing/share-link';
 import { countShareableBooksByShelfId } from '@/domain/sharing/snapshot';
 import { ALL_BOOKS_SHELF_ID } from '@/domain/shelves/shelf';
 import { formatCount, formatNumber } from '@/domain/text/format-number';
@@ -17,6 +17,7 @@ import { useTextSharing } from '@/hooks/use-text-sharing';
 import { useLibrary } from '@/providers/library-provider';
 import { createThemedStyles } from '@/providers/theme-context';
 
+import { useUploadBlocker } from '../hooks/use-upload-blocker';
 import { ALL_BOOKS_LABEL } from '../sharing-text';
 import { ShareQrCode } from './share-qr-code';
 
@@ -28,7 +29,7 @@ export function ShareLinkCard({ link }: { link: ShareLink }): ReactNode {
   return (
     <Card style={styles.card}>
       <StatusTag link={link} />
-      <ShareQrCode url={link.url} size={isTwoPane ? 340 : 164} />
+      <ShareQrCode url={link.url} size={isTwoPane ? 420 : 164} />
       <Touchable
         aria-label={`Copy code ${codeText}`}
         onPress={() => copyText(link.code, 'Code copied')}
@@ -45,7 +46,7 @@ export function ShareLinkCard({ link }: { link: ShareLink }): ReactNode {
 }
 
 function StatusTag({ link }: { link: ShareLink }): ReactNode {
-  const blocker = useLibrary((state) => findUploadBlocker(state, link.shelfIds));
+  const blocker = useUploadBlocker(link.shelfIds);
   if (blocker !== null) return <Tag icon="pause-circle" tone="accent" label="Updates paused" />;
   if (hasPendingUpload(link)) return <Tag icon="time" tone="accent" label="Update pending" />;
   return (

@@ -7,19 +7,23 @@ import { showInfoToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
 import { syncShareLinks } from '@/store/actions/share-sync-actions';
 
+import { useIsLibraryComplete } from './use-upload-blocker';
+
 const MUTATION_KEY = ['shareSync'];
 
 /** Returns a stable function that sends the pending changes. `useShareSyncError` has its failure. */
 export function useShareSyncRequest(): () => void {
   const store = useLibraryStore();
   const navigation = useRootNavigation();
+  const isLibraryComplete = useIsLibraryComplete();
   const sendAuthorizedRequest = useAuthorizedRequest();
 
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     // A scope runs its mutations in series, so an older snapshot never replaces a newer one.
     scope: { id: 'shareSync' },
-    mutationFn: () => sendAuthorizedRequest((client) => syncShareLinks(store, client)),
+    mutationFn: () =>
+      sendAuthorizedRequest((client) => syncShareLinks(store, client, { isLibraryComplete })),
     onError: (error) => {
       if (!hasApiErrorCode(error, 'unauthorized')) return;
       showInfoToast('Please sign in again', {

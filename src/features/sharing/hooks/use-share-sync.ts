@@ -8,6 +8,7 @@ import { useLibrary, useLibraryStore } from '@/providers/library-provider';
 import { markChangedShareLinks } from '@/store/actions/share-link-actions';
 
 import { useShareSyncRequest } from './use-share-sync-request';
+import { useIsLibraryComplete } from './use-upload-blocker';
 
 /** Changes that follow each other within this time, as in an import, make one upload. */
 const DEBOUNCE_MS = 1000;
@@ -18,11 +19,14 @@ export function useShareSync(): void {
   const store = useLibraryStore();
   const session = useAccountSession();
   const isOnline = useIsOnline();
+  const isComplete = useIsLibraryComplete();
   const requestSync = useShareSyncRequest();
   const shareLinks = useLibrary((state) => state.shareLinks);
   const hasChangesToSend = useLibrary((state) =>
     state.shareLinks.some(
-      (link) => isOwnerSignedIn(link, session) && (link.revoked || isReadyToUpload(link, state)),
+      (link) =>
+        isOwnerSignedIn(link, session) &&
+        (link.revoked || isReadyToUpload(link, { ...state, isComplete })),
     ),
   );
   const shouldSync = isOnline && hasChangesToSend;

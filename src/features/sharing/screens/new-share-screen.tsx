@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { STATUS_ICONS } from '@/components/books/status-icons';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { ListCard } from '@/components/ui/list-card';
@@ -21,12 +22,8 @@ import { useLibrary } from '@/providers/library-provider';
 import { ALL_BOOKS_LABEL } from '../sharing-text';
 
 const SYSTEM_SHELF_ICONS: Partial<Record<string, IconName>> = {
-  [ALL_BOOKS_SHELF_ID]: 'library',
-  wishlist: 'gift',
-  tbr: 'bookmark',
-  reading: 'book',
-  finished: 'checkmark-done',
-  dnf: 'pause',
+  ...STATUS_ICONS,
+  [ALL_BOOKS_SHELF_ID]: 'sparkles',
 };
 
 export function NewShareScreen(): ReactNode {

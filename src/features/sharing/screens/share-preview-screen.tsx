@@ -10,18 +10,18 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { findUploadBlocker } from '@/domain/sharing/share-link';
 import { buildSnapshot } from '@/domain/sharing/snapshot';
 import { formatCount } from '@/domain/text/format-number';
 import { useLibrary } from '@/providers/library-provider';
 import type { ScreenProps } from '@/types/navigation';
 
 import { CreateShareFooter } from '../components/create-share-footer';
+import { useUploadBlocker } from '../hooks/use-upload-blocker';
 import { UPLOAD_BLOCKER_TEXT } from '../sharing-text';
 
 export function SharePreviewScreen({ route }: ScreenProps<'SharePreview'>): ReactNode {
   const { shelfIds, isShared } = route.params;
-  const blocker = useLibrary((state) => findUploadBlocker(state, shelfIds));
+  const blocker = useUploadBlocker(shelfIds);
   const books = useLibrary((state) => state.books);
   // Null in the first render, so that sorting a large library does not delay the screen.
   const deferredBooks = useDeferredValue<typeof books | null>(books, null);
