@@ -1,5 +1,9 @@
 import { createContext, use } from 'react';
 
+import type { ColorScheme } from '@/constants/colors';
+
+import { useColorScheme } from './theme-context';
+
 export interface ConfirmationRequest {
   title: string;
   message: string;
@@ -9,15 +13,19 @@ export interface ConfirmationRequest {
   onConfirm: () => void;
 }
 
-type RequestConfirmation = (request: ConfirmationRequest) => void;
+/** `colorScheme` is that of the requesting screen, which can differ from the app's. */
+export interface ThemedConfirmationRequest extends ConfirmationRequest {
+  colorScheme: ColorScheme;
+}
 
-export const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+export const ConfirmationContext = createContext<
+  ((request: ThemedConfirmationRequest) => void) | null
+>(null);
 
 /** Returns a function that asks the reader in a dialog before it calls `onConfirm`. */
-export function useConfirmation(): RequestConfirmation {
-  const requestConfirmation = use(ConfirmationContext);
-  if (requestConfirmation === null) {
-    throw new Error('useConfirmation requires a ConfirmationHost ancestor');
-  }
-  return requestConfirmation;
+export function useConfirmation(): (request: ConfirmationRequest) => void {
+  const colorScheme = useColorScheme();
+  const showDialog = use(ConfirmationContext);
+  if (showDialog === null) throw new Error('useConfirmation requires a ConfirmationHost ancestor');
+  return (request) => showDialog({ ...request, colorScheme });
 }

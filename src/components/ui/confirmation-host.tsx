@@ -3,7 +3,12 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { RADII, SPACING } from '@/constants/layout';
-import { ConfirmationContext, type ConfirmationRequest } from '@/providers/confirmation-context';
+import {
+  ConfirmationContext,
+  type ConfirmationRequest,
+  type ThemedConfirmationRequest,
+} from '@/providers/confirmation-context';
+import { ThemeProvider } from '@/providers/theme-provider';
 
 import { Button } from './button';
 import { Column } from './stack';
@@ -11,8 +16,8 @@ import { Text } from './text';
 
 /** Shows the dialog that `useConfirmation` requests, above `children`. */
 export function ConfirmationHost({ children }: PropsWithChildren): ReactNode {
-  const [request, setRequest] = useState<ConfirmationRequest | null>(null);
-  const requestConfirmation = useCallback((nextRequest: ConfirmationRequest) => {
+  const [request, setRequest] = useState<ThemedConfirmationRequest | null>(null);
+  const requestConfirmation = useCallback((nextRequest: ThemedConfirmationRequest) => {
     Keyboard.dismiss();
     setRequest(nextRequest);
   }, []);
@@ -22,7 +27,11 @@ export function ConfirmationHost({ children }: PropsWithChildren): ReactNode {
       <Column isFlexible aria-hidden={request !== null} collapsable={false}>
         {children}
       </Column>
-      {request && <ConfirmationDialog request={request} onClose={() => setRequest(null)} />}
+      {request && (
+        <ThemeProvider appearance={request.colorScheme}>
+          <ConfirmationDialog request={request} onClose={() => setRequest(null)} />
+        </ThemeProvider>
+      )}
     </ConfirmationContext>
   );
 }
