@@ -7,7 +7,7 @@ import { ChartFrame } from './chart-frame';
 import { BASELINE_Y, formatChartValue, scaleHeight } from './chart-geometry';
 import { ChartLabel } from './chart-label';
 
-export const COMPARISON_OPACITY = 0.28;
+export const COMPARISON_OPACITY = 0.36;
 
 const BAR_RADIUS = 5;
 

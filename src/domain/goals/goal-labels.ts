@@ -16,11 +16,6 @@ export function formatGoalProgress(goal: Goal, { amount }: GoalProgress): string
   return `${formatNumber(amount)} of ${formatGoalAmount(goal, goal.target)}`;
 }
 
-/** Gives `24 of 30 books this year`. */
-export function formatActiveGoalTitle(goal: Goal, progress: GoalProgress): string {
-  return `${formatGoalProgress(goal, progress)} this ${goal.period}`;
-}
-
 export function describeSchedule(goal: Goal, { isReached, scheduleOffset }: GoalProgress): string {
   if (isReached) return 'Goal reached';
   if (scheduleOffset === 0) return 'Right on schedule';
@@ -30,14 +25,14 @@ export function describeSchedule(goal: Goal, { isReached, scheduleOffset }: Goal
 
 /** States the pace that reaches the target by the end of the period. */
 export function describeRequiredPace(goal: Goal, progress: GoalProgress): string {
-  if (progress.isReached) return 'All done';
+  if (progress.isReached) return 'Raise the target if you fancy more.';
   const remainingAmount = goal.target - progress.amount;
   const daysPerUnit = Math.floor(progress.remainingDayCount / remainingAmount);
   if (daysPerUnit > 1) {
-    return `${formatGoalAmount(goal, 1)} every ${daysPerUnit} days`;
+    return `Aim for ${formatGoalAmount(goal, 1)} every ${daysPerUnit} days.`;
   }
   const dailyAmount = Math.ceil(remainingAmount / progress.remainingDayCount);
-  return `${formatGoalAmount(goal, dailyAmount)} a day`;
+  return `Aim for ${formatGoalAmount(goal, dailyAmount)} a day.`;
 }
 
 /** For a past goal. */

@@ -50,9 +50,9 @@ describe('schedule', () => {
   });
 
   it.each([
-    ['1 book every 7 days', buildGoal(), TODAY],
-    ['27 pages a day', buildMonthlyPageGoal(), TODAY],
-    ['620 pages a day', buildMonthlyPageGoal(), '2026-10-31'],
+    ['Aim for 1 book every 7 days.', buildGoal(), TODAY],
+    ['Aim for 27 pages a day.', buildMonthlyPageGoal(), TODAY],
+    ['Aim for 620 pages a day.', buildMonthlyPageGoal(), '2026-10-31'],
   ])('states the required pace "%s"', (expectedText, goal, today) => {
     const progress = calculateGoalProgress(goal, buildActivity([]), today);
 

@@ -26,7 +26,7 @@ describe('the editor', () => {
 
     await pressControl('radio', '24');
 
-    expect(await screen.findByText('3 of 24 books this year')).toBeOnTheScreen();
+    expect(await screen.findByText('3 of 24 books')).toBeOnTheScreen();
   });
 
   it('rejects a target of 0', async () => {
@@ -179,8 +179,8 @@ describe('limits', () => {
     async (state) => {
       await renderGoalsScreen({ goals: TWO_GOALS, ...PRO_STATE_OPTIONS[state] });
 
-      expect(await screen.findByText('0 of 12 books this year')).toBeOnTheScreen();
-      expect(screen.getByText('0 of 620 pages this month')).toBeOnTheScreen();
+      expect(await screen.findByText('0 of 12 books')).toBeOnTheScreen();
+      expect(screen.getByText('0 of 620 pages')).toBeOnTheScreen();
     },
   );
 

@@ -4,14 +4,15 @@ import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { MetricRow } from '@/components/ui/metric-row';
 import { Notice } from '@/components/ui/notice';
-import type { Goal } from '@/domain/goals/goal';
+import { getGoalPeriodKey, type Goal } from '@/domain/goals/goal';
 import {
   describeRequiredPace,
   describeSchedule,
-  formatActiveGoalTitle,
+  formatGoalProgress,
 } from '@/domain/goals/goal-labels';
 import { calculateGoalProgress } from '@/domain/goals/goal-progress';
 import type { LocalDate } from '@/domain/local-date';
+import { formatPeriod } from '@/domain/period';
 import { formatNumber } from '@/domain/text/format-number';
 import { useLibrary } from '@/providers/library-provider';
 
@@ -31,8 +32,8 @@ export function ActiveGoalCard({ goal, today, action }: ActiveGoalCardProps): Re
     <Card>
       <GoalSummary
         progress={progress}
-        title={formatActiveGoalTitle(goal, progress)}
-        description={describeSchedule(goal, progress)}
+        title={formatGoalProgress(goal, progress)}
+        description={`in ${formatPeriod(getGoalPeriodKey(goal))}`}
         trailing={action}
       />
       <Divider />
@@ -49,10 +50,8 @@ export function ActiveGoalCard({ goal, today, action }: ActiveGoalCardProps): Re
       <Notice
         icon={isReached ? 'sparkles' : 'footsteps'}
         tone={scheduleOffset < 0 ? 'accent' : 'primary'}
-        title={describeRequiredPace(goal, progress)}
-        message={
-          isReached ? 'Raise the target if you fancy more.' : 'That pace gets you there in time.'
-        }
+        title={describeSchedule(goal, progress)}
+        message={describeRequiredPace(goal, progress)}
       />
     </Card>
   );

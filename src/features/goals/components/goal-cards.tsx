@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { type Goal, listActiveGoals } from '@/domain/goals/goal';
-import { describeSchedule, formatActiveGoalTitle } from '@/domain/goals/goal-labels';
+import { describeSchedule, formatGoalProgress } from '@/domain/goals/goal-labels';
 import { calculateGoalProgress, findUncelebratedGoal } from '@/domain/goals/goal-progress';
 import type { LocalDate } from '@/domain/local-date';
 import type { Activity } from '@/domain/reading/activity';
@@ -44,7 +44,7 @@ export function GoalCards({ goals, activity, today }: GoalCardsProps): ReactNode
     <>
       {activeGoals.map((goal) => {
         const progress = calculateGoalProgress(goal, activity, today);
-        const title = formatActiveGoalTitle(goal, progress);
+        const title = `${formatGoalProgress(goal, progress)} this ${goal.period}`;
         const description = describeSchedule(goal, progress);
         return (
           <TouchableCard
