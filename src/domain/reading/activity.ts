@@ -16,9 +16,18 @@ export interface Activity {
   daysByMonth: Record<string, Record<LocalDate, ReadingTotals>>;
 }
 
+/** Runs at launch, so it keeps each day's totals instead of copying them as an update must. */
 export function buildActivity(books: readonly Book[]): Activity {
-  const emptyActivity = { allTime: createEmptyTotals(), undatedFinishCount: 0, daysByMonth: {} };
-  return applyDailyTotals(emptyActivity, calculateDailyTotals(books), 1);
+  const totalsByDate = calculateDailyTotals(books);
+  const daysByMonth: Activity['daysByMonth'] = {};
+  let allTime = createEmptyTotals();
+  totalsByDate.forEach((totals, date) => {
+    allTime = addTotals(allTime, totals);
+    if (date === null) return;
+    const days = (daysByMonth[getMonthKey(date)] ??= {});
+    days[date] = totals;
+  });
+  return { allTime, undatedFinishCount: totalsByDate.get(null)?.finishedCount ?? 0, daysByMonth };
 }
 
 /** Replaces the contribution of `previousBooks` with that of `nextBooks`. */
