@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { BUTTON_HEIGHT } from '@/constants/layout';
+
 import { Card } from '../ui/card';
 import { Skeleton } from '../ui/skeleton';
 import { Column, Row } from '../ui/stack';
-import { BUTTON_HEIGHT } from '@/constants/layout';
 
 const TITLE_WIDTHS = ['70%', '50%', '80%', '60%'] as const;
 

@@ -100,7 +100,11 @@ it("keeps another account's revocation pending", async () => {
   const email = 'other@example.com';
 
   markShareLinkRevoked(store, code);
-  await syncShareLinks(store, { ...client, email, token: server.createSessionToken(email) });
+  await syncShareLinks(
+    store,
+    { ...client, email, token: server.createSessionToken(email) },
+    SYNC_OPTIONS,
+  );
 
   expect(store.getState().shareLinks).toMatchObject([{ code, revoked: true }]);
 });

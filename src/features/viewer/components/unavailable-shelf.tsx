@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { SnapshotSkeleton } from '@/components/books/snapshot-skeleton';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -12,7 +13,6 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { describeApiError } from '@/lib/api/describe-api-error';
 
 import { SavedShelfMenu } from './saved-shelf-menu';
-import { SnapshotSkeleton } from '@/components/books/snapshot-skeleton';
 import { useSavedShelf, useSharedShelfTitle } from '../hooks/use-saved-shelves';
 
 interface UnavailableShelfProps {
