@@ -32,7 +32,9 @@ export function listRecentActiveDates(activity: Activity, dayCount: number): Loc
 
 /** Returns the dates of one month that have reading or a finish, newest first. */
 export function listActiveDates(activity: Activity, monthKey: string): LocalDate[] {
-  return Object.keys(activity.daysByMonth[monthKey] ?? {}).sort().reverse();
+  return Object.keys(activity.daysByMonth[monthKey] ?? {})
+    .sort()
+    .reverse();
 }
 
 /** Returns what was read on each of `dates`, in their order. It omits a date without entries. */

@@ -182,6 +182,15 @@ describe('corrections', () => {
     expect(screen.getByText('p. 80–160')).toBeOnTheScreen();
   });
 
+  it('converts the saved page when the unit changes', async () => {
+    await renderLogTab({ books });
+    await pressButton('Edit session: Salt Roads, p. 100–160');
+
+    await pressControl('radio', 'Pages read');
+
+    expect(screen.getByLabelText('Number of pages read')).toHaveDisplayValue('60');
+  });
+
   it('deletes a session from the history', async () => {
     const { readBook } = await renderLogTab({ books });
     await pressButton('Edit session: Salt Roads, p. 0–100');

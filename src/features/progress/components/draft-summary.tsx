@@ -46,12 +46,6 @@ export function DraftSummary({ book, draft, editedSession, unit }: DraftProps): 
 
 function describeAmount(book: Book, { endPage }: SessionDraft, unit: ProgressUnit): string {
   if (book.format === 'audio') return 'minutes listened';
-  switch (unit) {
-    case 'currentPage':
-      return book.pageCount === null ? 'page reached' : `of ${formatNumber(book.pageCount)}`;
-    case 'pagesRead':
-      return `to page ${formatNumber(endPage)}`;
-    case 'percent':
-      return `% · page ${formatNumber(endPage)}`;
-  }
+  if (unit !== 'currentPage') return `to page ${formatNumber(endPage)}`;
+  return book.pageCount === null ? 'page reached' : `of ${formatNumber(book.pageCount)}`;
 }

@@ -32,8 +32,17 @@ interface PageFieldsProps {
   onSubmit: () => void;
 }
 
-/** The unit and amount of progress. Changing the unit keeps the typed digits. */
+/** The unit and amount of progress. */
 export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProps): ReactNode {
+  // Typed digits are kept, as the reader meant them in `nextUnit`. A saved position is converted.
+  function changeUnit(nextUnit: ProgressUnit): void {
+    const isSavedAmount = form.getValues('amount') !== '' && !form.getFieldState('amount').isDirty;
+    if (isSavedAmount) {
+      form.resetField('amount', { defaultValue: String(convertToAmount(book, draft, nextUnit)) });
+    }
+    form.setValue('unit', nextUnit);
+  }
+
   return (
     <Column gap="lg">
       <ChipGroup
@@ -41,7 +50,7 @@ export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProp
         options={book.pageCount === null ? PAGE_OPTIONS : [...PAGE_OPTIONS, PERCENT_OPTION]}
         value={unit}
         isSegmented
-        onChange={(nextUnit) => form.setValue('unit', nextUnit)}
+        onChange={changeUnit}
       />
       <NumberStepper
         control={form.control}

@@ -16,7 +16,7 @@ import type { ActiveTimer } from '../hooks/use-active-timer';
 import { useElapsedMs } from '../hooks/use-elapsed-ms';
 
 const MIN_SIZE = 220;
-const MAX_SIZE = 400;
+const MAX_SIZE = 360;
 // The height that the header, the book card and the buttons need.
 const RESERVED_HEIGHT = 400;
 
