@@ -138,7 +138,10 @@ test('continuous scanning and saved scans', async ({ page, context }) => {
   await context.setOffline(false);
   await pressButton(page, 'Look up 9791090636071');
   await captureAfterText(page, 'Not in the catalogue', 'add-book-pending');
-  await pressButton(page, 'Remove 9791090636071');
+  await pressButton(page, 'Add details for 9791090636071');
+  await fillField(page, 'Title', 'Harbour Lights');
+  await captureScreen(page, 'add-book-pending-details');
+  await pressButton(page, 'Save');
   await pressButton(page, 'Look up all');
   await captureAfterText(page, 'All caught up', 'add-book-pending-empty');
 });

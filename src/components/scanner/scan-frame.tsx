@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { Column } from '../ui/stack';
@@ -9,9 +9,10 @@ import { Column } from '../ui/stack';
 /** Shows where to hold the code. The camera also reads one outside it. */
 export function ScanFrame({ isSquare }: { isSquare: boolean }): ReactNode {
   const styles = useStyles();
+  const isTablet = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   return (
     <Column isFlexible align="center" justify="center" style={styles.container}>
-      <View style={[styles.frame, isSquare && styles.square]} />
+      <View style={[styles.frame, isTablet && styles.large, isSquare && styles.square]} />
     </Column>
   );
 }
@@ -27,5 +28,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.accent,
   },
+  large: { width: 440, maxHeight: 250 },
   square: { width: 230, maxHeight: 230 },
 }));

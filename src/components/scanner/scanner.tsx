@@ -4,13 +4,13 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/providers/services-context';
 import { ThemeProvider } from '@/providers/theme-provider';
 
 import { CameraPermissionPrompt } from './camera-permission-prompt';
 import { ScanFrame } from './scan-frame';
 import { ScannerCaption, type ScannerCaptionProps } from './scanner-caption';
-import { useCameraPermission } from './use-camera-permission';
 import { useDistinctScans } from './use-distinct-scans';
 import { useIsInBackground } from './use-is-in-background';
 import { IconButton } from '../ui/icon-button';
@@ -40,7 +40,7 @@ export function Scanner({
   style,
 }: ScannerProps): ReactNode {
   const { ScannerView } = useServices().barcodeScanner;
-  const { status, requestPermission } = useCameraPermission();
+  const { status, requestPermission } = usePermission('barcodeScanner');
   const isFocused = useIsFocused();
   const isInBackground = useIsInBackground();
   const handleScan = useDistinctScans(onScan, isPaused);

@@ -25,6 +25,16 @@ it('adds a looked-up book with the status of its scan', async () => {
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
 });
 
+it('omits a shelf that was deleted after the scan', async () => {
+  const pendingIsbns = [{ ...buildPendingIsbn(SALT_ROADS_ISBN), shelfIds: ['deleted-shelf'] }];
+  const { readLibrary } = await openAddBook('Search', { pendingIsbns });
+  await pressButton('Saved scans');
+
+  await pressAsyncButton('Look up all');
+
+  expect(readLibrary().books).toMatchObject([{ shelfIds: [] }]);
+});
+
 it('keeps only the missing ISBN after looking up all', async () => {
   const { readLibrary } = await openSavedScans(SALT_ROADS_ISBN, UNKNOWN_ISBN, TEHANU_ISBN);
 

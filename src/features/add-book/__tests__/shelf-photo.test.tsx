@@ -145,6 +145,15 @@ describe('the matches', () => {
     expect(screen.getByRole('button', { name: 'Add 1 book' })).toBeOnTheScreen();
   });
 
+  it('ask before Done drops an unmatched title', async () => {
+    await photographSpines(['Harbour Lights']);
+    await pressAsyncButton('Add 1 title');
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Skip 1 title?')).toBeOnTheScreen();
+  });
+
   it('leave an unmatched title to complete by hand', async () => {
     const { readLibrary } = await photographSpines(['Salt Roads', 'Harbour Lights']);
     await pressAsyncButton('Add 2 titles');

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BookRow } from '@/components/books/book-row';
+import { formatSeriesPosition } from '@/domain/series/series';
 import { formatCount } from '@/domain/text/format-number';
 import type { CatalogueBook } from '@/lib/api/api-types';
 
@@ -21,5 +22,5 @@ export function CatalogueBookRow({ book, trailing }: CatalogueBookRowProps): Rea
 
 function describeBook({ seriesName, seriesNumber, pageCount }: CatalogueBook): string | undefined {
   if (seriesName === null) return pageCount === null ? undefined : formatCount(pageCount, 'page');
-  return seriesNumber === null ? seriesName : `${seriesName} · Book ${seriesNumber}`;
+  return formatSeriesPosition(seriesName, seriesNumber);
 }

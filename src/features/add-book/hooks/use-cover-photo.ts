@@ -3,9 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useOpenSettings } from '@/hooks/use-open-settings';
 import { showErrorToast } from '@/lib/toast';
 import { useServices } from '@/providers/services-context';
+import { getPhoto, type PhotoSource } from '@/services/photos/get-photo';
 import type { PhotoResult } from '@/services/photos/photos';
-
-import { getPhoto, type PhotoSource } from '../get-photo';
 
 /** In pixels: the largest cover on screen at three pixels a point. */
 const COVER_SIZE = { width: 600, height: 900 };

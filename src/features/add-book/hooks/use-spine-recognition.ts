@@ -1,12 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { extractSpineTitles } from '@/domain/book-entry/spine-titles';
+import { type PhotoRecognition, usePhotoRecognition } from '@/hooks/use-photo-recognition';
 import { useServices } from '@/providers/services-context';
 import type { Photo } from '@/services/photos/photos';
 
-import { getPhoto, type PhotoSource } from '../get-photo';
-
-/** English spines read downward, and most others upward. A book lying flat needs no rotation. */
+/** Clockwise degrees. English spines read downward, and many others upward. */
 const SPINE_ROTATIONS = [270, 90] as const;
 
 export interface RecognizedShelf {
@@ -14,39 +11,23 @@ export interface RecognizedShelf {
   titles: string[];
 }
 
-export type RecognitionStatus = 'idle' | 'loading' | 'permissionDenied' | 'noText' | 'failed';
-
-interface SpineRecognition {
-  status: RecognitionStatus;
-  requestPhoto: (source: PhotoSource) => void;
-}
-
 export function useSpineRecognition(
   onRecognized: (shelf: RecognizedShelf) => void,
-): SpineRecognition {
+): PhotoRecognition {
   const { photos, textRecognizer } = useServices();
 
-  // Sequential, because each rotation decodes the whole photo in memory.
-  async function recognizeSpineLines(photo: Photo): Promise<string[]> {
-    const lines: string[] = [];
+  async function recognizeTitles(photo: Photo): Promise<string[]> {
+    const verticalLines: string[] = [];
+    // Sequential, because each rotation decodes the whole photo in memory.
     for (const degrees of SPINE_ROTATIONS) {
       const rotatedPhoto = await photos.rotate(photo, degrees);
-      lines.push(...(await textRecognizer.recognizeLines(rotatedPhoto.uri)));
+      verticalLines.push(...(await textRecognizer.recognizeLines(rotatedPhoto.uri)));
     }
-    return [...lines, ...(await textRecognizer.recognizeLines(photo.uri))];
+    const horizontalLines = await textRecognizer.recognizeLines(photo.uri);
+    return extractSpineTitles([...verticalLines, ...horizontalLines]);
   }
 
-  async function recognizeShelf(source: PhotoSource): Promise<RecognitionStatus> {
-    const result = await getPhoto(photos, source);
-    if (result.status === 'cancelled') return 'idle';
-    if (result.status === 'permissionDenied') return 'permissionDenied';
-    const titles = extractSpineTitles(await recognizeSpineLines(result.photo));
-    if (titles.length === 0) return 'noText';
-    onRecognized({ photoUri: result.photo.uri, titles });
-    return 'idle';
-  }
-
-  const { mutate, data, isPending, isError } = useMutation({ mutationFn: recognizeShelf });
-  const settledStatus = isError ? 'failed' : (data ?? 'idle');
-  return { status: isPending ? 'loading' : settledStatus, requestPhoto: mutate };
+  return usePhotoRecognition(recognizeTitles, (titles, photo) =>
+    onRecognized({ photoUri: photo.uri, titles }),
+  );
 }
