@@ -26,6 +26,7 @@ test('an imported library moves to a new phone in a backup', async ({ page, seco
   await pressButton(secondDevicePage, 'Restore library');
   await secondDevicePage.getByText('Library restored').waitFor();
   await secondDevicePage.goto('/');
+  await selectTab(secondDevicePage, 'Shelf');
 
   await expect(secondDevicePage.getByText('8 books', { exact: true })).toBeVisible();
 });
