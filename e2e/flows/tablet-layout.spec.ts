@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { DEVICES } from '../support/base-config';
-import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
 import { getBounds } from '../support/get-bounds';
+import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
 import { expect, test } from '../support/test';
 import { fillField, pressButton } from '../support/user-actions';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, selectTab } from '../user-actions';
 import { createLabelPattern } from '../create-label-pattern';
+import { fillField, pressButton, selectTab } from '../user-actions';
 
 /** Selects a segment of the Shelf tab by its name, such as "TBR". */
 export async function selectShelf(name: string) {

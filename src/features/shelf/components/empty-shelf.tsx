@@ -36,7 +36,7 @@ export function EmptyShelf({ view, selection }: EmptyShelfProps): ReactNode {
         <EmptyState
           pose="sleeping"
           title="Nothing waiting to be read"
-          message="Add the books you mean to read, and they'll line up here."
+          message="Books you plan to read line up here."
           isCompact
         />
       );

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -6,7 +7,6 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SHADOWS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useDeleteBooks } from '@/hooks/use-delete-books';
-import { StyleSheet } from 'react-native';
 
 import { ChangeBooksSheet } from './change-books-sheet';
 import { ShelveBooksSheet } from './shelve-books-sheet';
