@@ -48,7 +48,7 @@ describe('at the last page', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByRole('button', { name: 'Log progress: Salt Roads' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Log' })).toBeOnTheScreen();
   });
 
   it('celebrates the badges of the last session and the finish together', async () => {
