@@ -35,7 +35,7 @@ export function GoalCelebration({ goal }: { goal: Goal }): ReactNode {
           You reached your goal!
         </Text>
         <Text color="textMuted" align="center">
-          {formatGoalTarget(goal)}. Everything from here is a bonus.
+          {formatGoalTarget(goal)}. The rest is a bonus.
         </Text>
       </Column>
       <Button label="Keep reading" onPress={closeCelebration} />

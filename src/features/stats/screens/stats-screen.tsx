@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -24,6 +24,8 @@ export function StatsScreen(): ReactNode {
   const today = useToday();
   const { activity, badges, books, series } = useFocusedLibrary();
   const hasStatistics = hasReading(activity.allTime);
+  // The year's details visit every book, so the first render omits them.
+  const isFirstRender = useDeferredValue(false, true);
 
   return (
     <Screen>
@@ -50,7 +52,7 @@ export function StatsScreen(): ReactNode {
       <ScrollContent isWide={isTwoPane}>
         {hasStatistics ? <AllTimeTiles activity={activity} today={today} /> : <EmptyStats />}
         <BadgeGallery badges={badges} activity={activity} today={today} />
-        {hasStatistics && (
+        {hasStatistics && !isFirstRender && (
           <ProView feature="detailedStats" preview={<YearDetailsPreview />}>
             <YearDetails books={books} series={series} activity={activity} today={today} />
           </ProView>
