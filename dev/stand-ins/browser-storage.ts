@@ -11,8 +11,19 @@ export function createBrowserStorage(): KeyValueStorage {
   const storage = isInMemory ? new MemoryStorage() : createMmkvStorage();
   const librarySetting = getPreviewSetting('preview.library');
   if (librarySetting !== null && storage.getAllKeys().length === 0) {
-    const seed = JSON.parse(librarySetting) as LibrarySeed | number;
-    seedStorage(storage, typeof seed === 'number' ? generateLibrary(seed, new Date()) : seed);
+    seedStorage(storage, addGeneratedBooks(JSON.parse(librarySetting) as LibrarySeed));
+    // The screen benchmark times the launch from this mark.
+    console.timeStamp('storageSeeded');
   }
   return storage;
+}
+
+function addGeneratedBooks({ books = [], series = [], ...records }: LibrarySeed): LibrarySeed {
+  const bookCount = Number(getPreviewSetting('preview.generatedBookCount') ?? 0);
+  const generatedLibrary = generateLibrary(bookCount, new Date());
+  return {
+    ...records,
+    books: [...books, ...generatedLibrary.books],
+    series: [...series, ...generatedLibrary.series],
+  };
 }

@@ -14,7 +14,9 @@ export interface PreviewSettings {
   /** For the scanner and for taking photos. Default: `granted`. */
   'preview.cameraPermission': PermissionStatus;
   'preview.devMenu': 'hidden';
-  /** Loaded when storage is empty: a `LibrarySeed` as JSON, or a number of books to generate. */
+  /** The number of generated books to add to `preview.library`. Default: 0. */
+  'preview.generatedBookCount': `${number}`;
+  /** Loaded when storage is empty: a `LibrarySeed` as JSON. */
   'preview.library': string;
   /** Default: `granted`. */
   'preview.notificationPermission': PermissionStatus;

@@ -5,9 +5,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { REPOSITORY_ROOT } from '@test/backend/flask-backend';
 
-const IDLE_PERIOD_MS = 200;
-// A spinner never stops changing the page.
-const IDLE_TIMEOUT_MS = 3000;
+import { waitForIdleDom } from './wait-for-idle-dom';
 
 /** Writes screenshots/<project>/<name>.png. In the phone projects it also checks accessibility. */
 export async function captureScreen(page: Page, name: string) {
@@ -17,6 +15,7 @@ export async function captureScreen(page: Page, name: string) {
       document.fonts.status === 'loaded' &&
       [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
+  // `animations: 'disabled'` finishes CSS animations, but not those that JavaScript drives.
   await waitForIdleDom(page);
   await page.screenshot({
     path: path.join(REPOSITORY_ROOT, 'screenshots', projectName, `${name}.png`),
@@ -25,27 +24,6 @@ export async function captureScreen(page: Page, name: string) {
   if (projectName.startsWith('phone-')) {
     expect.soft(await findSeriousViolations(page), `axe violations in ${name}`).toEqual([]);
   }
-}
-
-// `animations: 'disabled'` finishes CSS animations, but not those that JavaScript drives.
-async function waitForIdleDom(page: Page) {
-  await page.evaluate(
-    ({ idlePeriodMs, timeoutMs }) =>
-      new Promise<void>((resolve) => {
-        const stopWaiting = () => {
-          observer.disconnect();
-          resolve();
-        };
-        let idleTimer = setTimeout(stopWaiting, idlePeriodMs);
-        const observer = new MutationObserver(() => {
-          clearTimeout(idleTimer);
-          idleTimer = setTimeout(stopWaiting, idlePeriodMs);
-        });
-        observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-        setTimeout(stopWaiting, timeoutMs);
-      }),
-    { idlePeriodMs: IDLE_PERIOD_MS, timeoutMs: IDLE_TIMEOUT_MS },
-  );
 }
 
 async function findSeriousViolations(page: Page) {

@@ -8,8 +8,8 @@ import { NOW } from '@test/builders/change-context';
 export const SAMPLE_LIBRARY = createSampleLibrary(NOW);
 
 interface LaunchOptions {
-  /** The records to store before the first launch, or a number of books to generate. */
-  library?: LibrarySeed | number;
+  /** The records to store before the first launch. */
+  library?: LibrarySeed;
   settings?: Partial<PreviewSettings>;
   /** Where the page's clock starts. Null keeps the real time, which the server also has. */
   now?: Date | null;
