@@ -23,4 +23,3 @@ export async function waitForIdleDom(page: Page) {
     { idlePeriodMs: IDLE_PERIOD_MS, timeoutMs: IDLE_TIMEOUT_MS },
   );
 }
-
