@@ -10,6 +10,7 @@ import {
   toLocalDate,
 } from '@/domain/local-date';
 import { buildActivity } from '@/domain/reading/activity';
+import { listReadingDays } from '@/domain/reading/streak';
 import { DEFAULT_SHELF_THEME_ID, type Shelf, SYSTEM_SHELVES } from '@/domain/shelves/shelf';
 
 import type { LibrarySeed } from './library-seed';
@@ -20,6 +21,7 @@ import {
   SAMPLE_QUOTES_BY_TITLE,
 } from './sample-annotations';
 import { SAMPLE_BOOKS, SAMPLE_SERIES, SAMPLE_SHELVES, type SampleBook } from './sample-books';
+import { SAMPLE_ISBN_BY_TITLE } from './sample-isbns';
 import { createSeededRandom } from './seeded-random';
 
 const DAYS_BETWEEN_FINISHES = 17;
@@ -32,7 +34,8 @@ export function createSampleLibrary(now: Date): LibrarySeed {
   const books = BOOK_STATUSES.flatMap((status) =>
     SAMPLE_BOOKS[status].map((sampleBook, index) => buildBook(sampleBook, status, index, context)),
   );
-  const badgeCodes = findNewBadgeCodes([], buildActivity(books), [today]);
+  const activity = buildActivity(books);
+  const badgeCodes = findNewBadgeCodes([], activity, listReadingDays(activity));
 
   return {
     books,
@@ -85,7 +88,7 @@ function buildBook(
     {
       title,
       authors: [author],
-      isbn13: title === 'Salt Roads' ? '9780000000017' : null,
+      isbn13: SAMPLE_ISBN_BY_TITLE[title],
       pageCount,
       genre,
       moods: [mood],
