@@ -52,6 +52,7 @@ module.exports = {
     createTimeZoneProject('west-of-utc', 'America/Los_Angeles'),
     createTimeZoneProject('east-of-utc', 'Pacific/Auckland'),
   ],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -8,7 +8,13 @@ import { RootStack } from './root-stack';
 const Navigation = createStaticNavigation(RootStack);
 
 // Only a screen with its own `linking` path can be opened by a link.
-const LINKING = { enabled: true, prefixes: ['foxleaf://'], config: { initialRouteName: 'Tabs' } };
+const LINKING = {
+  enabled: true,
+  prefixes: ['foxleaf://'],
+  config: { initialRouteName: 'Tabs' },
+  // Resets the stack. Pushed over a sheet route, the screen would cover dialogs and toasts on iOS.
+  getActionFromState: (): undefined => undefined,
+};
 
 export function AppNavigation(): ReactNode {
   const { background, surface, text, border, primary } = useColors();

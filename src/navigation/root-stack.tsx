@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '@/components/ui/sheet-host';
 import { accountScreens } from '@/features/account';
 import { addBookScreens } from '@/features/add-book';
 import { backupScreens } from '@/features/backup';
@@ -34,8 +34,9 @@ export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Tabs',
   layout: ({ children }) => <BackgroundTasks>{children}</BackgroundTasks>,
   // A sheet renders in its own screen's portal, so the next screen covers it.
-  screenLayout: ({ children }) => <Portal.Host>{children}</Portal.Host>,
-  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <SheetHost>{children}</SheetHost>,
+  // A full-screen back swipe would cancel drags on the rating and on reorderable rows.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screens: {
     Tabs: { screen: Tabs, linking: '' },
     ...accountScreens,

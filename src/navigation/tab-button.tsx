@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { getTabRoleProps } from '@/components/ui/tab-role-props';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SPACING } from '@/constants/layout';
@@ -30,9 +31,8 @@ export function TabButton({ name, isSelected, isInRail, onPress }: TabButtonProp
   const icon = TAB_ICONS[name];
   return (
     <Touchable
-      role="tab"
+      {...getTabRoleProps(isSelected)}
       aria-label={name}
-      aria-selected={isSelected}
       haptic="selection"
       onPress={onPress}
       style={[styles.button, !isInRail && styles.barButton]}

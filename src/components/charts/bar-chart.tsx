@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { useColors } from '@/providers/theme-context';
@@ -25,6 +26,8 @@ interface BarChartProps {
 /** Horizontal bars, each below its label and value. */
 export function BarChart({ name, bars, color }: BarChartProps): ReactNode {
   const colors = useColors();
+  // react-native-svg resolves percentages once, so the Svg is remounted after a rotation.
+  const { width } = useWindowDimensions();
   const summary = bars.map(({ label, valueText }) => `${label}, ${valueText}`).join('; ');
   return (
     <Column accessible role="img" aria-label={`${name}: ${summary}`} gap="md">
@@ -40,7 +43,7 @@ export function BarChart({ name, bars, color }: BarChartProps): ReactNode {
               {valueText}
             </Text>
           </Row>
-          <Svg width="100%" height={BAR_SHAPE.height}>
+          <Svg key={width} width="100%" height={BAR_SHAPE.height}>
             <Rect {...BAR_SHAPE} width="100%" fill={colors.border} />
             <Rect {...BAR_SHAPE} width={`${fraction * 100}%`} fill={color} />
           </Svg>

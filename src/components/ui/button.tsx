@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/providers/theme-context';
 
 import {
@@ -64,6 +65,8 @@ export function Button({
         variant={isCompact ? 'label' : 'button'}
         color={contentColor}
         align="center"
+        // Half of a row is too narrow for a word at the largest text size.
+        maxFontSizeMultiplier={isFlexible ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -6,6 +6,7 @@ import { formatNumber } from '@/domain/text/format-number';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { Icon, type IconName } from './icon';
+import { getTabRoleProps } from './tab-role-props';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -33,13 +34,12 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const contentColor = isSelected ? 'onPrimary' : 'text';
-  const stateProps =
-    role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
+  const roleProps =
+    role === 'tab' ? getTabRoleProps(isSelected) : { role, 'aria-checked': isSelected };
   return (
     <Touchable
-      role={role}
       aria-label={count === undefined ? label : `${label}, ${count}`}
-      {...stateProps}
+      {...roleProps}
       haptic="selection"
       onLayout={onLayout}
       onPress={onPress}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import { DateButton } from './date-button';
+import { FieldError } from './field-error';
 import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -37,11 +38,7 @@ export function FormDateField<Values extends FieldValues>({
           />
         )}
       </Row>
-      {fieldState.error && (
-        <Text role="alert" variant="caption" color="error">
-          {fieldState.error.message}
-        </Text>
-      )}
+      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/providers/theme-context';
 
 import { Icon, type IconName } from './icon';
@@ -26,6 +27,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const colors = useColors();
   const { container, content } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'accent' || tone === 'error' ? title : undefined);
   return (
     <Row
       gap="md"
@@ -34,7 +36,7 @@ export function Notice({
     >
       <Icon name={icon} size={22} color={content} />
       <Column gap="md" isFlexible>
-        <Column aria-live="polite">
+        <Column>
           <Text variant="bodyStrong">{title}</Text>
           {message !== undefined && (
             <Text variant="caption" color="textMuted">

@@ -4,7 +4,8 @@ import { TextInput } from 'react-native';
 
 import { BORDER_WIDTH, BUTTON_HEIGHT, RADII, SPACING } from '@/constants/layout';
 import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/typography';
-import { createThemedStyles, useColors, useColorScheme } from '@/providers/theme-context';
+import { useInputThemeProps } from '@/hooks/use-input-theme-props';
+import { createThemedStyles } from '@/providers/theme-context';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -30,8 +31,7 @@ export function SearchField({
   autoFocus,
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const colorScheme = useColorScheme();
+  const themeProps = useInputThemeProps();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   return (
@@ -44,12 +44,10 @@ export function SearchField({
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="search"
-        keyboardAppearance={colorScheme}
+        {...themeProps}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         placeholder={placeholder}
-        placeholderTextColor={colors.placeholder}
-        selectionColor={colors.primary}
         value={value}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

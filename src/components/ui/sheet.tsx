@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useEffect, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -7,9 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/layout';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useDismissedKeyboard } from '@/hooks/use-dismissed-keyboard';
 import { createThemedStyles } from '@/providers/theme-context';
 
-import { IsInSheetContext } from './sheet-context';
+import { IsInSheetContext, SetOpenSheetCountContext } from './sheet-context';
 import { Text } from './text';
 
 const MAX_WIDTH = 560;
@@ -30,6 +31,9 @@ export function Sheet({ title, onClose, header, isWide = false, children }: Shee
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
+  // BottomSheet moves only for a keyboard that opens after it has mounted.
+  const isKeyboardDismissed = useDismissedKeyboard();
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -43,7 +47,12 @@ export function Sheet({ title, onClose, header, isWide = false, children }: Shee
   }
 
   useAndroidBack(requestClose);
+  useEffect(() => {
+    setOpenSheetCount?.((count) => count + 1);
+    return () => setOpenSheetCount?.((count) => count - 1);
+  }, [setOpenSheetCount]);
 
+  if (!isKeyboardDismissed) return null;
   return (
     <Portal>
       <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>

@@ -7,6 +7,7 @@ import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors, useColorScheme } from '@/providers/theme-context';
 
+import { FieldError } from './field-error';
 import { IsInSheetContext } from './sheet-context';
 import { Column } from './stack';
 import { Text } from './text';
@@ -52,13 +53,10 @@ export function TextField({
         {...inputProps}
         style={[{ backgroundColor: colors.surface }, style]}
       />
-      {(hasError || hint !== undefined) && (
-        <Text
-          role={hasError ? 'alert' : undefined}
-          variant="caption"
-          color={hasError ? 'error' : 'textMuted'}
-        >
-          {errorMessage ?? hint}
+      {hasError && <FieldError message={errorMessage} />}
+      {!hasError && hint !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {hint}
         </Text>
       )}
     </Column>

@@ -1,7 +1,7 @@
 import { formatNumber } from '../text/format-number';
 
 const MAX_FILE_MEGABYTES = 5;
-export const MAX_IMPORT_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+const MAX_IMPORT_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 10_000;
 
 export const IMPORT_ERROR_TEXTS = {

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createCustomShelf, SYSTEM_SHELVES } from '@/domain/shelves/shelf';
 import { buildQuote, buildSession } from '@test/builders/book';
@@ -132,7 +132,7 @@ describe('details', () => {
   it('marks a borrowed book as not owned', async () => {
     const { readBook } = await renderJournal();
 
-    await fireEventAsync(screen.getByLabelText('I own this book'), 'valueChange', false);
+    await pressControl('switch', 'I own this book');
 
     expect(readBook()?.owned).toBe(false);
   });

@@ -12,6 +12,7 @@ import { formatMood } from '@/domain/books/moods';
 import { estimateMinutesLeft } from '@/domain/reading/reading-time';
 import { formatSeriesPosition } from '@/domain/series/series';
 import { formatMinutes, formatNumber } from '@/domain/text/format-number';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSeries } from '@/hooks/use-series';
 
 import { PickIllustration } from './pick-illustration';
@@ -33,10 +34,11 @@ export function PickedBook({
   const series = useSeries(book.seriesId);
   const openLoan = findOpenLoan(book);
   const minutesLeft = estimateMinutesLeft(book, pagesPerHour);
+  useAnnouncement(book.title);
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       <PickIllustration book={book} />
-      <Column aria-live="polite" gap="xs">
+      <Column gap="xs">
         <Text variant="overline" color="textMuted" align="center">
           {candidateCount === 1 ? 'The one and only' : `My pick of ${formatNumber(candidateCount)}`}
         </Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field-error';
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import type { Book } from '@/domain/books/book';
 import { listCurrentSessions } from '@/domain/reading/progress';
 import { exceedsPageCount } from '@/domain/reading/session-form';
@@ -33,9 +33,7 @@ export function DraftError({
   const isNewLastSession = editedSession === undefined && nextSession === undefined;
   return (
     <Column gap="sm" align="center">
-      <Text role="alert" variant="label" color="error" align="center">
-        {message}
-      </Text>
+      <FieldError message={message} align="center" />
       {unit !== 'percent' && exceedsPageCount(book, endPage) && (
         <Button label="Change page count" variant="tonal" isCompact onPress={onChangePageCount} />
       )}

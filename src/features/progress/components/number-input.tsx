@@ -4,7 +4,8 @@ import { StyleSheet, type TextInputProps } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { MAX_COMPACT_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
-import { useColors, useColorScheme } from '@/providers/theme-context';
+import { useInputThemeProps } from '@/hooks/use-input-theme-props';
+import { useColors } from '@/providers/theme-context';
 
 import { NUMBER_INPUT_PROPS } from './number-input-props';
 
@@ -15,16 +16,14 @@ interface NumberInputProps extends Omit<TextInputProps, 'style'> {
 /** A borderless, centred number field for use inside a Sheet. */
 export function NumberInput({ variant, ...inputProps }: NumberInputProps): ReactNode {
   const colors = useColors();
-  const colorScheme = useColorScheme();
+  const themeProps = useInputThemeProps();
   // A lineHeight shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
   return (
     <BottomSheetTextInput
       {...NUMBER_INPUT_PROPS}
-      keyboardAppearance={colorScheme}
+      {...themeProps}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-      placeholderTextColor={colors.outline}
-      selectionColor={colors.primary}
       {...inputProps}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }]}
     />

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { BookRow } from '@/components/books/book-row';
 import { TouchableCard } from '@/components/ui/card';
+import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
@@ -46,11 +47,7 @@ export function QuoteBookField({ book, hasError, onChange }: QuoteBookFieldProps
           </Row>
         )}
       </TouchableCard>
-      {hasError && (
-        <Text role="alert" variant="caption" color="error">
-          Choose the book that this quote is from.
-        </Text>
-      )}
+      {hasError && <FieldError message="Choose the book that this quote is from." />}
       {isPickerOpen && (
         <BookPickerSheet
           title="Which book?"

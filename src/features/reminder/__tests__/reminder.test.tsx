@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import type { PermissionStatus } from '@/services/permission-status';
@@ -7,7 +7,7 @@ import { advanceTime, suspendApp } from '@test/device-events';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { logPage, renderLogTab } from '@test/journeys/reading';
 import { renderApp } from '@test/render-app';
-import { pressButton, selectTab } from '@test/user-actions';
+import { pressButton, pressControl, selectTab } from '@test/user-actions';
 
 const THIS_EVENING = new Date('2026-10-09T20:00:00');
 const TOMORROW_EVENING = new Date('2026-10-10T20:00:00');
@@ -21,8 +21,8 @@ async function openReminderScreen(permissionStatus: PermissionStatus) {
   return services;
 }
 
-async function toggleReminder(isOn: boolean) {
-  await fireEventAsync(screen.getByLabelText('Daily reminder'), 'valueChange', isOn);
+async function toggleReminder() {
+  await pressControl('switch', 'Daily reminder');
   await advanceTime(10);
 }
 
@@ -36,14 +36,14 @@ describe('the setting', () => {
   it('schedules reminders once it is on and permitted', async () => {
     const { notifications } = await openReminderScreen('undetermined');
 
-    await toggleReminder(true);
+    await toggleReminder();
 
     expect(notifications.reminders[0]?.date).toEqual(THIS_EVENING);
   });
 
   it('reschedules at the chosen time', async () => {
     const { dateTimePicker, notifications } = await openReminderScreen('granted');
-    await toggleReminder(true);
+    await toggleReminder();
 
     await pressButton('Time');
     await dateTimePicker.select(new Date('2026-10-09T21:30:00'));
@@ -53,16 +53,16 @@ describe('the setting', () => {
 
   it('cancels the reminders when it is turned off', async () => {
     const { notifications } = await openReminderScreen('granted');
-    await toggleReminder(true);
+    await toggleReminder();
 
-    await toggleReminder(false);
+    await toggleReminder();
 
     expect(notifications.reminders).toEqual([]);
   });
 
   it('links to the system settings when notifications are blocked', async () => {
     const { openSettings } = await openReminderScreen('blocked');
-    await toggleReminder(true);
+    await toggleReminder();
 
     await pressButton('Open Settings');
 
@@ -71,7 +71,7 @@ describe('the setting', () => {
 
   it('schedules reminders after notifications are allowed in the system settings', async () => {
     const { notifications } = await openReminderScreen('blocked');
-    await toggleReminder(true);
+    await toggleReminder();
     notifications.permissionStatus = 'granted';
 
     await suspendApp(5000);

@@ -29,7 +29,7 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): React
       <TouchableRow
         icon="time"
         title="Time"
-        description={`Every day at ${time}`}
+        description={`Every day at about ${time}`}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -1,11 +1,11 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
 import { advanceTime } from '@test/device-events';
 import { openProfileRow } from '@test/journeys/sharing';
 import { renderApp } from '@test/render-app';
 import { createSharingPhone } from '@test/sharing-fixtures';
-import { pressButton } from '@test/user-actions';
+import { pressButton, pressControl } from '@test/user-actions';
 
 async function renderWishlistCard(bookCount = 1) {
   const books = Array.from({ length: bookCount }, () => buildBook({ status: 'wishlist' }));
@@ -32,7 +32,7 @@ it("adds the shelf's QR code only on request", async () => {
   await renderWishlistCard();
   expect(screen.queryByLabelText('QR code of the link')).not.toBeOnTheScreen();
 
-  await fireEventAsync(screen.getByLabelText("Add my shelf's QR code"), 'valueChange', true);
+  await pressControl('switch', "Add my shelf's QR code");
 
   expect(screen.getByLabelText('QR code of the link')).toBeOnTheScreen();
 });

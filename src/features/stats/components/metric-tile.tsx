@@ -21,7 +21,8 @@ export function MetricTile({ label, value, icon, gradient }: MetricTileProps): R
     <LinearGradient
       accessible
       role="group"
-      aria-label={`${label}: ${value}`}
+      // On iOS, LinearGradient does not translate `aria-label`.
+      accessibilityLabel={`${label}: ${value}`}
       colors={gradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 0.6, y: 1 }}

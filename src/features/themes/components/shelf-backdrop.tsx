@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode, useId } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Defs, G, Pattern, Rect } from 'react-native-svg';
 
 import { SHELF_THEMES } from '@/constants/shelf-themes';
@@ -19,10 +19,12 @@ export const ShelfBackdrop = memo(function ShelfBackdrop(props: ShelfBackdropPro
   const palette = SHELF_THEMES[themeId][useColorScheme()];
   const tile = PATTERN_TILES[themeId];
   const patternId = useId();
+  // react-native-svg resolves percentages once, so the Svg is remounted after a rotation.
+  const { width } = useWindowDimensions();
   return (
     <LinearGradient aria-hidden colors={palette.backdrop} style={StyleSheet.absoluteFill}>
       {tile && (
-        <Svg width="100%" height="100%">
+        <Svg key={width} width="100%" height="100%">
           <Defs>
             <Pattern
               id={patternId}

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import type { SnapshotBook } from '@/domain/sharing/snapshot';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/providers/theme-context';
 
 interface MatchedBookCardProps {
@@ -16,10 +17,11 @@ interface MatchedBookCardProps {
 
 export function MatchedBookCard({ book, warning }: MatchedBookCardProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(warning);
   return (
     <Card style={[styles.card, warning !== undefined && styles.warningCard]}>
       {warning !== undefined && (
-        <Row gap="sm" aria-live="assertive">
+        <Row gap="sm">
           <Icon name="warning" color="accent" />
           <Text role="alert" variant="bodyStrong" color="accent" style={styles.warning}>
             {warning}

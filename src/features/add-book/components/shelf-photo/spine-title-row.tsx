@@ -8,7 +8,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
-import { createThemedStyles, useColors, useColorScheme } from '@/providers/theme-context';
+import { useInputThemeProps } from '@/hooks/use-input-theme-props';
+import { createThemedStyles } from '@/providers/theme-context';
 
 export interface SpineTitle {
   text: string;
@@ -23,8 +24,7 @@ interface SpineTitleRowProps {
 
 export function SpineTitleRow({ index, value, onChange }: SpineTitleRowProps): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
-  const colorScheme = useColorScheme();
+  const themeProps = useInputThemeProps();
   return (
     <Row>
       <Touchable
@@ -40,10 +40,9 @@ export function SpineTitleRow({ index, value, onChange }: SpineTitleRowProps): R
       <TextInput
         aria-label={`Title ${index + 1}`}
         autoCapitalize="words"
-        keyboardAppearance={colorScheme}
+        {...themeProps}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_TEXT_LENGTH}
-        selectionColor={colors.primary}
         value={value.text}
         onChangeText={(text) => onChange({ text, isSelected: text.trim() !== '' })}
         style={[styles.input, !value.isSelected && styles.unselectedInput]}
