@@ -18,6 +18,7 @@ test('an imported library moves to a new phone in a backup', async ({ page, seco
   const download = page.waitForEvent('download');
   await pressButton(page, 'Save a full backup');
   const backupBytes = await readFile(await (await download).path());
+  await pressButton(page, 'I saved it');
 
   await launchApp(secondDevicePage);
   await pressButton(secondDevicePage, 'Import from another app');

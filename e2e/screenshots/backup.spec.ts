@@ -33,6 +33,9 @@ test('backup, restore and recovery', async ({ page }) => {
   await page.getByRole('button', { name: /daily copy$/ }).waitFor();
   await captureScreen(page, 'backup');
   await pressButton(page, 'Save a full backup');
+  await page.getByText('Did you save the file?').waitFor();
+  await captureScreen(page, 'backup-confirmation');
+  await pressButton(page, 'I saved it');
   await page.getByText(/^Last backup:/).waitFor();
   await captureScreen(page, 'backup-saved');
   await pressButton(page, /daily copy$/);

@@ -6,7 +6,7 @@ import { goalSchema } from './goals/goal';
 import type { Timestamp } from './local-date';
 import { DEFAULT_PREFERENCES, preferencesSchema } from './preferences';
 import { type Entitlement, FREE_ENTITLEMENT } from './pro/entitlement';
-import { timerSchema } from './reading/timer';
+import type { TimerState } from './reading/timer';
 import { seriesSchema } from './series/series';
 import type { ShareLink } from './sharing/share-link';
 import { shelfSchema, SYSTEM_SHELVES } from './shelves/shelf';
@@ -18,16 +18,16 @@ export const portableRecordsSchema = z.object({
   goals: z.array(goalSchema),
   badges: z.array(badgeSchema),
   pendingIsbns: z.array(pendingIsbnSchema),
-  timer: timerSchema.nullable(),
   preferences: preferencesSchema,
 });
 export type PortableRecords = z.infer<typeof portableRecordsSchema>;
 
 /** The records that describe this installation. A backup omits them and a restore keeps them. */
 interface DeviceRecords {
+  timer: TimerState | null;
   entitlement: Entitlement;
   shareLinks: ShareLink[];
-  /** When a full backup was last handed to the share sheet. */
+  /** When the reader last confirmed that a full backup was saved. */
   lastExportedAt: Timestamp | null;
 }
 
@@ -40,8 +40,8 @@ export const DEFAULT_RECORDS: LibraryRecords = {
   goals: [],
   badges: [],
   pendingIsbns: [],
-  timer: null,
   preferences: DEFAULT_PREFERENCES,
+  timer: null,
   entitlement: FREE_ENTITLEMENT,
   shareLinks: [],
   lastExportedAt: null,

@@ -9,6 +9,8 @@ import { migrateStorage } from './migrations';
 
 export interface LibraryStore extends StoreApi<LibraryState> {
   storage: KeyValueStorage;
+  /** Called before books are removed from storage. State subscribers run only afterwards. */
+  beforeRemovalListeners: Set<() => void>;
   createChangeContext(): ChangeContext;
 }
 
@@ -17,6 +19,7 @@ export function createLibraryStore(storage: KeyValueStorage, createId: () => str
   return {
     ...createStore<LibraryState>(() => loadLibrary(storage)),
     storage,
+    beforeRemovalListeners: new Set(),
     createChangeContext: () => ({ now: new Date(), createId }),
   };
 }

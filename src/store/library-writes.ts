@@ -52,6 +52,8 @@ export function writeBooks(store: LibraryStore, books: readonly Book[]): void {
 
 /** After a failed removal, the state lacks only the books removed before it. */
 export function removeBooks(store: LibraryStore, bookIds: readonly string[]): void {
+  if (bookIds.length === 0) return;
+  store.beforeRemovalListeners.forEach((listener) => listener());
   const removedIds = new Set<string>();
   try {
     for (const bookId of bookIds) {

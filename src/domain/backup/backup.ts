@@ -27,7 +27,7 @@ export interface PortableLibrary extends PortableRecords {
   books: readonly Book[];
 }
 
-/** Takes only the keys of `portableRecordsSchema`, so no entitlement or share link is included. */
+/** Takes only the keys of `portableRecordsSchema`, so no device record is included. */
 export function createBackup(library: PortableLibrary, now: Date): Backup {
   const recordKeys = portableRecordsSchema.keyof().options;
   return {

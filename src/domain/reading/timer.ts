@@ -1,19 +1,16 @@
-import { z } from 'zod';
-
-import { MS_PER_MINUTE, timestampSchema } from '../local-date';
+import { MS_PER_MINUTE, type Timestamp } from '../local-date';
 
 const CONFIRMATION_THRESHOLD_MS = 12 * 60 * MS_PER_MINUTE;
 
 /** Elapsed time is derived from these instants, so the timer needs no running process. */
-export const timerSchema = z.object({
-  bookId: z.string(),
-  startedAt: timestampSchema,
+export interface TimerState {
+  bookId: string;
+  startedAt: Timestamp;
   /** The total length of the completed pauses. */
-  pausedMs: z.number().nonnegative(),
-  running: z.boolean(),
-  pausedAt: timestampSchema.nullable(),
-});
-export type TimerState = z.infer<typeof timerSchema>;
+  pausedMs: number;
+  running: boolean;
+  pausedAt: Timestamp | null;
+}
 
 /** Never negative, also after the device's clock is set back. */
 export function calculateElapsedMs(timer: TimerState, now: Date): number {

@@ -8,8 +8,6 @@ import type { Book } from '@/domain/books/book';
 import type { LocalDate, Timestamp } from '@/domain/local-date';
 import { formatRelativeDate } from '@/domain/text/format-date';
 
-import { IncompleteRestoreError } from './restore-archive';
-
 interface ErrorText {
   title: string;
   message: string;
@@ -42,15 +40,6 @@ export function describeOpenError(error: Error): ErrorText {
     title: "That file didn't open",
     message: "If it's in cloud storage, download it to this phone and try again.",
   };
-}
-
-export function describeRestoreError(error: Error): ErrorText {
-  return error instanceof IncompleteRestoreError
-    ? {
-        title: "The restore isn't finished",
-        message: `A copy of your earlier library is safe. ${LOW_SPACE_ADVICE} Foxleaf also tries each time it starts.`,
-      }
-    : { title: 'Nothing was restored', message: `Your library is unchanged. ${LOW_SPACE_ADVICE}` };
 }
 
 export function describeSaveError(error: Error, books: readonly Book[]): string {

@@ -34,10 +34,18 @@ export function trackBookCount(
     files.writeText(BOOK_COUNT_PATH, String(bookCount + missingBookCount)).catch(() => undefined);
   }
 
+  // File deletion is synchronous, so a kill during a removal cannot leave the higher count.
+  function deleteCount(): void {
+    deleteBookCount(files);
+  }
+
   if (missingBookCount === 0) writeCount(store.getState().books.length);
-  return store.subscribe(({ books }, { books: previousBooks }) => {
-    // Deletion is synchronous, so a kill before the write cannot leave the higher count.
-    if (books.length < previousBooks.length) deleteBookCount(files);
+  store.beforeRemovalListeners.add(deleteCount);
+  const unsubscribe = store.subscribe(({ books }, { books: previousBooks }) => {
     if (books.length !== previousBooks.length) writeCount(books.length);
   });
+  return () => {
+    store.beforeRemovalListeners.delete(deleteCount);
+    unsubscribe();
+  };
 }

@@ -19,10 +19,21 @@ describe('export', () => {
     await openBackupScreen();
 
     await pressButton('Save a full backup');
+    await pressButton('I saved it');
 
     expect(await screen.findByText('Last backup: Today, 15:00')).toBeOnTheScreen();
     const bytes = services.shareSheet.sharedFiles[0]?.content as Uint8Array;
     expect(unpackArchive(bytes).backup.books).toEqual(CURRENT_BOOKS);
+  });
+
+  it('records no backup when the reader did not save the file', async () => {
+    const { readLibrary } = await renderApp({ books: CURRENT_BOOKS });
+    await openBackupScreen();
+    await pressButton('Save a full backup');
+
+    await pressButton('Not yet');
+
+    expect(readLibrary().lastExportedAt).toBeNull();
   });
 
   it('records no backup when sharing fails', async () => {
@@ -120,12 +131,23 @@ describe('restore', () => {
     expect(services.filePicker.readCount).toBe(0);
   });
 
+  it('replaces the sheet with the recovery screen when a restore is incomplete', async () => {
+    const { services } = await renderApp({ books: CURRENT_BOOKS });
+    await pickBackupFile(services, BACKUP_BYTES);
+    services.storage.failAfterWrites(3);
+
+    await pressButton('Restore library');
+
+    expect(await screen.findByText('Recover your library')).toBeOnTheScreen();
+    expect(screen.queryByText('Restore this backup?')).not.toBeOnTheScreen();
+  });
+
   it('completes an interrupted restore at the next launch', async () => {
     const { services, readLibrary, restartApp } = await renderApp({ books: CURRENT_BOOKS });
     await pickBackupFile(services, BACKUP_BYTES);
     services.storage.failAfterWrites(3);
     await pressButton('Restore library');
-    await screen.findByText("The restore isn't finished");
+    await screen.findByText("Your restore isn't finished");
     services.storage.failAfterWrites(Infinity);
 
     await restartApp(MS_PER_MINUTE);
@@ -138,7 +160,7 @@ describe('restore', () => {
     await pickBackupFile(services, BACKUP_BYTES);
     services.storage.failAfterWrites(3);
     await pressButton('Restore library');
-    await screen.findByText("The restore isn't finished");
+    await screen.findByText("Your restore isn't finished");
 
     await restartApp(MS_PER_MINUTE);
 

@@ -31,6 +31,18 @@ it('reports no loss when the app is killed before it records a deletion', async 
   expect(await countMissingBooks(store, files)).toBe(0);
 });
 
+it('reports no loss when the app is killed during a bulk deletion', async () => {
+  const { store } = createTestStore({ books: BOOKS });
+  const files = new FakeFiles();
+  trackBookCount(store, files, 0);
+  // A killed process removes keys from storage, but never updates the state.
+  jest.spyOn(store, 'setState').mockImplementation(() => {});
+
+  deleteBooks(store, ['emma', 'kim']);
+
+  expect(await countMissingBooks(createTestStore().store, files)).toBe(0);
+});
+
 it('still reports a loss after a book is added', async () => {
   const { store } = createTestStore({ books: BOOKS });
   const files = new FakeFiles();

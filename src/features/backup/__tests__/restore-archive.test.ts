@@ -10,6 +10,7 @@ import { bookArbitrary } from '@test/arbitraries/library';
 import { buildArchive } from '@test/builders/backup';
 import { buildBook } from '@test/builders/book';
 import { createTestId, NOW } from '@test/builders/change-context';
+import { buildRunningTimer } from '@test/builders/reading';
 import { createTestStore } from '@test/create-test-store';
 import { FakeFiles } from '@test/fakes/fake-files';
 
@@ -51,6 +52,17 @@ it('restores any library, with its covers, on a phone that has other books', asy
   });
 
   await fc.assert(property, { seed: 3, numRuns: 50 });
+});
+
+it("keeps this phone's timer instead of the one that ran during the backup", async () => {
+  const book = buildBook({ status: 'reading' });
+  const archive = buildArchive({ books: [book], timer: buildRunningTimer(book, 600) });
+  const timer = buildRunningTimer(book, 5);
+  const { store, storage } = createTestStore({ books: [book], timer });
+
+  await restoreArchive(store, new FakeFiles(), archive);
+
+  expect(loadLibrary(storage).timer).toEqual(timer);
 });
 
 it("keeps this phone's entitlement", async () => {

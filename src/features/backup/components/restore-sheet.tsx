@@ -12,7 +12,7 @@ import { useToday } from '@/hooks/use-today';
 import { useLibrary } from '@/providers/library-provider';
 
 import { ContentsComparison } from './contents-comparison';
-import { describeRestoreError, formatBackupTime } from '../backup-texts';
+import { formatBackupTime, LOW_SPACE_ADVICE } from '../backup-texts';
 import { useRestoreArchive } from '../hooks/use-restore-archive';
 
 interface RestoreSheetProps {
@@ -23,7 +23,7 @@ interface RestoreSheetProps {
 export function RestoreSheet({ archive, onClose }: RestoreSheetProps): ReactNode {
   const today = useToday();
   const currentBooks = useLibrary((state) => state.books);
-  const restore = useRestoreArchive();
+  const restore = useRestoreArchive(onClose);
   const coverCount = Object.keys(archive.covers).length;
 
   function closeWhenIdle(): void {
@@ -38,7 +38,12 @@ export function RestoreSheet({ archive, onClose }: RestoreSheetProps): ReactNode
       </Row>
       <ContentsComparison currentBooks={currentBooks} backupBooks={archive.backup.books} />
       {restore.error ? (
-        <Notice icon="alert-circle" tone="error" {...describeRestoreError(restore.error)} />
+        <Notice
+          icon="alert-circle"
+          tone="error"
+          title="Nothing was restored"
+          message={`Your library is unchanged. ${LOW_SPACE_ADVICE}`}
+        />
       ) : (
         <Text variant="caption" color="textMuted">
           It replaces the books, shelves, goals and settings on this phone. Foxleaf keeps a copy of
@@ -50,7 +55,7 @@ export function RestoreSheet({ archive, onClose }: RestoreSheetProps): ReactNode
           label={restore.error ? 'Try again' : 'Restore library'}
           icon="refresh"
           isLoading={restore.isPending}
-          onPress={() => restore.mutate(archive, { onSuccess: onClose })}
+          onPress={() => restore.mutate(archive)}
         />
         <Button label="Cancel" variant="text" isDisabled={restore.isPending} onPress={onClose} />
       </Column>

@@ -4,6 +4,7 @@ import { exportLibraryCsv } from '@/domain/export/export-csv';
 import { toLocalDate } from '@/domain/local-date';
 import { showErrorToast } from '@/lib/toast';
 import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
+import { useConfirmation } from '@/providers/confirmation-context';
 import { useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
 import { writeCachedRecord } from '@/store/library-writes';
@@ -19,13 +20,21 @@ interface FileExport {
 export function useExportArchive(): FileExport {
   const store = useLibraryStore();
   const { files, shareSheet } = useServices();
+  const requestConfirmation = useConfirmation();
   return useExportFile("The backup wasn't saved", async () => {
     await shareSheet.shareFile({
       name: `foxleaf-backup-${toLocalDate(new Date())}.zip`,
       mimeType: 'application/zip',
       content: await createArchive(store.getState(), files),
     });
-    writeCachedRecord(store, 'lastExportedAt', new Date().toISOString());
+    // `shareFile` also resolves when the share sheet is dismissed.
+    requestConfirmation({
+      title: 'Did you save the file?',
+      message: "It's only a backup once it's off this phone.",
+      confirmLabel: 'I saved it',
+      cancelLabel: 'Not yet',
+      onConfirm: () => writeCachedRecord(store, 'lastExportedAt', new Date().toISOString()),
+    });
   });
 }
 

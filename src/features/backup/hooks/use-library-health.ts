@@ -23,7 +23,7 @@ export interface LibraryHealth {
   markResolved: () => void;
 }
 
-/** The result of the check that runs once at each launch. */
+/** The result of the check that runs at each launch and after an incomplete restore. */
 export function useLibraryHealth(): LibraryHealth {
   const store = useLibraryStore();
   const { files } = useServices();
@@ -48,7 +48,8 @@ export function useLibraryHealth(): LibraryHealth {
     needsRecovery: status === 'damaged' || status === 'checkFailed',
     missingBookCount: check.data,
     unreadableRecordCount,
-    repeatCheck: () => void check.refetch(),
+    // Unlike a refetch, a reset does not report the previous result while the check runs.
+    repeatCheck: () => void queryClient.resetQueries({ queryKey: LAUNCH_CHECK_KEY }),
     markResolved: () => void queryClient.setQueryData(LAUNCH_CHECK_KEY, 0),
   };
 }

@@ -9,24 +9,34 @@ import { useServices } from '@/providers/services-context';
 
 import { useLibraryHealth } from './use-library-health';
 import { LOCAL_BACKUPS_KEY } from './use-local-backups';
-import { restoreArchive } from '../restore-archive';
+import { IncompleteRestoreError, restoreArchive } from '../restore-archive';
 
-export function useRestoreArchive(): UseMutationResult<void, Error, BackupArchive> {
+/** Calls `onLibraryChanged` after a complete or an incomplete restore. */
+export function useRestoreArchive(
+  onLibraryChanged: () => void,
+): UseMutationResult<void, Error, BackupArchive> {
   const store = useLibraryStore();
   const { files } = useServices();
   const queryClient = useQueryClient();
-  const { markResolved } = useLibraryHealth();
+  const { markResolved, repeatCheck } = useLibraryHealth();
   return useMutation({
     mutationFn: async (archive) => {
       await yieldToEventLoop();
       await restoreArchive(store, files, archive);
     },
     onSuccess: () => {
+      onLibraryChanged();
       markResolved();
       const bookCount = store.getState().books.length;
       showSuccessToast('Library restored', {
         message: `It has ${formatCount(bookCount, 'book')}.`,
       });
+    },
+    onError: (error) => {
+      if (!(error instanceof IncompleteRestoreError)) return;
+      onLibraryChanged();
+      // The check completes the restore, or else blocks uploads and opens the recovery screen.
+      repeatCheck();
     },
     onSettled: () => queryClient.invalidateQueries({ queryKey: LOCAL_BACKUPS_KEY }),
     gcTime: 0,

@@ -89,8 +89,11 @@ function describeDamage(
 }
 
 function describeFailedCheck(isRestorePending: boolean): { title: string; message: string } {
+  if (!isRestorePending) {
+    return { title: "Your library couldn't be checked", message: LOW_SPACE_ADVICE };
+  }
   return {
-    title: isRestorePending ? "Your restore isn't finished" : "Your library couldn't be checked",
-    message: LOW_SPACE_ADVICE,
+    title: "Your restore isn't finished",
+    message: `A copy of your earlier library is safe. ${LOW_SPACE_ADVICE}`,
   };
 }
