@@ -15,6 +15,8 @@ const noteSchema = z.object({
   body: z.string(),
   page: z.int().nonnegative().nullable(),
   createdAt: timestampSchema,
+  /** The `hashText` of an imported clipping, which identifies it after an edit. */
+  sourceHash: z.int().optional(),
 });
 export type Note = z.infer<typeof noteSchema>;
 

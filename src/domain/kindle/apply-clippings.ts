@@ -5,16 +5,21 @@ import { createReadThroughsForStatus } from '../books/book-status';
 import { createBook } from '../books/create-book';
 import type { ChangeContext } from '../change-context';
 import { parseLocalDate, toLocalDate } from '../local-date';
+import { hashText } from '../text/hash-text';
 
-export type NewKindleBookStatus = 'tbr' | 'finished';
+/** The fields of a new book that the file does not contain. */
+export interface KindleBookChoices {
+  status: 'tbr' | 'finished';
+  owned: boolean;
+}
 
-/** Returns the library book, or a new e-book in `status`, with the clippings added. */
+/** Returns the library book, or a new e-book that has `choices`, with the clippings added. */
 export function applyClippings(
   addition: BookClippings,
-  status: NewKindleBookStatus,
+  choices: KindleBookChoices,
   context: ChangeContext,
 ): Book {
-  const book = addition.libraryBook ?? createKindleBook(addition, status, context);
+  const book = addition.libraryBook ?? createKindleBook(addition, choices, context);
   const quotes = addition.quotes.map((clipping) => ({
     ...createCommonFields(clipping, context),
     text: clipping.text,
@@ -34,7 +39,7 @@ export function applyClippings(
 
 function createKindleBook(
   { kindleBook }: BookClippings,
-  status: NewKindleBookStatus,
+  { status, owned }: KindleBookChoices,
   context: ChangeContext,
 ): Book {
   // The file does not say when a book was finished.
@@ -43,15 +48,15 @@ function createKindleBook(
     endedOn: null,
   }));
   return createBook(
-    { ...kindleBook, status, readThroughs, format: 'ebook', source: 'import' },
+    { ...kindleBook, status, owned, readThroughs, format: 'ebook', source: 'import' },
     context,
   );
 }
 
 function createCommonFields(
-  { page, addedOn }: Clipping,
+  { text, page, addedOn }: Clipping,
   { now, createId }: ChangeContext,
 ): Omit<Note, 'body'> {
   const createdAt = addedOn !== null && addedOn < toLocalDate(now) ? parseLocalDate(addedOn) : now;
-  return { id: createId(), page, createdAt: createdAt.toISOString() };
+  return { id: createId(), page, createdAt: createdAt.toISOString(), sourceHash: hashText(text) };
 }

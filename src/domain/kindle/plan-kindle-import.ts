@@ -3,6 +3,7 @@ import type { Clipping } from './parse-clippings';
 import { removeSupersededHighlights } from './superseded-highlights';
 import type { Book } from '../books/book';
 import { countCharacters, MAX_QUOTE_LENGTH } from '../quotes/quote';
+import { hashText } from '../text/hash-text';
 
 /** What the import adds to one book. */
 export interface BookClippings {
@@ -60,13 +61,12 @@ function groupByBook(clippings: readonly Clipping[], books: readonly Book[]): Cl
 }
 
 function selectNewClippings({ kindleBook, libraryBook, clippings }: ClippingGroup): BookClippings {
-  const knownTexts = new Set([
-    ...(libraryBook?.quotes ?? []).map(({ text }) => text),
-    ...(libraryBook?.notes ?? []).map(({ body }) => body),
-  ]);
+  const { quotes = [], notes = [] } = libraryBook ?? {};
+  const knownTexts = new Set([...quotes.map(({ text }) => text), ...notes.map(({ body }) => body)]);
+  const importedHashes = new Set([...quotes, ...notes].map(({ sourceHash }) => sourceHash));
   const addition: BookClippings = { kindleBook, libraryBook, quotes: [], notes: [] };
   for (const clipping of clippings) {
-    if (knownTexts.has(clipping.text)) continue;
+    if (knownTexts.has(clipping.text) || importedHashes.has(hashText(clipping.text))) continue;
     knownTexts.add(clipping.text);
     const isQuote =
       clipping.kind === 'highlight' && countCharacters(clipping.text) <= MAX_QUOTE_LENGTH;

@@ -10,6 +10,8 @@ export const quoteSchema = z.object({
   page: z.int().nonnegative().nullable(),
   createdAt: timestampSchema,
   fromPhoto: z.boolean(),
+  /** The `hashText` of an imported clipping, which identifies it after an edit. */
+  sourceHash: z.int().optional(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
 

@@ -1,4 +1,4 @@
-import { applyClippings, type NewKindleBookStatus } from '@/domain/kindle/apply-clippings';
+import { applyClippings, type KindleBookChoices } from '@/domain/kindle/apply-clippings';
 import type { Clipping } from '@/domain/kindle/parse-clippings';
 import { planKindleImport } from '@/domain/kindle/plan-kindle-import';
 import { copyQuote, deleteQuote, type QuoteFields, updateQuote } from '@/domain/quotes/quote-edits';
@@ -27,13 +27,13 @@ export function editQuote(
 export function importKindleClippings(
   store: LibraryStore,
   clippings: readonly Clipping[],
-  newBookStatus: NewKindleBookStatus,
+  choices: KindleBookChoices,
 ): void {
   const context = store.createChangeContext();
   const { additions } = planKindleImport(clippings, store.getState().books);
   writeBooks(
     store,
-    additions.map((addition) => applyClippings(addition, newBookStatus, context)),
+    additions.map((addition) => applyClippings(addition, choices, context)),
   );
   awardBadges(store);
 }

@@ -3,6 +3,8 @@ import { buildChangeContext } from '@test/builders/change-context';
 import { buildClippingsFile } from '@test/builders/clippings';
 
 import type { Book } from '../../books/book';
+import { updateNote } from '../../books/notes';
+import { updateQuote } from '../../quotes/quote-edits';
 import { applyClippings } from '../apply-clippings';
 import { parseClippings } from '../parse-clippings';
 import { planKindleImport } from '../plan-kindle-import';
@@ -13,7 +15,7 @@ function planImport(fileText: string, books: Book[] = []) {
 
 function importBooks(fileText: string) {
   return planImport(fileText).additions.map((addition) =>
-    applyClippings(addition, 'finished', buildChangeContext()),
+    applyClippings(addition, { status: 'finished', owned: false }, buildChangeContext()),
   );
 }
 
@@ -93,6 +95,21 @@ describe('a second import', () => {
       additions: [],
       duplicateCount: 2,
     });
+  });
+
+  it('adds nothing after a quote was edited', () => {
+    const [book] = importBooks(fileText);
+    const fields = { text: 'No bird.', page: 4, fromPhoto: false };
+    const editedBook = updateQuote(book, book.quotes[0].id, fields);
+
+    expect(planImport(fileText, [editedBook]).additions).toEqual([]);
+  });
+
+  it('adds nothing after a note was edited', () => {
+    const [book] = importBooks(fileText);
+    const editedBook = updateNote(book, book.notes[0].id, { body: 'No!', page: null });
+
+    expect(planImport(fileText, [editedBook]).additions).toEqual([]);
   });
 
   it('adds nothing after the book was renamed', () => {

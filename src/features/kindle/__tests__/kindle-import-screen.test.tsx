@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildClippingsFile } from '@test/builders/clippings';
 import { renderApp } from '@test/render-app';
-import { pressButton, selectTab } from '@test/user-actions';
+import { pressButton, pressControl, selectTab } from '@test/user-actions';
 
 const FILE_TEXT = buildClippingsFile({}, { position: 'Your Bookmark on page 9', text: '' });
 
@@ -39,6 +39,23 @@ it('creates the book with its highlights', async () => {
       quotes: [{ text: 'I am no bird.', page: 4 }],
     },
   ]);
+});
+
+it('creates books as not owned by default', async () => {
+  const { readLibrary } = await previewFile();
+
+  await pressButton('Import');
+
+  expect(readLibrary().books).toMatchObject([{ owned: false }]);
+});
+
+it('creates books as owned when the reader says so', async () => {
+  const { readLibrary } = await previewFile();
+  await pressControl('radio', 'I own them');
+
+  await pressButton('Import');
+
+  expect(readLibrary().books).toMatchObject([{ owned: true }]);
 });
 
 it('finds nothing new in a second import', async () => {

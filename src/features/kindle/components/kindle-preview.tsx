@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { VirtualList } from '@/components/ui/virtual-list';
-import type { NewKindleBookStatus } from '@/domain/kindle/apply-clippings';
+import type { KindleBookChoices } from '@/domain/kindle/apply-clippings';
 import type { ParsedClippings } from '@/domain/kindle/parse-clippings';
 import { planKindleImport } from '@/domain/kindle/plan-kindle-import';
 import { formatNumber } from '@/domain/text/format-number';
@@ -28,6 +28,14 @@ const STATUS_OPTIONS = [
   { value: 'finished', label: 'Finished, no date' },
 ] as const;
 
+const OWNERSHIP_OPTIONS = [
+  { value: 'notOwned', label: 'Not owned' },
+  { value: 'owned', label: 'I own them' },
+] as const;
+
+// The file also lists personal documents and loans, and a share link publishes owned titles.
+const DEFAULT_CHOICES: KindleBookChoices = { status: 'tbr', owned: false };
+
 interface KindlePreviewProps {
   parsed: ParsedClippings;
   onPickFile: () => void;
@@ -38,12 +46,12 @@ export function KindlePreview({ parsed, onPickFile }: KindlePreviewProps): React
   const store = useLibraryStore();
   const saveOnce = useSaveOnce();
   const [plan] = useState(() => planKindleImport(parsed.clippings, store.getState().books));
-  const [newBookStatus, setNewBookStatus] = useState<NewKindleBookStatus>('tbr');
+  const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const newBookCount = plan.additions.filter(({ libraryBook }) => libraryBook === undefined).length;
   const skippedText = describeSkippedEntries(parsed, plan);
 
   function importClippings(): void {
-    importKindleClippings(store, parsed.clippings, newBookStatus);
+    importKindleClippings(store, parsed.clippings, choices);
     showSuccessToast(`Added ${describeAdditions(plan.quoteCount, plan.noteCount)}`);
     navigation.popTo('Tabs', { screen: 'Quotes' });
   }
@@ -73,15 +81,30 @@ export function KindlePreview({ parsed, onPickFile }: KindlePreviewProps): React
         </Text>
       </Card>
       {newBookCount > 0 && (
-        <Section title="Shelve new books as">
-          <ChipGroup
-            label="Shelve new books as"
-            options={STATUS_OPTIONS}
-            value={newBookStatus}
-            onChange={setNewBookStatus}
-            isSegmented
-          />
-        </Section>
+        <>
+          <Section title="Shelve new books as">
+            <ChipGroup
+              label="Shelve new books as"
+              options={STATUS_OPTIONS}
+              value={choices.status}
+              onChange={(status) => setChoices({ ...choices, status })}
+              isSegmented
+            />
+          </Section>
+          <Section title="Do you own the new books?">
+            <ChipGroup
+              label="Do you own the new books?"
+              options={OWNERSHIP_OPTIONS}
+              value={choices.owned ? 'owned' : 'notOwned'}
+              onChange={(ownership) => setChoices({ ...choices, owned: ownership === 'owned' })}
+              isSegmented
+            />
+            <Text variant="caption" color="textMuted">
+              Titles you own can appear on your share links. Check the list for loans and personal
+              documents.
+            </Text>
+          </Section>
+        </>
       )}
     </>
   );
