@@ -60,6 +60,7 @@ test('texts of every length and script', async ({ page }) => {
     await captureScreen(page, `card-text-${name}`);
   }
   await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
   await pressButton(page, 'Saved cards');
   await captureScreen(page, 'card-gallery-empty');
 });

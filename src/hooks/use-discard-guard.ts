@@ -9,7 +9,7 @@ import { useConfirmation } from '@/providers/confirmation-context';
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -17,18 +17,30 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeaving: () 
       navigation.dispatch(data.action);
       return;
     }
-    requestConfirmation({
-      title: 'Discard your changes?',
-      message: "What you entered hasn't been saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-      onConfirm: () => navigation.dispatch(data.action),
-    });
+    confirmDiscard(() => navigation.dispatch(data.action));
   });
 
   const allowLeaving = useCallback(() => {
     isLeavingAllowed.current = true;
   }, []);
   return { allowLeaving };
+}
+
+/** For a sheet that is not a route. Returns `onClose`, preceded by the same confirmation. */
+export function useGuardedClose(hasUnsavedChanges: boolean, onClose: () => void): () => void {
+  const confirmDiscard = useConfirmDiscard();
+  return hasUnsavedChanges ? () => confirmDiscard(onClose) : onClose;
+}
+
+function useConfirmDiscard(): (onConfirm: () => void) => void {
+  const requestConfirmation = useConfirmation();
+  return (onConfirm) =>
+    requestConfirmation({
+      title: 'Discard your changes?',
+      message: "What you entered hasn't been saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+      onConfirm,
+    });
 }

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { BUTTON_HEIGHT } from '@/constants/layout';
 
+import { BookRowSkeleton } from './book-row-skeleton';
 import { Card } from '../ui/card';
 import { Skeleton } from '../ui/skeleton';
-import { Column, Row } from '../ui/stack';
+import { Column } from '../ui/stack';
 
 const TITLE_WIDTHS = ['70%', '50%', '80%', '60%'] as const;
 
@@ -14,13 +15,7 @@ export function SnapshotSkeleton(): ReactNode {
       <Skeleton width="100%" height={BUTTON_HEIGHT} />
       {TITLE_WIDTHS.map((titleWidth) => (
         <Card key={titleWidth}>
-          <Row gap="md">
-            <Skeleton width={48} height={72} />
-            <Column gap="sm" isFlexible>
-              <Skeleton width={titleWidth} height={18} />
-              <Skeleton width="40%" height={12} />
-            </Column>
-          </Row>
+          <BookRowSkeleton titleWidth={titleWidth} />
         </Card>
       ))}
     </Column>

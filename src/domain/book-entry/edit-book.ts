@@ -2,6 +2,7 @@ import { type BookFields, createEnteredReadThroughs } from './book-fields';
 import type { Book } from '../books/book';
 import type { ChangeContext } from '../change-context';
 import { getLatestReadThrough, setReadThroughs } from '../reading/read-throughs';
+import type { ReadThrough } from '../reading/session';
 import type { Series } from '../series/series';
 
 /** False when `book` holds no more than the form could have entered: a status and a finish date. */
@@ -60,6 +61,16 @@ function correctStatus(
   const hasNewFinishDate = entry.status === 'finished' && entry.finishedOn !== book.finishedAt;
   const isChanged = entry.status !== book.status || hasNewFinishDate;
   if (!isChanged || hasReadingHistory(book)) return book;
-  const readThroughs = createEnteredReadThroughs(entry, context);
+  const readThroughs = createEnteredReadThroughs(entry, context).map((readThrough) =>
+    copyStartDate(book, readThrough),
+  );
   return setReadThroughs({ ...book, status: entry.status }, readThroughs);
+}
+
+/** Copies `startedOn` from the open read-through of `book`, unless it is after `endedOn`. */
+function copyStartDate(book: Book, readThrough: ReadThrough): ReadThrough {
+  const { outcome, startedOn = null } = getLatestReadThrough(book) ?? {};
+  if (outcome !== 'inProgress' || startedOn === null) return readThrough;
+  const startsAfterEnd = readThrough.endedOn !== null && startedOn > readThrough.endedOn;
+  return startsAfterEnd ? readThrough : { ...readThrough, startedOn };
 }

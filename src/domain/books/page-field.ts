@@ -17,6 +17,12 @@ export function createPageFieldSchema(pageCount: number | null): z.ZodType<numbe
     );
 }
 
+/** An imported `savedPage` can come from a longer edition, and must not block other edits. */
+export function getPageLimit(book: Book | undefined, savedPage?: number | null): number | null {
+  const pageCount = book?.pageCount ?? null;
+  return pageCount === null ? null : Math.max(pageCount, savedPage ?? 0);
+}
+
 /** A new quote or note starts at the current page of a book in progress. */
 export function getDefaultPageText(book: Book): string {
   const { currentPage } = calculateProgress(book);

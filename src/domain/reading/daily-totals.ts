@@ -11,7 +11,7 @@ export function calculateDailyTotals(books: readonly Book[]): TotalsByDate {
   const totalsByDate: TotalsByDate = new Map();
   for (const book of books) {
     for (const session of book.sessions) {
-      countSession(totalsByDate, book, session);
+      countSession(totalsByDate, session);
     }
     for (const readThrough of book.readThroughs) {
       if (readThrough.outcome === 'finished') {
@@ -24,18 +24,18 @@ export function calculateDailyTotals(books: readonly Book[]): TotalsByDate {
   return totalsByDate;
 }
 
-/** Audiobooks count toward books, minutes and streaks, never pages. */
-export function countSessionPages(book: Book, session: Session): number {
-  return book.format === 'audio' ? 0 : session.endPage - session.startPage;
+/** Independent of the book's current format: a session logged on an audiobook spans no pages. */
+export function countSessionPages(session: Session): number {
+  return session.endPage - session.startPage;
 }
 
 /** Pace uses only these sessions. */
-export function hasPagesAndMinutes(book: Book, session: Session): boolean {
-  return (session.minutes ?? 0) > 0 && countSessionPages(book, session) > 0;
+export function hasPagesAndMinutes(session: Session): boolean {
+  return (session.minutes ?? 0) > 0 && countSessionPages(session) > 0;
 }
 
-function countSession(totalsByDate: TotalsByDate, book: Book, session: Session): void {
-  const pages = countSessionPages(book, session);
+function countSession(totalsByDate: TotalsByDate, session: Session): void {
+  const pages = countSessionPages(session);
   const minutes = session.minutes ?? 0;
   if (pages === 0 && minutes === 0) return;
 
@@ -43,7 +43,7 @@ function countSession(totalsByDate: TotalsByDate, book: Book, session: Session):
   totals.loggedPages += pages;
   totals.minutes += minutes;
   totals.streakSessionCount += 1;
-  if (hasPagesAndMinutes(book, session)) {
+  if (hasPagesAndMinutes(session)) {
     totals.timedPages += pages;
     totals.timedMinutes += minutes;
   }

@@ -46,7 +46,7 @@ export function createSessionDraft(
   const bounds = findPageBounds(book, values.date, editedSession);
   return {
     ...bounds,
-    endPage: calculateEndPage(book, values, bounds.startPage),
+    endPage: calculateEndPage(book, values, bounds.startPage, editedSession),
     minutes: Number(values.minutes) || null,
     date: values.date,
   };
@@ -60,7 +60,7 @@ export function convertToAmount(book: Book, draft: SessionDraft, unit: ProgressU
     case 'pagesRead':
       return Math.max(0, draft.endPage - draft.startPage);
     case 'percent':
-      return book.pageCount === null ? 0 : Math.round((draft.endPage * 100) / book.pageCount);
+      return convertToPercent(book, draft.endPage);
   }
 }
 
@@ -86,8 +86,20 @@ export function createSessionFormSchema(
   });
 }
 
+/** Only the last page gives 100. */
+function convertToPercent({ pageCount }: Book, page: number): number {
+  if (pageCount === null) return 0;
+  const percent = Math.round((page * 100) / pageCount);
+  return page < pageCount ? Math.min(percent, 99) : percent;
+}
+
 /** An amount that is empty or not a whole number leaves the position at `startPage`. */
-function calculateEndPage(book: Book, values: SessionFormValues, startPage: number): number {
+function calculateEndPage(
+  book: Book,
+  values: SessionFormValues,
+  startPage: number,
+  editedSession: Session | undefined,
+): number {
   const digits = digitsSchema.safeParse(values.amount).data ?? '';
   if (digits === '') return startPage;
   const amount = Number(digits);
@@ -97,6 +109,10 @@ function calculateEndPage(book: Book, values: SessionFormValues, startPage: numb
     case 'pagesRead':
       return startPage + amount;
     case 'percent':
+      // A percentage covers several pages, so an unchanged one keeps the saved page.
+      if (editedSession && amount === convertToPercent(book, editedSession.endPage)) {
+        return editedSession.endPage;
+      }
       // Rounding down means that only 100% reaches the last page.
       return Math.floor((amount * (book.pageCount ?? 0)) / 100);
   }

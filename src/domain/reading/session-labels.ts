@@ -6,7 +6,7 @@ import { formatCount, formatMinutes, formatNumber } from '../text/format-number'
 /** Gives `p. 174–198 · 32 min`, or `Listened for 32 min` or `Read for 32 min` without pages. */
 export function describeSession(book: Book, session: Session): string {
   const duration = formatMinutes(session.minutes ?? 0);
-  if (countSessionPages(book, session) === 0) {
+  if (countSessionPages(session) === 0) {
     return `${book.format === 'audio' ? 'Listened' : 'Read'} for ${duration}`;
   }
   const pageRange = `p. ${formatNumber(session.startPage)}–${formatNumber(session.endPage)}`;

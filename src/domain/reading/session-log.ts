@@ -1,7 +1,7 @@
 import { getCurrentReadThrough } from './progress';
 import { updateReadThrough } from './read-throughs';
 import type { ReadThrough, Session } from './session';
-import { createSessionTimes } from './session-times';
+import { createSessionTimes, shortenSessionTimes } from './session-times';
 import type { Book } from '../books/book';
 import { resumeReading } from '../books/book-status';
 import type { ChangeContext } from '../change-context';
@@ -21,15 +21,22 @@ export function logSession(book: Book, entry: SessionEntry, context: ChangeConte
   return addSession(book, { id: context.createId(), endPage, minutes, ...times }, context);
 }
 
-/** Adds a session to the current read-through. */
-export function addSession(
-  book: Book,
-  fields: Omit<Session, 'readThroughId' | 'startPage'>,
-  context: ChangeContext,
-): Book {
+type SessionFields = Omit<Session, 'readThroughId' | 'startPage'>;
+
+/** Starts or resumes `book`, and adds a session to its current read-through. */
+export function addSession(book: Book, fields: SessionFields, context: ChangeContext): Book {
   const { startedBook, readThrough } = ensureReadThrough(book, context);
+  return addSessionToReadThrough(startedBook, readThrough, fields);
+}
+
+/** Changes neither the status of `book` nor the outcome of `readThrough`. */
+export function addSessionToReadThrough(
+  book: Book,
+  readThrough: ReadThrough,
+  fields: SessionFields,
+): Book {
   const session = { ...fields, readThroughId: readThrough.id, startPage: readThrough.startPage };
-  return setSessions(extendStartDate(startedBook, session), [...startedBook.sessions, session]);
+  return setSessions(extendStartDate(book, session), [...book.sessions, session]);
 }
 
 export function editSession(
@@ -41,7 +48,9 @@ export function editSession(
   const session = book.sessions.find(({ id }) => id === sessionId);
   if (session === undefined) throw new RangeError(`No session has id ${sessionId}`);
   const times =
-    date === session.startLocalDate ? {} : createSessionTimes(date, minutes, context.now);
+    date === session.startLocalDate
+      ? shortenSessionTimes(session, minutes)
+      : createSessionTimes(date, minutes, context.now);
   const editedSession = { ...session, ...times, endPage, minutes };
   return setSessions(
     extendStartDate(book, editedSession),

@@ -22,3 +22,19 @@ export function createSessionTimes(
     endLocalDate: date,
   };
 }
+
+/** Moves the end earlier when `minutes` is below `session.minutes`, which can remove a streak day. */
+export function shortenSessionTimes(session: Session, minutes: number | null): SessionTimes {
+  const removedMinutes = (session.minutes ?? 0) - (minutes ?? 0);
+  if (removedMinutes <= 0) return session;
+  const { startedAt, startLocalDate, endedAt, endLocalDate } = session;
+  const endInstant = new Date(
+    Math.max(Date.parse(startedAt), Date.parse(endedAt) - removedMinutes * MS_PER_MINUTE),
+  );
+  return {
+    startedAt,
+    endedAt: endInstant.toISOString(),
+    startLocalDate,
+    endLocalDate: toLocalDate(endInstant) > startLocalDate ? endLocalDate : startLocalDate,
+  };
+}

@@ -1,5 +1,6 @@
 import { countRemainingPages } from './finish-book';
-import { addSession, type SessionEntry } from './session-log';
+import { getCurrentReadThrough } from './progress';
+import { addSession, addSessionToReadThrough, type SessionEntry } from './session-log';
 import { createSessionTimes, type SessionTimes } from './session-times';
 import { calculateElapsedMinutes, calculateElapsedMs, type TimerState } from './timer';
 import type { Book } from '../books/book';
@@ -10,6 +11,7 @@ export function getTimerStartDate(timer: TimerState): LocalDate {
   return toLocalDate(new Date(timer.startedAt));
 }
 
+/** Keeps a status that was set while the timer ran, because that move followed the reading. */
 export function logTimerSession(
   book: Book,
   timer: TimerState,
@@ -20,7 +22,11 @@ export function logTimerSession(
     date === getTimerStartDate(timer)
       ? createTimerTimes(timer, minutes ?? 0, context.now)
       : createSessionTimes(date, minutes, context.now);
-  return addSession(book, { id: getSessionId(timer), endPage, minutes, ...times }, context);
+  const fields = { id: getSessionId(timer), endPage, minutes, ...times };
+  const readThrough = getCurrentReadThrough(book);
+  return readThrough === undefined
+    ? addSession(book, fields, context)
+    : addSessionToReadThrough(book, readThrough, fields);
 }
 
 export function hasTimerSession(book: Book, timer: TimerState): boolean {

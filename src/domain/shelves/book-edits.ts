@@ -1,5 +1,6 @@
 import type { Book, BookFormat, BookStatus } from '../books/book';
-import { getNextStatuses, moveToStatus } from '../books/book-status';
+import { getNextStatuses } from '../books/book-status';
+import { applyStatusAction } from '../books/status-actions';
 import type { ChangeContext } from '../change-context';
 
 /** A change for several books at once. */
@@ -12,7 +13,7 @@ export interface BookEdit {
 export function createStatusEdit(status: BookStatus): BookEdit {
   return {
     canApply: (book) => getNextStatuses(book.status).includes(status),
-    apply: (book, context) => moveToStatus(book, status, context),
+    apply: (book, context) => applyStatusAction(book, status, context),
   };
 }
 

@@ -101,7 +101,7 @@ function lacksMinutes(finish: Finish): boolean {
 }
 
 function lacksPace(finish: Finish): boolean {
-  return !listSessions(finish).some((session) => hasPagesAndMinutes(finish.book, session));
+  return !listSessions(finish).some(hasPagesAndMinutes);
 }
 
 function listSessions({ book, readThroughId }: Finish): Session[] {

@@ -1,9 +1,10 @@
+import { calculateProgress } from '@/domain/reading/progress';
 import {
   createFormatEdit,
   createOwnershipEdit,
   createStatusEdit,
 } from '@/domain/shelves/book-edits';
-import { buildBook } from '@test/builders/book';
+import { buildBook, buildSession } from '@test/builders/book';
 import { createTestStore } from '@test/create-test-store';
 
 import { editBooks, undoBulkChange } from '../actions/bulk-edit-actions';
@@ -46,4 +47,14 @@ it('refuses to undo over a later change', () => {
 
   expect(isUndone).toBe(false);
   expect(store.getState().books).toMatchObject([{ status: 'reading', format: 'ebook' }]);
+});
+
+it('resumes an abandoned book from TBR at its last page', () => {
+  const book = buildBook({ status: 'dnf', sessions: [buildSession({ endPage: 150 })] });
+  const { store } = createTestStore({ books: [book] });
+  editBooks(store, [book.id], createStatusEdit('tbr'));
+
+  editBooks(store, [book.id], createStatusEdit('reading'));
+
+  expect(calculateProgress(store.getState().books[0]).currentPage).toBe(150);
 });

@@ -64,3 +64,16 @@ it('counts a start page as a logged position', () => {
 
   expect(findHighestLoggedPage(book)).toBe(40);
 });
+
+it.each([
+  ['2026-02-01', '2026-01-01'],
+  [null, '2026-01-01'],
+  ['2025-12-31', null],
+])('gives a started book with finishedOn %s the startedOn %s', (finishedOn, expectedDate) => {
+  const readThroughs = [buildReadThrough({ startedOn: '2026-01-01' })];
+  const book = buildBook({ status: 'reading', readThroughs });
+
+  const editedBook = applyChanges(book, { status: 'finished', finishedOn });
+
+  expect(editedBook.readThroughs).toMatchObject([{ startedOn: expectedDate }]);
+});

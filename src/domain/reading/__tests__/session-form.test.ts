@@ -93,3 +93,20 @@ it('rejects a start page above the page count', () => {
     'This book has 320 pages.',
   );
 });
+
+it.each([
+  [174, '54', 174],
+  [174, '55', 176],
+  [319, '99', 319],
+  [319, '100', 320],
+])(
+  'converts a session saved at page %d and edited to %s percent to page %d',
+  (savedPage, amount, expectedPage) => {
+    const savedBook = buildReadingBook({ [TODAY]: savedPage });
+    const values = { unit: 'percent' as const, amount, minutes: '', date: TODAY };
+
+    const draft = createSessionFormSchema(savedBook, TODAY, savedBook.sessions[0]).parse(values);
+
+    expect(draft.endPage).toBe(expectedPage);
+  },
+);

@@ -172,3 +172,23 @@ describe('correctCurrentPage', () => {
     expect(calculateProgress(correctCurrentPage(startedBook, 105, context)).currentPage).toBe(105);
   });
 });
+
+it.each([
+  [20, MONDAY],
+  [90, TUESDAY],
+  [480, TUESDAY],
+])('ends an overnight session that is edited to %d minutes on %s', (minutes, expectedDate) => {
+  const session = buildSession({
+    minutes: 480,
+    startedAt: new Date(`${MONDAY}T23:00:00`).toISOString(),
+    endedAt: new Date(`${TUESDAY}T07:00:00`).toISOString(),
+    startLocalDate: MONDAY,
+    endLocalDate: TUESDAY,
+  });
+  const overnightBook = buildBook({ status: 'reading', sessions: [session] });
+  const entry = { endPage: 10, minutes, date: MONDAY };
+
+  const editedBook = editSession(overnightBook, session.id, entry, context);
+
+  expect(editedBook.sessions).toMatchObject([{ endLocalDate: expectedDate }]);
+});

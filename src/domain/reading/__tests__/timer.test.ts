@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { buildChangeContext } from '@test/builders/change-context';
 import { buildReadingBook } from '@test/builders/reading';
 
+import { moveToStatus } from '../../books/book-status';
 import {
   calculateElapsedMinutes,
   createTimer,
@@ -80,5 +81,20 @@ it.each([
   'at %s pages per hour for %i minutes, estimates %i pages',
   (pagesPerHour, minutes, expectedCount) => {
     expect(estimatePagesRead(book, pagesPerHour, minutes * 60_000)).toBe(expectedCount);
+  },
+);
+
+it.each(['dnf', 'tbr'] as const)(
+  'keeps the status %s that was set while the timer ran',
+  (status) => {
+    const context = buildChangeContext(addMinutes(START, 10));
+    const movedBook = moveToStatus(book, status, context);
+    const entry = { endPage: 12, minutes: 10, date: '2026-10-08' };
+
+    expect(logTimerSession(movedBook, timer, entry, context)).toMatchObject({
+      status,
+      readThroughs: movedBook.readThroughs,
+      sessions: [{ endPage: 12 }],
+    });
   },
 );

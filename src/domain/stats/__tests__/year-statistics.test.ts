@@ -79,10 +79,11 @@ describe('series completion', () => {
 
 it('counts the finished books that lack each kind of data', () => {
   const sessions = [buildSession({ minutes: 20 })];
+  const audioSessions = [buildSession({ endPage: 0, minutes: 20 })];
 
   const { missingCounts } = calculateStatistics([
     buildFinishedBook(TODAY, { sessions, seriesId: SERIES.id }),
-    buildFinishedBook(TODAY, { sessions, format: 'audio', pageCount: null }),
+    buildFinishedBook(TODAY, { sessions: audioSessions, format: 'audio', pageCount: null }),
     buildFinishedBook(TODAY, { pageCount: null }),
   ]);
 

@@ -64,6 +64,14 @@ it.each([SALT_ROADS_ISBN, null])('flags a duplicate whose stored ISBN is %s', as
   expect(readLibrary()).toMatchObject({ books: [book], pendingIsbns: [] });
 });
 
+it('says that a duplicate is still on the wishlist', async () => {
+  const { services } = await openBatchScan({ books: [buildBook({ status: 'wishlist' })] });
+
+  await scanBarcodes(services, SALT_ROADS_ISBN);
+
+  expect(screen.getByText('Still on your wishlist')).toBeOnTheScreen();
+});
+
 it('flags a book that comes into view a second time', async () => {
   const { services, readLibrary } = await openBatchScan();
   await scanBarcodes(services, SALT_ROADS_ISBN);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { PendingIsbn } from '@/domain/books/pending-isbn';
+import { buildBook } from '@test/builders/book';
 import { NOW } from '@test/builders/change-context';
 import { openAddBook, pressAsyncButton, setOnline } from '@test/journeys/add-book';
 import { SALT_ROADS_ISBN, TEHANU_ISBN, UNKNOWN_ISBN } from '@test/sample-isbns';
@@ -23,6 +24,19 @@ it('adds a looked-up book with the status of its scan', async () => {
 
   expect(readLibrary().books).toMatchObject([{ title: 'Salt Roads', status: 'wishlist' }]);
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
+});
+
+it.each([
+  ['tbr', 'You already have “Salt Roads”'],
+  ['wishlist', 'Still on your wishlist: “Salt Roads”'],
+] as const)('describes a duplicate whose status is %s', async (status, expectedText) => {
+  const pendingIsbns = [buildPendingIsbn(SALT_ROADS_ISBN)];
+  await openAddBook('Search', { books: [buildBook({ status })], pendingIsbns });
+  await pressButton('Saved scans');
+
+  await pressAsyncButton('Look up all');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('omits a shelf that was deleted after the scan', async () => {

@@ -72,10 +72,22 @@ function showSummaryToast(outcomes: readonly PendingIsbnOutcome[]): void {
   if (outcomes.some((outcome) => outcome.kind === 'writeFailed')) return;
   const additions = outcomes.filter((outcome) => outcome.kind === 'added');
   const duplicates = outcomes.filter((outcome) => outcome.kind === 'duplicate');
-  const message =
-    duplicates.length > 0 ? `You already have ${describeBooks(duplicates)}` : undefined;
+  const message = duplicates.length > 0 ? describeDuplicates(duplicates) : undefined;
   if (additions.length > 0) showSuccessToast(`Added ${describeBooks(additions)}`, { message });
   else if (message !== undefined) showInfoToast(message);
+}
+
+function describeDuplicates(duplicates: readonly DraftOutcome[]): string {
+  const wishlistDuplicates = duplicates.filter(({ book }) => book.status === 'wishlist');
+  const otherDuplicates = duplicates.filter(({ book }) => book.status !== 'wishlist');
+  const sentences = [];
+  if (otherDuplicates.length > 0) {
+    sentences.push(`You already have ${describeBooks(otherDuplicates)}`);
+  }
+  if (wishlistDuplicates.length > 0) {
+    sentences.push(`Still on your wishlist: ${describeBooks(wishlistDuplicates)}`);
+  }
+  return sentences.join('. ');
 }
 
 function describeBooks(outcomes: readonly DraftOutcome[]): string {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSession } from '@test/builders/book';
+import { buildBook, buildQuote, buildSession } from '@test/builders/book';
 import { buildNote } from '@test/builders/journal';
 import { renderJournal } from '@test/journeys/journal';
 import { fillField, pressButton, selectTab } from '@test/user-actions';
@@ -79,6 +79,34 @@ it('edits a note', async () => {
   await pressButton('Save');
 
   expect(readBook()?.notes).toEqual([{ ...NOTE, body: 'The ledger is red.' }]);
+});
+
+it('edits a note whose saved page exceeds the page count', async () => {
+  const { readBook } = await renderJournal({ notes: [{ ...NOTE, page: 400 }] });
+  await selectTab('Notes, 1');
+  await pressButton(/Watch the blue ledger/);
+  await fillField('Your note', 'The ledger is red.');
+
+  await pressButton('Save');
+
+  expect(readBook()?.notes).toMatchObject([{ body: 'The ledger is red.', page: 400 }]);
+});
+
+it("exports only this book's quotes and notes as Markdown", async () => {
+  const otherBook = buildBook({ title: 'Emma', quotes: [buildQuote({ text: 'Badly done' })] });
+  const { services } = await renderJournal(
+    { quotes: [buildQuote()], notes: [NOTE] },
+    { books: [otherBook] },
+  );
+  await pressButton('Book options');
+
+  await pressButton('Export quotes and notes');
+
+  const [file] = services.shareSheet.sharedFiles;
+  expect(file).toMatchObject({ name: 'Salt Roads.md', mimeType: 'text/markdown' });
+  expect(file.content).toContain('The tide keeps its own ledger');
+  expect(file.content).toContain('Watch the blue ledger');
+  expect(file.content).not.toContain('Badly done');
 });
 
 it('deletes a note', async () => {

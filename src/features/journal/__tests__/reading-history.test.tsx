@@ -86,3 +86,23 @@ it('removes a read-through with its sessions', async () => {
     finishedAt: '2021-05-01',
   });
 });
+
+it('returns to the journal after removing a read-through', async () => {
+  await openSecondReadThrough();
+  await pressButton('Remove this read');
+
+  await pressButton('Remove');
+
+  expect(screen.getByRole('button', { name: 'Book options' })).toBeOnTheScreen();
+});
+
+it('closes the editor of a read-through that Undo removes', async () => {
+  await renderJournal();
+  await pressButton('Status: TBR');
+  await pressButton('Reading');
+  await pressButton(/9 Oct/);
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Status: TBR' })).toBeOnTheScreen();
+});

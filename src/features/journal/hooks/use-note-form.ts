@@ -10,7 +10,7 @@ import {
   type NoteFormValues,
   updateNote,
 } from '@/domain/books/notes';
-import { getDefaultPageText } from '@/domain/books/page-field';
+import { getDefaultPageText, getPageLimit } from '@/domain/books/page-field';
 import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
@@ -27,7 +27,7 @@ interface NoteForm {
 export function useNoteForm(book: Book, note: Note | undefined): NoteForm {
   const store = useLibraryStore();
   const { control, handleSubmit, formState } = useForm<NoteFormValues, unknown, NoteFields>({
-    resolver: zodResolver(createNoteFormSchema(book.pageCount)),
+    resolver: zodResolver(createNoteFormSchema(getPageLimit(book, note?.page))),
     defaultValues: getDefaultValues(book, note),
   });
   const saveAndClose = useSaveAndClose(formState.isDirty);

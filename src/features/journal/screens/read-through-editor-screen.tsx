@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useBook } from '@/hooks/use-book';
+import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
 import type { ScreenProps } from '@/types/navigation';
 
 import { ReadThroughSheet } from '../components/read-through-sheet';
@@ -9,6 +10,7 @@ export function ReadThroughEditorScreen({ route }: ScreenProps<'ReadThroughEdito
   const { bookId, readThroughId } = route.params;
   const book = useBook(bookId);
   const readThrough = book?.readThroughs.find(({ id }) => id === readThroughId);
+  useCloseWhenDeleted(readThrough);
   if (book === undefined || readThrough === undefined) return null;
   return <ReadThroughSheet book={book} readThrough={readThrough} />;
 }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import { buildBook, buildReadThrough } from '@test/builders/book';
+import { createFakeServices } from '@test/fakes/create-fake-services';
 import { renderApp } from '@test/render-app';
 import { pressButton, selectTab } from '@test/user-actions';
 
@@ -34,4 +36,17 @@ it("says that the phone's own backup holds the library", async () => {
   await pressButton('Your data');
 
   expect(screen.getByText(/Google backup is on, it includes your library/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['granted', 'Daily at 20:00'],
+  ['undetermined', 'Allow notifications to get it'],
+] as const)('describes a reminder whose permission is %s', async (status, expectedText) => {
+  const services = createFakeServices();
+  services.notifications.permissionStatus = status;
+  await renderApp({ services, preferences: { ...DEFAULT_PREFERENCES, reminderTime: '20:00' } });
+
+  await selectTab('Profile');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -4,7 +4,9 @@ import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import type { Preferences } from '@/domain/preferences';
+import { usePermission } from '@/hooks/use-permission';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
+import type { PermissionStatus } from '@/services/permission-status';
 
 const APPEARANCE_DESCRIPTIONS: Record<Preferences['appearance'], string> = {
   system: 'follows system',
@@ -14,6 +16,7 @@ const APPEARANCE_DESCRIPTIONS: Record<Preferences['appearance'], string> = {
 
 export function SettingsSection({ preferences }: { preferences: Preferences }): ReactNode {
   const navigation = useRootNavigation();
+  const permission = usePermission('notifications');
   const { appearance, reminderTime } = preferences;
   return (
     <Section title="Settings">
@@ -27,7 +30,7 @@ export function SettingsSection({ preferences }: { preferences: Preferences }): 
         <TouchableRow
           icon="notifications"
           title="Reading reminder"
-          description={reminderTime === null ? 'Off' : `Daily at ${reminderTime}`}
+          description={describeReminder(reminderTime, permission.status)}
           onPress={() => navigation.navigate('Reminder')}
         />
         <TouchableRow
@@ -39,4 +42,13 @@ export function SettingsSection({ preferences }: { preferences: Preferences }): 
       </ListCard>
     </Section>
   );
+}
+
+function describeReminder(
+  reminderTime: Preferences['reminderTime'],
+  permissionStatus: PermissionStatus | undefined,
+): string {
+  if (reminderTime === null) return 'Off';
+  const lacksPermission = permissionStatus !== undefined && permissionStatus !== 'granted';
+  return lacksPermission ? 'Allow notifications to get it' : `Daily at ${reminderTime}`;
 }

@@ -62,6 +62,19 @@ describe('at the last page', () => {
 });
 
 describe('with pages left', () => {
+  it('finishes without logging when the last session is dated after today', async () => {
+    const { readLibrary } = await renderApp({ books: [buildReadingBook({ '2026-10-10': 150 })] });
+    await openJournal('Salt Roads');
+    await pressButton('Status: Reading');
+    await pressButton('Finished');
+
+    await pressButton('Mark finished');
+
+    expect(readLibrary().books).toMatchObject([
+      { status: 'finished', sessions: [{ endPage: 150 }] },
+    ]);
+  });
+
   it.each([
     ['Log 20 pages and finish', [{ endPage: 300 }, { endPage: 320 }]],
     ['Finish without logging', [{ endPage: 300 }]],

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildReadingBook } from '@test/builders/reading';
 import { TABLET_LANDSCAPE_SIZE } from '@test/device-events';
+import { renderJournal } from '@test/journeys/journal';
 import { logPage, openLogProgress, renderLogTab, savePage } from '@test/journeys/reading';
 import { fillField, pressButton, pressControl } from '@test/user-actions';
 
@@ -36,6 +37,18 @@ describe('a new session', () => {
     await pressButton('Save');
 
     expect(readBook()?.sessions[2]?.endPage).toBe(expectedEndPage);
+  });
+
+  it('asks for the page count of an e-book before it takes a percentage', async () => {
+    const ebook = buildReadingBook({}, { format: 'ebook', pageCount: null });
+    const { readBook } = await renderLogTab({ books: [ebook] });
+    await openLogProgress();
+
+    await pressControl('radio', '%');
+    await fillField('Page count', '200');
+    await pressButton('Confirm');
+
+    expect(readBook()?.pageCount).toBe(200);
   });
 
   it('steps from the current page', async () => {
@@ -139,6 +152,38 @@ describe('corrections', () => {
     await pressButton('Correct last entry to page 150');
 
     expect(readBook()?.sessions).toMatchObject([{ endPage: 100 }, { endPage: 150 }]);
+  });
+
+  it('offers Undo for a correction while minutes are entered', async () => {
+    const { readBook } = await renderLogTab({ books });
+    await openLogProgress();
+    await pressButton('Add minutes');
+    await fillField('Minutes', '32');
+    await savePage(150);
+    await pressButton('Correct last entry to page 150');
+
+    await pressButton('Undo');
+
+    expect(readBook()).toEqual(books[0]);
+  });
+
+  it('closes the editor of a session that Undo removes', async () => {
+    await renderLogTab({ books });
+    await logPage(200);
+    await pressButton('Edit session: Salt Roads, p. 160–200');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('heading', { name: 'Log' })).toBeOnTheScreen();
+  });
+
+  it('returns to the journal after deleting a session', async () => {
+    await renderJournal(buildReadingBook({ '2026-10-05': 100 }));
+    await pressButton(/^Edit session/);
+
+    await pressButton('Delete session');
+
+    expect(screen.getByRole('button', { name: 'Book options' })).toBeOnTheScreen();
   });
 
   it('clears the error when the reader types again', async () => {

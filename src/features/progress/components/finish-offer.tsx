@@ -5,12 +5,14 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { BadgeCode } from '@/constants/badges';
 import type { Book } from '@/domain/books/book';
 import {
+  canLogRemainingPages,
   countRemainingPages,
   finishBook,
   finishWithRemainingPages,
 } from '@/domain/reading/finish-book';
 import { formatCount } from '@/domain/text/format-number';
 import { useSaveOnce } from '@/hooks/use-save-once';
+import { useToday } from '@/hooks/use-today';
 import { useLibraryStore } from '@/providers/library-provider';
 import { type BookTransform, updateBook } from '@/store/actions/book-actions';
 
@@ -31,6 +33,7 @@ export function FinishOffer({
   onDecline,
 }: FinishOfferProps): ReactNode {
   const store = useLibraryStore();
+  const today = useToday();
   const saveOnce = useSaveOnce();
   const announceChange = useAnnounceChange();
   const remainingPageCount = countRemainingPages(book);
@@ -43,12 +46,12 @@ export function FinishOffer({
     });
   }
 
-  if (remainingPageCount === 0) {
+  if (!canLogRemainingPages(book, today)) {
     return (
       <EmptyState
         pose="celebrating"
         isCompact
-        title="You reached the end!"
+        title={remainingPageCount === 0 ? 'You reached the end!' : 'All done?'}
         message={`Shall we move ${book.title} to Finished?`}
       >
         <Button label="Mark finished" icon="checkmark" onPress={() => saveFinish(finishBook)} />

@@ -30,12 +30,27 @@ interface PageFieldsProps {
   unit: ProgressUnit;
   form: SessionFormApi;
   onSubmit: () => void;
+  /** Called when the percent unit is chosen for an e-book without a page count. */
+  onChangePageCount: () => void;
 }
 
 /** The unit and amount of progress. */
-export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProps): ReactNode {
+export function PageFields({
+  book,
+  draft,
+  unit,
+  form,
+  onSubmit,
+  onChangePageCount,
+}: PageFieldsProps): ReactNode {
+  const hasPercentOption = book.pageCount !== null || book.format === 'ebook';
+
   // Typed digits are kept, as the reader meant them in `nextUnit`. A saved position is converted.
   function changeUnit(nextUnit: ProgressUnit): void {
+    if (nextUnit === 'percent' && book.pageCount === null) {
+      onChangePageCount();
+      return;
+    }
     const isSavedAmount = form.getValues('amount') !== '' && !form.getFieldState('amount').isDirty;
     if (isSavedAmount) {
       form.resetField('amount', { defaultValue: String(convertToAmount(book, draft, nextUnit)) });
@@ -47,7 +62,7 @@ export function PageFields({ book, draft, unit, form, onSubmit }: PageFieldsProp
     <Column gap="lg">
       <ChipGroup
         label="Enter progress as"
-        options={book.pageCount === null ? PAGE_OPTIONS : [...PAGE_OPTIONS, PERCENT_OPTION]}
+        options={hasPercentOption ? [...PAGE_OPTIONS, PERCENT_OPTION] : PAGE_OPTIONS}
         value={unit}
         isSegmented
         onChange={changeUnit}

@@ -22,10 +22,11 @@ export function SessionEditor(options: SessionEditorOptions): ReactNode {
   function savePosition(setPosition: typeof setStartPage, page: number): void {
     const transformBook: BookTransform = (storedBook, context) =>
       setPosition(storedBook, page, context);
+    const summary = `Bookmark moved to page ${formatNumber(page)}`;
     // Entered minutes still need a session, so the form stays open for them.
     if (form.getValues('minutes') === '') {
-      saveAndClose(`Bookmark moved to page ${formatNumber(page)}`, transformBook);
-    } else if (saveAndContinue(transformBook)) {
+      saveAndClose(summary, transformBook);
+    } else if (saveAndContinue(transformBook, summary)) {
       setStep('session');
     }
   }
@@ -35,7 +36,11 @@ export function SessionEditor(options: SessionEditorOptions): ReactNode {
       return (
         <NumberForm
           label="Page count"
-          hint="Editions differ. Enter the last page of your copy."
+          hint={
+            book.pageCount === null
+              ? "To log a percentage, enter a page count. Any edition's will do."
+              : 'Editions differ. Enter the last page of your copy.'
+          }
           schema={createPageCountSchema(book)}
           initialValue={book.pageCount}
           onSubmit={savePageCount}

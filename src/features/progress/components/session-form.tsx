@@ -60,7 +60,14 @@ export function SessionForm({
             onSubmit={onSubmit}
           />
         ) : (
-          <PageFields book={book} draft={draft} unit={unit} form={form} onSubmit={onSubmit} />
+          <PageFields
+            book={book}
+            draft={draft}
+            unit={unit}
+            form={form}
+            onSubmit={onSubmit}
+            onChangePageCount={errorActions.onChangePageCount}
+          />
         )}
         {errorMessage === undefined ? (
           <DraftSummary {...draftProps} unit={unit} />

@@ -26,7 +26,7 @@ export function SessionRow({ book, session, heading = 'date' }: SessionRowProps)
   const dateText = formatRelativeDate(session.startLocalDate, useToday());
   const title = heading === 'book' ? book.title : dateText;
   const description = describeSession(book, session);
-  const pageCount = countSessionPages(book, session);
+  const pageCount = countSessionPages(session);
   return (
     <EntryRow
       label={`Edit session: ${title}, ${description}`}

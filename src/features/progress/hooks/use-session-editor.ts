@@ -19,6 +19,7 @@ import { useToday } from '@/hooks/use-today';
 import { useLibraryStore } from '@/providers/library-provider';
 import { type BookChange, type BookTransform, updateBook } from '@/store/actions/book-actions';
 import { attemptWrite } from '@/store/attempt-write';
+import { showUndoToast } from '@/store/show-undo-toast';
 
 import { useAnnounceChange } from './use-announce-change';
 
@@ -40,8 +41,11 @@ export interface SessionEditorOptions {
 interface SessionEditorApi {
   form: SessionFormApi;
   submitForm: () => void;
-  /** Saves another change to the book and keeps the form. Returns whether it succeeded. */
-  saveAndContinue: (transformBook: BookTransform) => boolean;
+  /**
+   * Saves another change to the book and keeps the form. With `summary`, it offers Undo.
+   * Returns whether it succeeded.
+   */
+  saveAndContinue: (transformBook: BookTransform, summary?: string) => boolean;
   /** Saves another change to the book instead of the form, and offers Undo. */
   saveAndClose: (summary: string, transformBook: BookTransform) => void;
 }
@@ -80,10 +84,11 @@ export function useSessionEditor(options: SessionEditorOptions): SessionEditorAp
     });
   }
 
-  function saveAndContinue(transformBook: BookTransform): boolean {
+  function saveAndContinue(transformBook: BookTransform, summary?: string): boolean {
     return attemptWrite(() => {
-      updateBook(store, book.id, transformBook);
+      const change = updateBook(store, book.id, transformBook);
       form.clearErrors();
+      if (summary !== undefined) showUndoToast(store, change, summary);
     });
   }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { editSession, logSession, type SessionEntry } from '@/domain/reading/session-log';
 import { useBook } from '@/hooks/use-book';
+import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
 import { useLibraryStore } from '@/providers/library-provider';
@@ -18,6 +19,7 @@ export function LogProgressScreen({ route }: ScreenProps<'LogProgress'>): ReactN
   const book = useBook(bookId);
   const editedSession = book?.sessions.find(({ id }) => id === sessionId);
   const isSessionDeleted = sessionId !== undefined && editedSession === undefined;
+  useCloseWhenDeleted(sessionId === undefined ? book : editedSession);
   if (book === undefined || isSessionDeleted) return null;
 
   function saveEntry(entry: SessionEntry): BookChange {

@@ -70,6 +70,27 @@ it('saves an excerpt on the card and keeps the quote whole', async () => {
   ]);
 });
 
+it('asks before discarding a typed excerpt', async () => {
+  await openCardEditor();
+  await pressButton('Excerpt');
+  await fillField('Text on the card', 'The tide');
+
+  await pressButton('Dismiss');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('asks before closing with an unsaved excerpt', async () => {
+  await openCardEditor();
+  await pressButton('Excerpt');
+  await fillField('Text on the card', 'The tide');
+  await pressButton('Use this');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('lists a saved card in the gallery', async () => {
   await openCardEditor();
   await pressButton('Save');

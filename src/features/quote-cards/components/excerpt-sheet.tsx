@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
 import { excerptFormSchema } from '@/domain/quotes/quote-form';
+import { useGuardedClose } from '@/hooks/use-discard-guard';
 
 interface ExcerptSheetProps {
   quoteText: string;
@@ -23,10 +24,11 @@ export function ExcerptSheet({
   onChange,
   onClose,
 }: ExcerptSheetProps): ReactNode {
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(excerptFormSchema),
     defaultValues: { text: initialText },
   });
+  const requestClose = useGuardedClose(formState.isDirty, onClose);
 
   function applyExcerpt({ text }: { text: string }): void {
     onChange(text === quoteText ? null : text);
@@ -34,7 +36,7 @@ export function ExcerptSheet({
   }
 
   return (
-    <Sheet title="Choose an excerpt" onClose={onClose}>
+    <Sheet title="Choose an excerpt" onClose={requestClose}>
       <FormTextField
         control={control}
         name="text"

@@ -5,6 +5,7 @@ import { type CardDesign, findSavedCard, saveCard } from '@/domain/quotes/quote-
 import type { QuoteEntry } from '@/domain/quotes/quote-list';
 import { useImageSharing } from '@/features/image-sharing';
 import { useProGate } from '@/features/pro';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
 import { updateBook } from '@/store/actions/book-actions';
@@ -41,6 +42,11 @@ export function useCardEditor({ book, quote }: QuoteEntry, initialCard?: QuoteCa
     fileName: 'quote-card.png',
   });
   const savedCard = findSavedCard(book, design);
+  const { excerptText } = design;
+  const [initialExcerptText] = useState(excerptText);
+  const isExcerptEdited = excerptText !== null && excerptText !== initialExcerptText;
+  const isExcerptSaved = book.quoteCards.some((card) => card.excerptText === excerptText);
+  useDiscardGuard(isExcerptEdited && !isExcerptSaved);
 
   function checkAccess(): boolean {
     const isNewProCard = savedCard === undefined && getCardTemplate(design.templateId).isPro;

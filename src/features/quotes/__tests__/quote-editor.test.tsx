@@ -37,6 +37,25 @@ it('saves the text and page to the chosen book', async () => {
   ]);
 });
 
+it('clears the default page when another book is chosen', async () => {
+  await openNewQuote([CURRENT_BOOK, EMMA]);
+
+  await pressButton('Book: Salt Roads');
+  await pressButton('Emma');
+
+  expect(screen.getByLabelText('Page')).toHaveDisplayValue('');
+});
+
+it('keeps a typed page when another book is chosen', async () => {
+  await openNewQuote([CURRENT_BOOK, EMMA]);
+  await fillField('Page', '12');
+
+  await pressButton('Book: Salt Roads');
+  await pressButton('Emma');
+
+  expect(screen.getByLabelText('Page')).toHaveDisplayValue('12');
+});
+
 it('fills in the book and page from the journal', async () => {
   await renderApp({ books: [CURRENT_BOOK, EMMA] });
   await openJournal('Salt Roads');

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
 import type { Book } from '@/domain/books/book';
-import { getDefaultPageText } from '@/domain/books/page-field';
+import { getDefaultPageText, getPageLimit } from '@/domain/books/page-field';
 import { addQuote, type QuoteFields } from '@/domain/quotes/quote-edits';
 import { createQuoteFormSchema, type QuoteFormValues } from '@/domain/quotes/quote-form';
 import type { QuoteEntry } from '@/domain/quotes/quote-list';
@@ -27,15 +27,18 @@ export interface QuoteForm {
 export function useQuoteForm(initial: Partial<QuoteEntry>): QuoteForm {
   const store = useLibraryStore();
   const [book, setBook] = useState(initial.book);
-  const { control, handleSubmit, formState, getValues, setValue } = useForm<
-    QuoteFormValues,
-    unknown,
-    QuoteFields
-  >({
-    resolver: zodResolver(createQuoteFormSchema(getPageLimit(book, initial))),
-    defaultValues: getDefaultValues(initial),
-  });
+  const { control, handleSubmit, formState, getFieldState, getValues, resetField, setValue } =
+    useForm<QuoteFormValues, unknown, QuoteFields>({
+      resolver: zodResolver(createQuoteFormSchema(getPageLimit(book, initial.quote?.page))),
+      defaultValues: getDefaultValues(initial),
+    });
   const saveAndClose = useSaveAndClose(formState.isDirty);
+
+  function selectBook(nextBook: Book): void {
+    setBook(nextBook);
+    const hasDefaultPage = initial.quote === undefined && !getFieldState('page').isDirty;
+    if (hasDefaultPage) resetField('page', { defaultValue: getDefaultPageText(nextBook) });
+  }
 
   function saveFields(fields: QuoteFields): void {
     if (book === undefined) return;
@@ -59,16 +62,10 @@ export function useQuoteForm(initial: Partial<QuoteEntry>): QuoteForm {
     control,
     book,
     isBookMissing: formState.isSubmitted && book === undefined,
-    selectBook: setBook,
+    selectBook,
     appendPhotoText,
     saveQuote: () => void handleSubmit(saveFields)(),
   };
-}
-
-/** An imported quote's page can come from a longer edition, and must not block other edits. */
-function getPageLimit(book: Book | undefined, { quote }: Partial<QuoteEntry>): number | null {
-  const pageCount = book?.pageCount ?? null;
-  return pageCount === null ? null : Math.max(pageCount, quote?.page ?? 0);
 }
 
 function getDefaultValues({ book, quote }: Partial<QuoteEntry>): QuoteFormValues {

@@ -2,13 +2,12 @@ import { type ReactNode, useMemo } from 'react';
 
 import { CoverBackdrop } from '@/components/books/cover-backdrop';
 import { LibraryBookCard } from '@/components/books/library-book-card';
+import { SidePaneLayout } from '@/components/side-pane-layout';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
-import { Column, Row } from '@/components/ui/stack';
 import { VirtualList } from '@/components/ui/virtual-list';
 import type { Book } from '@/domain/books/book';
 import { formatVolumeNumber } from '@/domain/series/series';
@@ -44,35 +43,32 @@ export function SeriesDetailScreen({ route }: ScreenProps<'SeriesDetail'>): Reac
       <ScreenHeader
         actions={<IconButton icon="create-outline" label="Edit series" onPress={openEditor} />}
       />
-      <Row align="stretch" isFlexible>
-        {isTwoPane && (
-          <Column isFlexible>
-            <ScrollContent>
-              {summary}
-              {insights}
-            </ScrollContent>
-          </Column>
-        )}
-        <Column isFlexible>
-          <VirtualList
-            items={seriesBooks}
-            getKey={(book) => book.id}
-            renderItem={renderVolume}
-            header={
-              <>
-                {!isTwoPane && summary}
-                <Section
-                  title={`${formatCount(seriesBooks.length, 'book')} in your library`}
-                  trailing={
-                    <Button label={totalLabel} variant="text" isCompact onPress={openEditor} />
-                  }
-                />
-              </>
-            }
-            footer={!isTwoPane && insights}
-          />
-        </Column>
-      </Row>
+      <SidePaneLayout
+        sidePane={
+          <>
+            {summary}
+            {insights}
+          </>
+        }
+      >
+        <VirtualList
+          items={seriesBooks}
+          getKey={(book) => book.id}
+          renderItem={renderVolume}
+          header={
+            <>
+              {!isTwoPane && summary}
+              <Section
+                title={`${formatCount(seriesBooks.length, 'book')} in your library`}
+                trailing={
+                  <Button label={totalLabel} variant="text" isCompact onPress={openEditor} />
+                }
+              />
+            </>
+          }
+          footer={!isTwoPane && insights}
+        />
+      </SidePaneLayout>
     </Screen>
   );
 }

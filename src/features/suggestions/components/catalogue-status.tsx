@@ -1,13 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { BookRowSkeleton } from '@/components/books/book-row-skeleton';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeApiError } from '@/lib/api/describe-api-error';
 
-import { SkeletonRows } from './skeleton-rows';
+const TITLE_WIDTHS = ['70%', '50%', '80%'] as const;
 
 interface CatalogueStatusProps {
   searches: readonly UseQueryResult[];
@@ -24,7 +26,11 @@ export function CatalogueStatus({ searches, offlineMessage }: CatalogueStatusPro
   if (searches.some((search) => search.isLoading)) {
     return (
       <Card accessible role="progressbar" aria-label="Searching the catalogue">
-        <SkeletonRows />
+        <Column gap="lg">
+          {TITLE_WIDTHS.map((titleWidth) => (
+            <BookRowSkeleton key={titleWidth} titleWidth={titleWidth} />
+          ))}
+        </Column>
       </Card>
     );
   }

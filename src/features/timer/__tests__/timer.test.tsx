@@ -5,6 +5,7 @@ import { MS_PER_MINUTE } from '@/domain/local-date';
 import { buildBook } from '@test/builders/book';
 import { buildReadingBook, buildRunningTimer } from '@test/builders/reading';
 import { advanceTime } from '@test/device-events';
+import { renderJournal } from '@test/journeys/journal';
 import { openTimer, renderLogTab, savePage, stopTimerAtPage } from '@test/journeys/reading';
 import { openJournal } from '@test/journeys/shelf';
 import { fillField, pressButton, selectTab } from '@test/user-actions';
@@ -189,5 +190,19 @@ describe('stopping', () => {
 
     expect(readBook()?.sessions).toHaveLength(2);
     expect(readLibrary().timer).toBeNull();
+  });
+});
+
+describe('on a wishlist book', () => {
+  it.each([
+    ['Cancel', { status: 'wishlist', owned: false }],
+    ['Start reading', { status: 'reading', owned: true }],
+  ])('asks before starting, and applies "%s"', async (buttonLabel, expectedFields) => {
+    const { readBook } = await renderJournal({ status: 'wishlist' });
+    await pressButton('Start timer');
+
+    await pressButton(buttonLabel);
+
+    expect(readBook()).toMatchObject(expectedFields);
   });
 });

@@ -15,6 +15,19 @@ export function useStartTimer(): (bookId: string) => void {
     navigation.navigate('Timer');
   }
 
+  function startAndOpenTimer(bookId: string): void {
+    if (attemptWrite(() => startTimer(store, bookId))) openTimer();
+  }
+
+  function confirmLeavingWishlist(bookId: string): void {
+    requestConfirmation({
+      title: 'Start reading this book?',
+      message: 'It moves from your wishlist to Reading, and gift givers will see that you own it.',
+      confirmLabel: 'Start reading',
+      onConfirm: () => startAndOpenTimer(bookId),
+    });
+  }
+
   function offerExistingTimer(timedBookId: string): void {
     const title = selectBook(store.getState(), timedBookId)?.title ?? 'another book';
     requestConfirmation({
@@ -28,7 +41,9 @@ export function useStartTimer(): (bookId: string) => void {
   return (bookId) => {
     const { timer } = store.getState();
     if (timer === null) {
-      if (attemptWrite(() => startTimer(store, bookId))) openTimer();
+      const isOnWishlist = selectBook(store.getState(), bookId)?.status === 'wishlist';
+      if (isOnWishlist) confirmLeavingWishlist(bookId);
+      else startAndOpenTimer(bookId);
     } else if (timer.bookId === bookId) {
       openTimer();
     } else {

@@ -7,7 +7,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useConfirmation } from '@/providers/confirmation-context';
 import { removeSavedShelf } from '@/store/saved-shelves';
 
-import { ShelfNameSheet } from './shelf-name-sheet';
+import { RenameSavedShelfSheet } from './rename-saved-shelf-sheet';
 import { useSavedShelf, useSavedShelvesWrite } from '../hooks/use-saved-shelves';
 
 export function SavedShelfMenu({ code }: { code: string }): ReactNode {
@@ -56,7 +56,9 @@ export function SavedShelfMenu({ code }: { code: string }): ReactNode {
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === 'name' && <ShelfNameSheet shelf={shelf} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'name' && (
+        <RenameSavedShelfSheet shelf={shelf} onClose={() => setOpenSheet(null)} />
+      )}
     </>
   );
 }

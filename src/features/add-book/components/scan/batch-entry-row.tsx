@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BookRow } from '@/components/books/book-row';
+import { BookRowSkeleton } from '@/components/books/book-row-skeleton';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Column } from '@/components/ui/stack';
@@ -10,7 +11,6 @@ import type { BookAddition } from '@/store/actions/book-actions';
 
 import type { BatchEntry } from '../../hooks/use-batch-scan';
 import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
-import { BookRowSkeleton } from '../book-row-skeleton';
 import { InLibraryTag } from '../in-library-tag';
 
 const PENDING_REASONS = { ...LOOKUP_FAILURE_TITLES, writeFailed: "The details didn't save" };
@@ -43,7 +43,11 @@ export function BatchEntryRow({ entry, onUndo }: BatchEntryRowProps): ReactNode 
         />
       );
     case 'duplicate':
-      return <BookRow book={entry.book} trailing={<InLibraryTag />} />;
+      return entry.book.status === 'wishlist' ? (
+        <BookRow book={entry.book} detail="Still on your wishlist" />
+      ) : (
+        <BookRow book={entry.book} trailing={<InLibraryTag />} />
+      );
     default:
       return (
         <ListRow

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BookRowSkeleton } from '@/components/books/book-row-skeleton';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -10,7 +11,6 @@ import { describeApiError } from '@/lib/api/describe-api-error';
 import { SearchResults } from './search-results';
 import type { BookSearch } from '../../hooks/use-book-search';
 import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
-import { BookRowSkeleton } from '../book-row-skeleton';
 
 const SKELETON_ROW_COUNT = 5;
 

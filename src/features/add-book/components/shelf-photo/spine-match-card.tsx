@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BookRowSkeleton } from '@/components/books/book-row-skeleton';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -15,7 +16,6 @@ import { formatAuthors } from '@/domain/books/book-labels';
 
 import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
 import type { MatchChoice, SpineMatch } from '../../hooks/use-spine-matches';
-import { BookRowSkeleton } from '../book-row-skeleton';
 import { CatalogueBookRow } from '../catalogue-book-row';
 import { InLibraryTag } from '../in-library-tag';
 
