@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import type { LibrarySeed } from '@dev/sample-library/library-seed';
-import { buildSession } from '@test/builders/book';
+import { buildBook, buildSession } from '@test/builders/book';
 import { buildReadingBook, buildRunningTimer } from '@test/builders/reading';
 
 import { captureScreen } from '../support/capture-screen';
 import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
 import { savePage } from '../support/reading-journeys';
+import { openJournal } from '../support/shelf-journeys';
 import { test } from '../support/test';
 import { fillField, pressButton, pressControl, selectTab } from '../support/user-actions';
 
@@ -102,6 +103,28 @@ test('finishing with pages left', async ({ page }) => {
   await pressButton(page, 'Status: Reading');
   await pressButton(page, 'Finished');
   await captureScreen(page, 'progress-pages-left');
+});
+
+test('finishing after the local date moves back', async ({ page }) => {
+  await launchApp(page, { library: { books: [buildReadingBook({ '2026-10-10': 150 })] } });
+  await openJournal(page, 'Salt Roads');
+  await pressButton(page, 'Status: Reading');
+  await pressButton(page, 'Finished');
+  await captureScreen(page, 'progress-finish-without-logging');
+});
+
+test('percentage of an e-book without a page count', async ({ page }) => {
+  await openLogTab(page, { books: [buildReadingBook({}, { format: 'ebook', pageCount: null })] });
+  await pressButton(page, 'Log progress: Salt Roads');
+  await pressControl(page, 'radio', '%');
+  await captureScreen(page, 'progress-percent-page-count');
+});
+
+test('timer on a wishlist book', async ({ page }) => {
+  await launchApp(page, { library: { books: [buildBook({ status: 'wishlist' })] } });
+  await openJournal(page, 'Salt Roads');
+  await pressButton(page, 'Start timer');
+  await captureScreen(page, 'timer-wishlist');
 });
 
 test('timer', async ({ page }) => {
