@@ -26,8 +26,11 @@ export function findOtherEdition(
   work: Work,
 ): SnapshotBook | undefined {
   const titleKey = getTitleKey(work.title);
+  const [firstWord = ''] = titleKey.split(' ');
+  // A substring test costs less than splitting every title into words.
+  const candidates = books.filter((book) => normalizeWords(book.title).includes(firstWord));
   return selectBestMatch(
-    books.filter((book) => getTitleKey(book.title) === titleKey && canShareAuthor(book, work)),
+    candidates.filter((book) => getTitleKey(book.title) === titleKey && canShareAuthor(book, work)),
   );
 }
 
@@ -76,8 +79,11 @@ function listAuthorNames({ authors }: Work): string[] {
 }
 
 function splitWords(text: string): string[] {
-  return normalizeSearchText(text)
-    .replace(/'/g, '')
+  return normalizeWords(text)
     .split(PUNCTUATION_PATTERN)
     .filter((word) => word !== '');
+}
+
+function normalizeWords(text: string): string {
+  return normalizeSearchText(text).replace(/'/g, '');
 }

@@ -33,7 +33,7 @@ export function excludeLibraryBooks(
   libraryBooks: readonly Book[],
 ): SuggestedBook[] {
   if (suggestedBooks.length === 0) return [];
-  const libraryIsbns = new Set(libraryBooks.flatMap((book) => book.isbn13 ?? []));
+  const libraryIsbns = new Set(libraryBooks.map((book) => book.isbn13));
   const titles = new Set(suggestedBooks.map(getTitleKey));
   const knownBooks: Work[] = libraryBooks.filter((book) => titles.has(getTitleKey(book)));
 

@@ -28,8 +28,14 @@ export function BookPickerSheet({
   onClose,
 }: BookPickerSheetProps): ReactNode {
   const [query, setQuery] = useState('');
-  const index = useMemo(() => buildSearchIndex(sortBookChoices(books), []), [books]);
-  const matches = searchIndexedBooks(index, query);
+  const choices = useMemo(() => sortBookChoices(books), [books]);
+  const isSearching = query !== '';
+  // The index is built at the first keystroke, so opening the sheet does not pay for it.
+  const index = useMemo(
+    () => (isSearching ? buildSearchIndex(choices, []) : null),
+    [choices, isSearching],
+  );
+  const matches = index === null ? choices : searchIndexedBooks(index, query);
   const hiddenCount = matches.length - MAX_VISIBLE_COUNT;
 
   function selectBook(book: Book): void {

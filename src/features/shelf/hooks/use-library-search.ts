@@ -22,7 +22,8 @@ export function useLibrarySearch({ books, series }: LibraryState): LibrarySearch
   // The field shows a keystroke before the grid renders its results.
   const searchText = useDeferredValue(query?.trim() ?? '');
 
-  const isFieldOpen = query !== null;
+  // The field opens before the index is built.
+  const isFieldOpen = useDeferredValue(query !== null);
   const index = useMemo(
     () => (isFieldOpen ? buildSearchIndex(books, series) : null),
     [books, isFieldOpen, series],

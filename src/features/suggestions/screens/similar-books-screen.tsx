@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { useBook } from '@/hooks/use-book';
 import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
@@ -10,10 +10,12 @@ import { SuggestionScreen } from '../components/suggestion-screen';
 export function SimilarBooksScreen({ route }: ScreenProps<'SimilarBooks'>): ReactNode {
   const book = useBook(route.params.bookId);
   useCloseWhenDeleted(book);
+  // The list compares every library book, so the first render omits it.
+  const isFirstRender = useDeferredValue(false, true);
   if (book === undefined) return null;
   return (
     <SuggestionScreen title="Similar books" feature="similarBooks">
-      <SimilarBookList book={book} />
+      {!isFirstRender && <SimilarBookList book={book} />}
     </SuggestionScreen>
   );
 }
