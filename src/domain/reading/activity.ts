@@ -1,5 +1,11 @@
 import { calculateDailyTotals, type TotalsByDate } from './daily-totals';
-import { addTotals, createEmptyTotals, hasReading, type ReadingTotals } from './reading-totals';
+import {
+  accumulateTotals,
+  createEmptyTotals,
+  hasReading,
+  type ReadingTotals,
+  sumTotals,
+} from './reading-totals';
 import type { Book } from '../books/book';
 import { getMonthKey, type LocalDate } from '../local-date';
 import { getPeriodUnit, listMonthKeys, type PeriodKey } from '../period';
@@ -20,9 +26,9 @@ export interface Activity {
 export function buildActivity(books: readonly Book[]): Activity {
   const totalsByDate = calculateDailyTotals(books);
   const daysByMonth: Activity['daysByMonth'] = {};
-  let allTime = createEmptyTotals();
+  const allTime = createEmptyTotals();
   totalsByDate.forEach((totals, date) => {
-    allTime = addTotals(allTime, totals);
+    accumulateTotals(allTime, totals, 1);
     if (date === null) return;
     const days = (daysByMonth[getMonthKey(date)] ??= {});
     days[date] = totals;
@@ -51,10 +57,7 @@ export function listDayTotals(activity: Activity, periodKey: PeriodKey): Reading
 }
 
 export function calculatePeriodTotals(activity: Activity, periodKey: PeriodKey): ReadingTotals {
-  return listDayTotals(activity, periodKey).reduce(
-    (sum, dayTotals) => addTotals(sum, dayTotals),
-    createEmptyTotals(),
-  );
+  return sumTotals(listDayTotals(activity, periodKey));
 }
 
 /** Returns the earliest month that has a session or a dated finish. */
@@ -63,14 +66,15 @@ export function findFirstActiveMonth(activity: Activity): PeriodKey | undefined 
 }
 
 function applyDailyTotals(activity: Activity, totalsByDate: TotalsByDate, sign: 1 | -1): Activity {
-  let allTime = activity.allTime;
+  const allTime = { ...activity.allTime };
   const changedMonths: Activity['daysByMonth'] = {};
   totalsByDate.forEach((totals, date) => {
-    allTime = addTotals(allTime, totals, sign);
+    accumulateTotals(allTime, totals, sign);
     if (date === null) return;
     const monthKey = getMonthKey(date);
     const days = changedMonths[monthKey] ?? { ...activity.daysByMonth[monthKey] };
-    const dayTotals = addTotals(days[date] ?? createEmptyTotals(), totals, sign);
+    const dayTotals = { ...(days[date] ?? createEmptyTotals()) };
+    accumulateTotals(dayTotals, totals, sign);
     if (hasReading(dayTotals)) days[date] = dayTotals;
     else delete days[date];
     changedMonths[monthKey] = days;

@@ -9,18 +9,10 @@ export type TotalsByDate = Map<LocalDate | null, ReadingTotals>;
 /** Decides which day each page, minute and finish counts on. Every statistic derives from it. */
 export function calculateDailyTotals(books: readonly Book[]): TotalsByDate {
   const totalsByDate: TotalsByDate = new Map();
-  for (const book of books) {
-    for (const session of book.sessions) {
-      countSession(totalsByDate, session);
-    }
-    for (const readThrough of book.readThroughs) {
-      if (readThrough.outcome === 'finished') {
-        const totals = getOrCreateTotals(totalsByDate, readThrough.endedOn);
-        totals.finishedCount += 1;
-        totals.unloggedPages += countUnloggedPages(book, readThrough);
-      }
-    }
-  }
+  books.forEach((book) => {
+    book.sessions.forEach((session) => countSession(totalsByDate, session));
+    book.readThroughs.forEach((readThrough) => countFinish(totalsByDate, book, readThrough));
+  });
   return totalsByDate;
 }
 
@@ -52,13 +44,19 @@ function countSession(totalsByDate: TotalsByDate, session: Session): void {
   }
 }
 
+function countFinish(totalsByDate: TotalsByDate, book: Book, readThrough: ReadThrough): void {
+  if (readThrough.outcome !== 'finished') return;
+  const totals = getOrCreateTotals(totalsByDate, readThrough.endedOn);
+  totals.finishedCount += 1;
+  totals.unloggedPages += countUnloggedPages(book, readThrough);
+}
+
 function countUnloggedPages(book: Book, readThrough: ReadThrough): number {
   if (book.format === 'audio' || book.pageCount === null) return 0;
-  let lastPage = readThrough.startPage;
-  for (const session of book.sessions) {
-    if (session.readThroughId === readThrough.id) lastPage = session.endPage;
-  }
-  return Math.max(0, book.pageCount - lastPage);
+  const lastSession = book.sessions.findLast(
+    ({ readThroughId }) => readThroughId === readThrough.id,
+  );
+  return Math.max(0, book.pageCount - (lastSession?.endPage ?? readThrough.startPage));
 }
 
 function getOrCreateTotals(totalsByDate: TotalsByDate, date: LocalDate | null): ReadingTotals {

@@ -25,21 +25,21 @@ export function createEmptyTotals(): ReadingTotals {
   };
 }
 
-/** Adds `addend` to `totals`, or subtracts it when `sign` is -1. */
-export function addTotals(
-  totals: ReadingTotals,
-  addend: ReadingTotals,
-  sign: 1 | -1 = 1,
-): ReadingTotals {
-  return {
-    finishedCount: totals.finishedCount + sign * addend.finishedCount,
-    loggedPages: totals.loggedPages + sign * addend.loggedPages,
-    unloggedPages: totals.unloggedPages + sign * addend.unloggedPages,
-    minutes: totals.minutes + sign * addend.minutes,
-    timedPages: totals.timedPages + sign * addend.timedPages,
-    timedMinutes: totals.timedMinutes + sign * addend.timedMinutes,
-    streakSessionCount: totals.streakSessionCount + sign * addend.streakSessionCount,
-  };
+/** Adds `addend` to `totals` in place, or subtracts it when `sign` is -1. */
+export function accumulateTotals(totals: ReadingTotals, addend: ReadingTotals, sign: 1 | -1): void {
+  totals.finishedCount += sign * addend.finishedCount;
+  totals.loggedPages += sign * addend.loggedPages;
+  totals.unloggedPages += sign * addend.unloggedPages;
+  totals.minutes += sign * addend.minutes;
+  totals.timedPages += sign * addend.timedPages;
+  totals.timedMinutes += sign * addend.timedMinutes;
+  totals.streakSessionCount += sign * addend.streakSessionCount;
+}
+
+export function sumTotals(addends: readonly ReadingTotals[]): ReadingTotals {
+  const sum = createEmptyTotals();
+  addends.forEach((addend) => accumulateTotals(sum, addend, 1));
+  return sum;
 }
 
 /** False when every figure of `totals` is 0. */

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { calculateGoalProgress } from '@/domain/goals/goal-progress';
 import { getPeriodStart, getPeriodUnit, listMonthKeys } from '@/domain/period';
 import { buildActivity } from '@/domain/reading/activity';
-import { addTotals, createEmptyTotals } from '@/domain/reading/reading-totals';
+import { sumTotals } from '@/domain/reading/reading-totals';
 import { calculateRecap } from '@/domain/stats/recap';
 import { calculateYearStatistics } from '@/domain/stats/year-statistics';
 import { NOW, TODAY } from '@test/builders/change-context';
@@ -75,9 +75,7 @@ describe('after any sequence of logs, edits, deletions and re-reads', () => {
     assertAfterAnyCommands((state) => {
       const years = listYearStatistics(state);
 
-      const monthSums = years.map(({ months }) =>
-        months.reduce((sum, { totals }) => addTotals(sum, totals), createEmptyTotals()),
-      );
+      const monthSums = years.map(({ months }) => sumTotals(months.map(({ totals }) => totals)));
 
       expect(monthSums).toEqual(years.map(({ totals }) => totals));
     });
