@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Fox } from '@/components/fox/fox';
+import { CARD_PALETTES } from '@/constants/card-colors';
+import { FONT_FAMILIES } from '@/constants/typography';
 import { formatAuthors } from '@/domain/books/book-labels';
 import { getMainTitle } from '@/domain/books/cover-design';
 import { CanvasText } from '@/features/image-sharing';
 
-import { CARD_PALETTES } from '@/constants/card-colors';
-import { FONT_FAMILIES } from '@/constants/typography';
 
 import type { CardLayoutProps, CardTemplate } from './card-template';
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { CardSource } from './card-source';
-import { CANVAS_WIDTH } from '@/features/image-sharing';
+
 
 import { CARD_PALETTES } from '@/constants/card-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { CANVAS_WIDTH } from '@/features/image-sharing';
 
+import { CardSource } from './card-source';
 import type { CardLayoutProps, CardTemplate } from './card-template';
 
 const palette = CARD_PALETTES.dusk;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { Fox } from '@/components/fox/fox';
-import { CardSource } from './card-source';
 
+import { Fox } from '@/components/fox/fox';
 import { CARD_PALETTES } from '@/constants/card-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 
+import { CardSource } from './card-source';
 import type { CardLayoutProps, CardTemplate } from './card-template';
 
 const palette = CARD_PALETTES.fern;

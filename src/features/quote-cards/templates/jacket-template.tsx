@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardSource } from './card-source';
-import { BookCover } from '@/components/books/book-cover';
-import { getCoverDesign } from '@/domain/books/cover-design';
 
+import { BookCover } from '@/components/books/book-cover';
 import { CARD_PALETTES } from '@/constants/card-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { getCoverDesign } from '@/domain/books/cover-design';
 
+import { CardSource } from './card-source';
 import type { CardLayoutProps, CardTemplate } from './card-template';
 
 const palette = CARD_PALETTES.jacket;

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import type { PermissionStatus } from '@/services/permission-status';
 import { buildReadingBook } from '@test/builders/reading';
