@@ -8,7 +8,6 @@ import { parseApiUrl } from '@/services/parse-api-url';
 
 import { storeBillingModule } from './modules/store-billing';
 
-
 const nativeServices = createNativeServices(parseApiUrl(process.env.EXPO_PUBLIC_API_URL));
 const billing = createStoreBilling(storeBillingModule, nativeServices.network);
 const services = { ...nativeServices, billing };

@@ -37,3 +37,12 @@ test('paywall in the grace period', async ({ page }) => {
   await pressButton(page, 'Foxleaf Pro');
   await captureScreen(page, 'paywall-grace-period');
 });
+
+test('paywall from a feature, with a pending purchase', async ({ page }) => {
+  await launchApp(page, { library: SAMPLE_LIBRARY, settings: { 'preview.billing': 'pending' } });
+  await selectTab(page, 'Stats');
+  await pressButton(page, /^Unlock with Pro/);
+  await captureScreen(page, 'paywall-feature');
+  await pressButton(page, /^Unlock Pro/);
+  await captureScreen(page, 'paywall-pending');
+});

@@ -8,7 +8,6 @@ import { formatAuthors } from '@/domain/books/book-labels';
 import { getMainTitle } from '@/domain/books/cover-design';
 import { CanvasText } from '@/features/image-sharing';
 
-
 import type { CardLayoutProps, CardTemplate } from './card-template';
 
 const palette = CARD_PALETTES.archive;

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-
 import { CARD_PALETTES } from '@/constants/card-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { CANVAS_WIDTH } from '@/features/image-sharing';
