@@ -11,7 +11,7 @@ const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** An input labelled "Selected date" or "Selected time", with Cancel and Done. */
 function DateTimePickerView(props: DateTimePickerViewProps): ReactElement {
-  const { mode, value, minimumDate, maximumDate, colorScheme, onSelect, onDismiss } = props;
+  const { mode, value, maximumDate, colorScheme, onSelect, onDismiss } = props;
   const inputRef = useRef<HTMLInputElement>(null);
   const inputFormat = INPUT_FORMATS[mode];
 
@@ -28,7 +28,6 @@ function DateTimePickerView(props: DateTimePickerViewProps): ReactElement {
         type={mode}
         aria-label={`Selected ${mode}`}
         defaultValue={format(value, inputFormat)}
-        min={minimumDate && format(minimumDate, inputFormat)}
         max={maximumDate && format(maximumDate, inputFormat)}
         style={{ colorScheme, width: 240, margin: 12, padding: 12, font: '17px system-ui' }}
       />

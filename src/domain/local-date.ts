@@ -12,6 +12,11 @@ export const timestampSchema = z.iso.datetime();
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
+/** A form's date field, which accepts `today` and earlier dates. */
+export function createDateFieldSchema(today: LocalDate): typeof localDateSchema {
+  return localDateSchema.refine((date) => date <= today, "The date can't be in the future.");
+}
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date): LocalDate {
   const offsetMs = instant.getTimezoneOffset() * MS_PER_MINUTE;

@@ -1,6 +1,6 @@
 import type { Book } from '@/domain/books/book';
-import { getMainTitle } from '@/domain/books/cover-design';
-import { getCoverPath } from '@/domain/books/cover-path';
+import { getMainTitle } from '@/domain/books/book-labels';
+import { listCoverPaths } from '@/domain/books/cover-path';
 import { formatCount } from '@/domain/text/format-number';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 import { useConfirmation } from '@/providers/confirmation-context';
@@ -46,9 +46,8 @@ export function useDeleteBooks(): RequestDeletion {
 }
 
 function deleteCoverFiles(files: Files, books: readonly Book[]): void {
-  const coverPaths = books.flatMap((book) => getCoverPath(book.coverUri) ?? []);
   try {
-    coverPaths.forEach((coverPath) => files.delete(coverPath));
+    listCoverPaths(books).forEach((coverPath) => files.delete(coverPath));
   } catch {
     showErrorToast("A cover photo couldn't be removed", {
       message: 'The book is deleted, but its photo is still on this phone.',

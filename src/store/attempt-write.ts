@@ -1,3 +1,4 @@
+import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import { showErrorToast } from '@/lib/toast';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 
@@ -11,9 +12,7 @@ export function attemptWrite(write: () => void): boolean {
     return true;
   } catch (error) {
     if (!(error instanceof StorageWriteError)) throw error;
-    showErrorToast("That didn't save", {
-      message: 'Your phone may be out of space. Free some up and try again.',
-    });
+    showErrorToast("That didn't save", { message: LOW_SPACE_ADVICE });
     return false;
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getMainTitle } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
 
 import { Text } from '../ui/text';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/typography';
-import { getCoverDesign, getMainTitle, getTitleInitials } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
+import { getCoverDesign, getTitleInitials } from '@/domain/books/cover-design';
 
 import { CoverArtwork } from './cover-artwork';
 

@@ -1,6 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import { createThemedStyles } from '@/providers/theme-context';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 import { NewerSchemaError } from '@/store/migrations';
@@ -51,7 +52,7 @@ function describeError(error: Error): { title: string; message: string } {
   if (error instanceof StorageWriteError) {
     return {
       title: "Foxleaf can't save",
-      message: 'Your phone may be out of space. Free some up and try again.',
+      message: LOW_SPACE_ADVICE,
     };
   }
   return {

@@ -1,7 +1,8 @@
 import { strFromU8, strToU8, type Unzipped, unzipSync, ZipPassThrough, zipSync } from 'fflate';
 
-import { type Backup, listCoverPaths, parseBackup, validateBackup } from './backup';
+import { type Backup, parseBackup, validateBackup } from './backup';
 import { BackupError } from './backup-error';
+import { listCoverPaths } from '../books/cover-path';
 
 // An archive is held in memory while it is read or written.
 export const MAX_ARCHIVE_MEGABYTES = 250;

@@ -58,10 +58,6 @@ export function findInvalidBook(books: readonly Book[]): Book | undefined {
   return books.find((book) => !safeBookSchema.safeParse(book).success);
 }
 
-export function listCoverPaths(books: readonly Book[]): string[] {
-  return books.flatMap(({ coverUri }) => getCoverPath(coverUri) ?? []);
-}
-
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);

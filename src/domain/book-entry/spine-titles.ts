@@ -1,5 +1,5 @@
 import { removePublisherName } from './publisher-names';
-import { getMainTitle } from '../books/cover-design';
+import { getMainTitle } from '../books/book-labels';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;

@@ -17,3 +17,9 @@ export const FORMAT_LABELS: Record<BookFormat, string> = {
 export function formatAuthors(authors: readonly string[]): string {
   return authors.length === 0 ? 'Unknown author' : authors.join(', ');
 }
+
+/** Returns `title` without the subtitle that follows a colon. */
+export function getMainTitle(title: string): string {
+  const colonIndex = title.indexOf(': ');
+  return colonIndex > 0 ? title.slice(0, colonIndex) : title;
+}

@@ -1,5 +1,6 @@
 import { COVER_PALETTES, type CoverPalette } from '@/constants/cover-colors';
 
+import { getMainTitle } from './book-labels';
 import { hashText } from '../text/hash-text';
 
 const COVER_MOTIFS = ['waves', 'arcs', 'frame', 'peaks', 'dots'] as const;
@@ -15,12 +16,6 @@ export function getCoverDesign(title: string): CoverPalette & { motif: CoverMoti
     ...(COVER_PALETTES[hash % COVER_PALETTES.length] ?? COVER_PALETTES[0]),
     motif: COVER_MOTIFS[hash % COVER_MOTIFS.length] ?? COVER_MOTIFS[0],
   };
-}
-
-/** Returns `title` without the subtitle that follows a colon. */
-export function getMainTitle(title: string): string {
-  const colonIndex = title.indexOf(': ');
-  return colonIndex > 0 ? title.slice(0, colonIndex) : title;
 }
 
 /** Returns the initials of the first two main words, or one character in a script without case. */

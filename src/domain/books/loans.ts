@@ -2,11 +2,16 @@ import { z } from 'zod';
 
 import type { Book, Loan } from './book';
 import type { ChangeContext } from '../change-context';
-import { countDaysBetween, type LocalDate, localDateSchema, toLocalDate } from '../local-date';
+import {
+  countDaysBetween,
+  createDateFieldSchema,
+  type LocalDate,
+  toLocalDate,
+} from '../local-date';
 import { compareText } from '../text/compare-text';
 import { formatShortDate } from '../text/format-date';
 import { formatCount } from '../text/format-number';
-import { normalizeSearchText } from '../text/normalize-search-text';
+import { filterNames, normalizeSearchText } from '../text/normalize-search-text';
 
 const MAX_BORROWER_LENGTH = 100;
 const MAX_SUGGESTION_COUNT = 4;
@@ -25,7 +30,7 @@ export function createLoanFormSchema(today: LocalDate): z.ZodType<LoanFields, Lo
       .trim()
       .min(1, 'Enter who borrowed it.')
       .max(MAX_BORROWER_LENGTH, `Keep the name to ${MAX_BORROWER_LENGTH} characters.`),
-    lentAt: localDateSchema.refine((date) => date <= today, "The date can't be in the future."),
+    lentAt: createDateFieldSchema(today),
   });
 }
 
@@ -72,10 +77,7 @@ export function listBorrowers(books: readonly Book[]): string[] {
 }
 
 export function suggestBorrowers(borrowers: readonly string[], query: string): string[] {
-  const normalizedQuery = normalizeSearchText(query.trim());
-  return borrowers
-    .filter((borrower) => normalizeSearchText(borrower).includes(normalizedQuery))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  return filterNames(borrowers, query).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Gives `Since 5 Oct · 4 days` for an open loan and `5 Oct – 9 Oct` for a returned one. */

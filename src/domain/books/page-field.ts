@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { Book } from './book';
+import { describePageLimit, exceedsPageCount } from './page-limit';
 import { calculateProgress } from '../reading/progress';
-import { formatCount } from '../text/format-number';
 
 /** The optional page of a quote or a note. */
 export function createPageFieldSchema(pageCount: number | null): z.ZodType<number | null, string> {
@@ -12,8 +12,8 @@ export function createPageFieldSchema(pageCount: number | null): z.ZodType<numbe
     .regex(/^\d{0,6}$/, 'Enter the page as a whole number.')
     .transform((text) => (text === '' ? null : Number(text)))
     .refine(
-      (page) => page === null || pageCount === null || page <= pageCount,
-      `This book has ${formatCount(pageCount ?? 0, 'page')}.`,
+      (page) => page === null || !exceedsPageCount({ pageCount }, page),
+      describePageLimit({ pageCount }),
     );
 }
 

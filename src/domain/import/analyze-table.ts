@@ -7,6 +7,7 @@ import { DEFAULT_SHELF_LIMIT, type ImportChoices } from './import-choices';
 import type { ImportField } from './import-fields';
 import type { ImportTable } from './read-table';
 import { removeFormulaGuard } from '../export/formula-guard';
+import { compareText } from '../text/compare-text';
 
 const DATE_FIELDS: ImportField[] = ['finishDate', 'addedDate', 'startDate', 'readDates'];
 
@@ -116,7 +117,7 @@ function mergeCounts(counts: readonly NameCount[]): NameCount[] {
   const countByKey = new Map<string, NameCount>();
   for (const { name, rowCount } of counts) addCount(countByKey, name.toLowerCase(), name, rowCount);
   return Array.from(countByKey.values()).sort(
-    (first, second) => second.rowCount - first.rowCount || (first.name < second.name ? -1 : 1),
+    (first, second) => second.rowCount - first.rowCount || compareText(first.name, second.name),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Book } from '../books/book';
-import { getMainTitle } from '../books/cover-design';
+import { getMainTitle } from '../books/book-labels';
 import { reorderInvertedName } from '../text/inverted-name';
 import { normalizeSearchText } from '../text/normalize-search-text';
 

@@ -2,7 +2,8 @@ import { createBookMatcher, type KindleBook, parseTitleLine } from './match-book
 import type { Clipping } from './parse-clippings';
 import { removeSupersededHighlights } from './superseded-highlights';
 import type { Book } from '../books/book';
-import { countCharacters, MAX_QUOTE_LENGTH } from '../quotes/quote';
+import { MAX_QUOTE_LENGTH } from '../quotes/quote';
+import { countCharacters } from '../text/code-points';
 import { hashText } from '../text/hash-text';
 
 /** What the import adds to one book. */

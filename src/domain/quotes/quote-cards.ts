@@ -2,6 +2,7 @@ import type { QuoteCard } from './quote';
 import type { QuoteEntry } from './quote-list';
 import type { Book } from '../books/book';
 import type { ChangeContext } from '../change-context';
+import { truncateText } from '../text/code-points';
 import { compareText } from '../text/compare-text';
 
 const SUGGESTED_EXCERPT_LENGTH = 200;
@@ -48,7 +49,7 @@ export function listSavedCards(books: readonly Book[]): CardEntry[] {
 
 /** Returns the opening sentences of `text`, or its opening words when the first sentence is long. */
 export function suggestExcerpt(text: string): string {
-  const opening = Array.from(text).slice(0, SUGGESTED_EXCERPT_LENGTH).join('');
-  if (opening === text) return text;
-  return SENTENCES_PATTERN.exec(opening)?.[0] ?? `${opening.replace(/\s+\S*$/, '')}…`;
+  const prefix = truncateText(text, SUGGESTED_EXCERPT_LENGTH);
+  if (prefix === text) return text;
+  return SENTENCES_PATTERN.exec(prefix)?.[0] ?? `${prefix.replace(/\s+\S*$/, '')}…`;
 }

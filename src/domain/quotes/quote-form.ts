@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { countCharacters, MAX_QUOTE_LENGTH } from './quote';
+import { MAX_QUOTE_LENGTH } from './quote';
 import type { QuoteFields } from './quote-edits';
 import { createPageFieldSchema } from '../books/page-field';
+import { countCharacters } from '../text/code-points';
 import { formatNumber } from '../text/format-number';
 
 export interface QuoteFormValues {

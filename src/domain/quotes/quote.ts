@@ -25,8 +25,3 @@ export const quoteCardSchema = z.object({
   createdAt: timestampSchema,
 });
 export type QuoteCard = z.infer<typeof quoteCardSchema>;
-
-/** Counts code points, so that an emoji or a rare Chinese character counts once. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
-}

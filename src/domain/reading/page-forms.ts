@@ -1,8 +1,9 @@
 import type { z } from 'zod';
 
-import { describePageLimit, digitsSchema, exceedsPageCount } from './session-form';
+import { digitsSchema } from './session-form';
 import { findHighestLoggedPage } from '../book-entry/edit-book';
 import type { Book } from '../books/book';
+import { describePageLimit, exceedsPageCount } from '../books/page-limit';
 import { formatNumber } from '../text/format-number';
 
 const pageSchema = digitsSchema.min(1, 'Enter a number.').transform(Number);

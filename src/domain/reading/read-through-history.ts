@@ -4,7 +4,7 @@ import { getLatestReadThrough, setReadThroughs } from './read-throughs';
 import type { ReadThrough } from './session';
 import type { Book, BookStatus } from '../books/book';
 import { STATUS_LABELS } from '../books/book-labels';
-import { countDaysBetween, type LocalDate, localDateSchema } from '../local-date';
+import { countDaysBetween, createDateFieldSchema, type LocalDate } from '../local-date';
 import { compareText } from '../text/compare-text';
 import { formatShortDate } from '../text/format-date';
 import { formatCount } from '../text/format-number';
@@ -14,9 +14,7 @@ export type ReadThroughDates = Pick<ReadThrough, 'startedOn' | 'endedOn'>;
 export function createReadThroughDatesSchema(
   today: LocalDate,
 ): z.ZodType<ReadThroughDates, ReadThroughDates> {
-  const dateSchema = localDateSchema
-    .refine((date) => date <= today, "The date can't be in the future.")
-    .nullable();
+  const dateSchema = createDateFieldSchema(today).nullable();
   return z
     .object({ startedOn: dateSchema, endedOn: dateSchema })
     .refine(

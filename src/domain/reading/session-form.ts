@@ -4,9 +4,10 @@ import { findPageBounds, type PageBounds } from './page-bounds';
 import type { Session } from './session';
 import type { SessionEntry } from './session-log';
 import type { Book } from '../books/book';
+import { describePageLimit, exceedsPageCount } from '../books/page-limit';
 import { type LocalDate, localDateSchema } from '../local-date';
 import { formatShortDate } from '../text/format-date';
-import { formatCount, formatNumber } from '../text/format-number';
+import { formatNumber } from '../text/format-number';
 
 const MAX_SESSION_MINUTES = 24 * 60;
 
@@ -62,14 +63,6 @@ export function convertToAmount(book: Book, draft: SessionDraft, unit: ProgressU
     case 'percent':
       return convertToPercent(book, draft.endPage);
   }
-}
-
-export function exceedsPageCount(book: Book, page: number): boolean {
-  return book.pageCount !== null && page > book.pageCount;
-}
-
-export function describePageLimit(book: Book): string {
-  return `This book has ${formatCount(book.pageCount ?? 0, 'page')}.`;
 }
 
 export function createSessionFormSchema(

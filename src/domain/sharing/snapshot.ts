@@ -1,6 +1,7 @@
 import type { Book } from '../books/book';
 import { type BookCountByShelfId, countBooksByShelfId } from '../shelves/segments';
 import { isOnShelf } from '../shelves/shelf';
+import { truncateText } from '../text/code-points';
 import { compareText } from '../text/compare-text';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
@@ -64,9 +65,4 @@ function toSnapshotBook(book: Book): SnapshotBook {
     isbn13: book.isbn13,
     status: book.status === 'wishlist' ? 'wishlist' : 'owned',
   };
-}
-
-/** Cuts between code points, because the API refuses half of a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
 }

@@ -2,6 +2,8 @@ import type { Book, BookFormat } from '../books/book';
 import { FORMAT_LABELS } from '../books/book-labels';
 import { findOpenLoan } from '../books/loans';
 import type { Series } from '../series/series';
+import { compareText } from '../text/compare-text';
+import { countNames } from '../text/count-names';
 
 /** A book must meet every filter that is set. */
 export interface BookFilters {
@@ -64,15 +66,10 @@ export function describeFilters(
 
 /** Genres that differ only in case are one option. */
 export function listGenreOptions(books: readonly Book[]): FilterOption[] {
-  const optionByKey = new Map<string, FilterOption>();
-  for (const { genre } of books) {
-    if (genre === null) continue;
-    const key = genre.toLowerCase();
-    const option = optionByKey.get(key) ?? { value: genre, label: genre, bookCount: 0 };
-    option.bookCount += 1;
-    optionByKey.set(key, option);
-  }
-  return sortOptions([...optionByKey.values()]);
+  const genreCounts = countNames(books.flatMap(({ genre }) => genre ?? []));
+  return sortOptions(
+    genreCounts.map(({ name, count }) => ({ value: name, label: name, bookCount: count })),
+  );
 }
 
 export function listSeriesOptions(
@@ -91,6 +88,6 @@ export function listSeriesOptions(
 
 function sortOptions(options: FilterOption[]): FilterOption[] {
   return options.sort(
-    (first, second) => second.bookCount - first.bookCount || (first.label < second.label ? -1 : 1),
+    (first, second) => second.bookCount - first.bookCount || compareText(first.label, second.label),
   );
 }

@@ -1,5 +1,6 @@
 import type { Finish } from './finishes';
 import { compareText } from '../text/compare-text';
+import { countNames } from '../text/count-names';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
 interface RankingEntry {
@@ -31,18 +32,10 @@ export function listTopNames({ entries }: Ranking): string[] {
 
 /** Names that differ only in case or accents count as one. */
 function rankNames(namesByFinish: readonly string[][]): Ranking {
-  const entriesByKey = new Map<string, RankingEntry>();
-  for (const name of namesByFinish.flat()) {
-    const key = normalizeSearchText(name);
-    const entry = entriesByKey.get(key);
-    if (entry === undefined) entriesByKey.set(key, { name, finishedCount: 1 });
-    else entry.finishedCount += 1;
-  }
   return {
-    entries: [...entriesByKey.values()].sort(
-      (first, second) =>
-        second.finishedCount - first.finishedCount || compareText(first.name, second.name),
-    ),
+    entries: countNames(namesByFinish.flat(), normalizeSearchText)
+      .sort((first, second) => second.count - first.count || compareText(first.name, second.name))
+      .map(({ name, count }) => ({ name, finishedCount: count })),
     missingCount: namesByFinish.filter((names) => names.length === 0).length,
   };
 }

@@ -2,6 +2,7 @@ import type { Book } from '../books/book';
 import { formatMood } from '../books/moods';
 import { estimateMinutesLeft } from '../reading/reading-time';
 import { compareText } from '../text/compare-text';
+import { countNames } from '../text/count-names';
 
 /** Assumed until the reader has timed a session. */
 export const TYPICAL_PAGES_PER_HOUR = 40;
@@ -49,14 +50,13 @@ export function listFilterOptions(
   name: FilterName,
   pagesPerHour: number,
 ): FilterOption[] {
-  const optionsByKey = new Map<string, FilterOption>();
-  for (const label of books.flatMap((book) => listFilterLabels(book, name, pagesPerHour))) {
-    const option = optionsByKey.get(label.toLowerCase()) ?? { label, count: 0 };
-    optionsByKey.set(label.toLowerCase(), { ...option, count: option.count + 1 });
-  }
-  return name === 'time'
-    ? TIME_RANGES.map(({ label }) => optionsByKey.get(label.toLowerCase()) ?? { label, count: 0 })
-    : [...optionsByKey.values()].sort((first, second) => compareText(first.label, second.label));
+  const labels = books.flatMap((book) => listFilterLabels(book, name, pagesPerHour));
+  const options = countNames(labels).map(({ name: label, count }) => ({ label, count }));
+  if (name !== 'time')
+    return options.sort((first, second) => compareText(first.label, second.label));
+  return TIME_RANGES.map(
+    ({ label }) => options.find((option) => option.label === label) ?? { label, count: 0 },
+  );
 }
 
 /**

@@ -37,3 +37,9 @@ export function parseSearchTerms(query: string): string[] {
     .split(/\s+/)
     .filter((term) => term !== '');
 }
+
+/** Returns the `names` that contain the trimmed `query`, ignoring case and accents. */
+export function filterNames(names: readonly string[], query: string): string[] {
+  const normalizedQuery = normalizeSearchText(query.trim());
+  return names.filter((name) => normalizeSearchText(name).includes(normalizedQuery));
+}

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import { findInvalidBook } from '@/domain/backup/backup';
 import { MAX_ARCHIVE_MEGABYTES } from '@/domain/backup/backup-archive';
 import { BackupError, type BackupErrorCode } from '@/domain/backup/backup-error';
@@ -12,8 +13,6 @@ interface ErrorText {
   title: string;
   message: string;
 }
-
-export const LOW_SPACE_ADVICE = 'Your phone may be out of space. Free some up and try again.';
 
 const OPEN_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
   notBackup: {

@@ -1,5 +1,6 @@
-import { createBackup, listCoverPaths, type PortableLibrary } from '@/domain/backup/backup';
+import { createBackup, type PortableLibrary } from '@/domain/backup/backup';
 import { type BackupArchive, packArchive } from '@/domain/backup/backup-archive';
+import { listCoverPaths } from '@/domain/books/cover-path';
 import type { Files } from '@/services/files/files';
 
 /** Packs the library with its photographed covers. A book whose photo is gone keeps its tile. */

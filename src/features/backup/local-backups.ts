@@ -16,7 +16,7 @@ import {
 } from '@/domain/backup/local-backup';
 import type { Book } from '@/domain/books/book';
 import { toLocalDate } from '@/domain/local-date';
-import { splitIntoBatches } from '@/lib/split-into-batches';
+import { splitIntoChunks } from '@/lib/split-into-chunks';
 import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 import type { Files } from '@/services/files/files';
 
@@ -76,7 +76,7 @@ export async function saveDailyBackup(
 }
 
 async function validateInBatches(library: PortableLibrary): Promise<void> {
-  const [firstBatch = [], ...laterBatches] = splitIntoBatches(library.books, VALIDATION_BATCH_SIZE);
+  const [firstBatch = [], ...laterBatches] = splitIntoChunks(library.books, VALIDATION_BATCH_SIZE);
   validateBackup(createBackup({ ...library, books: firstBatch }, new Date()));
   for (const books of laterBatches) {
     await yieldToEventLoop();

@@ -19,11 +19,3 @@ export function calculateGridLayout(paneWidth: number): GridLayout {
   const columnCount = Math.max(MIN_COLUMN_COUNT, fittingCount);
   return { columnCount, coverWidth: rowWidth / columnCount - COVER_GAP };
 }
-
-export function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
-  const rows: Item[][] = [];
-  for (let index = 0; index < items.length; index += columnCount) {
-    rows.push(items.slice(index, index + columnCount));
-  }
-  return rows;
-}

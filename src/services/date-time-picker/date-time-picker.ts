@@ -4,7 +4,6 @@ export interface DateTimePickerViewProps {
   mode: 'date' | 'time';
   /** The initial selection, in the local time zone. */
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   colorScheme: 'light' | 'dark';
   onSelect: (value: Date) => void;

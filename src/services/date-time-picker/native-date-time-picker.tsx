@@ -7,8 +7,8 @@ import { PickerDialog } from './picker-dialog';
 
 // The library's component reopens the dialog, resetting the selection, whenever a callback changes.
 function AndroidPickerView(props: DateTimePickerViewProps): null {
-  const { mode, value, minimumDate, maximumDate } = props;
-  const getInitialOptions = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
+  const { mode, value, maximumDate } = props;
+  const getInitialOptions = useEffectEvent(() => ({ value, maximumDate }));
   const handleSelect = useEffectEvent(props.onSelect);
   const handleDismiss = useEffectEvent(props.onDismiss);
 
@@ -26,7 +26,7 @@ function AndroidPickerView(props: DateTimePickerViewProps): null {
 }
 
 function IosPickerView(props: DateTimePickerViewProps): ReactElement {
-  const { mode, value, minimumDate, maximumDate, colorScheme, onSelect, onDismiss } = props;
+  const { mode, value, maximumDate, colorScheme, onSelect, onDismiss } = props;
   const [selection, setSelection] = useState(value);
   return (
     <PickerDialog colorScheme={colorScheme} onCancel={onDismiss} onDone={() => onSelect(selection)}>
@@ -34,7 +34,6 @@ function IosPickerView(props: DateTimePickerViewProps): ReactElement {
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={selection}
-        minimumDate={minimumDate}
         maximumDate={maximumDate}
         themeVariant={colorScheme}
         onValueChange={(_event, date) => setSelection(date)}

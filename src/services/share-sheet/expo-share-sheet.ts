@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { truncateText } from '@/domain/text/code-points';
+
 import type { ShareSheet } from './share-sheet';
 
 // File systems allow 255 bytes, and a code point takes up to 4.
@@ -12,7 +14,7 @@ function sanitizeFileName(name: string): string {
   const extension = /\.\w{1,10}$/.exec(name)?.[0] ?? '';
   const stem = name.slice(0, name.length - extension.length);
   const safeStem = stem.replace(/[^\p{L}\p{M}\p{N} _-]+/gu, '-');
-  return Array.from(safeStem).slice(0, MAX_STEM_LENGTH).join('') + extension;
+  return truncateText(safeStem, MAX_STEM_LENGTH) + extension;
 }
 
 // The receiving app may read the file after the sheet closes, so deletion is left to the system.

@@ -4,6 +4,7 @@ import { createBook, type NewBook } from '@/domain/books/create-book';
 import type { ChangeContext } from '@/domain/change-context';
 
 import { awardBadges, removeBadges } from './badge-actions';
+import { undoBulkChange } from './bulk-edit-actions';
 import { selectBook } from '../library-state';
 import type { LibraryStore } from '../library-store';
 import { removeBooks, writeBooks, writeRecord } from '../library-writes';
@@ -50,10 +51,8 @@ export function updateBook(
  * when the book has changed since, because reverting would discard that later change.
  */
 export function undoBookChange(store: LibraryStore, change: BookChange): boolean {
-  if (selectBook(store.getState(), change.book.id) !== change.book) return false;
-  removeBadges(store, change.earnedBadgeCodes);
-  writeBooks(store, [change.previousBook]);
-  return true;
+  const { book, previousBook, earnedBadgeCodes } = change;
+  return undoBulkChange(store, { books: [book], previousBooks: [previousBook], earnedBadgeCodes });
 }
 
 /** Deletes the books with everything recorded about them, and a timer that belongs to one. */

@@ -8,7 +8,7 @@ import { type ImportPlan, planImport } from '@/domain/import/plan-import';
 import type { ImportTable } from '@/domain/import/read-table';
 import { createParseContext } from '@/domain/import/row-reader';
 import { toLocalDate } from '@/domain/local-date';
-import { splitIntoBatches } from '@/lib/split-into-batches';
+import { splitIntoChunks } from '@/lib/split-into-chunks';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 
 import { awardBadges, removeBadges } from './badge-actions';
@@ -45,7 +45,7 @@ export function* importInSteps(
   const context = store.createChangeContext();
   const parseContext = createParseContext(table, choices, toLocalDate(context.now));
   const parsedRows: ParsedRow[] = [];
-  for (const rows of splitIntoBatches(table.rows, ROWS_PER_STEP)) {
+  for (const rows of splitIntoChunks(table.rows, ROWS_PER_STEP)) {
     for (const row of rows) parsedRows.push(parseRow(row, parseContext));
     yield parsedRows.length / table.rows.length / 2;
   }
@@ -56,7 +56,7 @@ export function* importInSteps(
   const bookIds: string[] = [];
   try {
     writeSeriesAndShelves(store, records);
-    for (const rows of splitIntoBatches(newRows, ROWS_PER_STEP)) {
+    for (const rows of splitIntoChunks(newRows, ROWS_PER_STEP)) {
       const books = rows.map(records.buildBook);
       for (const book of books) bookIds.push(book.id);
       writeBooks(store, books);

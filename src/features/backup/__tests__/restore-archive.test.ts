@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { createBackup, listCoverPaths } from '@/domain/backup/backup';
+import { createBackup } from '@/domain/backup/backup';
 import { unpackArchive } from '@/domain/backup/backup-archive';
+import { listCoverPaths } from '@/domain/books/cover-path';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 import { createLibraryStore } from '@/store/library-store';
 import { loadLibrary } from '@/store/load-library';

@@ -6,13 +6,14 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import type { BackupArchive } from '@/domain/backup/backup-archive';
 import { formatCount } from '@/domain/text/format-number';
 import { useToday } from '@/hooks/use-today';
 import { useLibrary } from '@/providers/library-provider';
 
 import { ContentsComparison } from './contents-comparison';
-import { formatBackupTime, LOW_SPACE_ADVICE } from '../backup-texts';
+import { formatBackupTime } from '../backup-texts';
 import { useRestoreArchive } from '../hooks/use-restore-archive';
 
 interface RestoreSheetProps {

@@ -5,11 +5,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import { formatCount } from '@/domain/text/format-number';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useServices } from '@/providers/services-context';
 
-import { LOW_SPACE_ADVICE } from '../backup-texts';
 import { LocalBackupSection } from '../components/local-backup-section';
 import { RestoreFlow } from '../components/restore-flow';
 import { useAcceptLibrary } from '../hooks/use-accept-library';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import type { Book } from '@/domain/books/book';
-import { getMainTitle } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
 import { useExportMarkdown } from '@/features/quotes';
 import { useBookUpdate } from '@/hooks/use-book-update';
 import { useDeleteBooks } from '@/hooks/use-delete-books';

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { Column } from '@/components/ui/stack';
 import type { Book } from '@/domain/books/book';
+import { exceedsPageCount } from '@/domain/books/page-limit';
 import { listCurrentSessions } from '@/domain/reading/progress';
-import { exceedsPageCount } from '@/domain/reading/session-form';
 import { formatNumber } from '@/domain/text/format-number';
 
 import type { DraftProps } from './draft-summary';

@@ -5,7 +5,7 @@ import { Fox } from '@/components/fox/fox';
 import { CARD_PALETTES } from '@/constants/card-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { formatAuthors } from '@/domain/books/book-labels';
-import { getMainTitle } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
 import { CanvasText } from '@/features/image-sharing';
 
 import type { CardLayoutProps, CardTemplate } from './card-template';

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FONT_FAMILIES } from '@/constants/typography';
 import type { Book } from '@/domain/books/book';
-import { getMainTitle } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
 import { CanvasText } from '@/features/image-sharing';
 
 interface CardSourceProps {

@@ -11,7 +11,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { VirtualList } from '@/components/ui/virtual-list';
 import { SPACING } from '@/constants/layout';
 import type { Book } from '@/domain/books/book';
-import { getMainTitle } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
 import { findDailyQuote, listQuotes } from '@/domain/quotes/quote-list';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useToday } from '@/hooks/use-today';

@@ -7,7 +7,8 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { countCharacters, MAX_QUOTE_LENGTH } from '@/domain/quotes/quote';
+import { MAX_QUOTE_LENGTH } from '@/domain/quotes/quote';
+import { countCharacters } from '@/domain/text/code-points';
 import { formatNumber } from '@/domain/text/format-number';
 import { ProTag } from '@/features/pro';
 

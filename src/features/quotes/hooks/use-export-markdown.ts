@@ -1,6 +1,7 @@
 import type { Book } from '@/domain/books/book';
-import { getMainTitle } from '@/domain/books/cover-design';
+import { getMainTitle } from '@/domain/books/book-labels';
 import { formatMarkdown, hasQuotesOrNotes } from '@/domain/quotes/markdown';
+import { truncateText } from '@/domain/text/code-points';
 import { showErrorToast, showInfoToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
@@ -20,7 +21,7 @@ export function useExportMarkdown(): (book?: Book) => void {
       return;
     }
     const title = book ? getMainTitle(book.title) : 'Foxleaf quotes and notes';
-    const name = `${Array.from(title).slice(0, MAX_FILE_TITLE_LENGTH).join('')}.md`;
+    const name = `${truncateText(title, MAX_FILE_TITLE_LENGTH)}.md`;
     shareSheet
       .shareFile({ name, mimeType: 'text/markdown', content: formatMarkdown(books) })
       .catch(() =>

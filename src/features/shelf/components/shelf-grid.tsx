@@ -5,9 +5,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/floating-button';
 import { SPACING } from '@/constants/layout';
+import { splitIntoChunks } from '@/lib/split-into-chunks';
 
 import { ShelfRow, type ShelfRowProps } from './shelf-row';
-import { calculateGridLayout, splitIntoRows } from '../grid-layout';
+import { calculateGridLayout } from '../grid-layout';
 import { useShelfPaneWidth } from '../hooks/use-shelf-pane-width';
 
 // A row is a position, not a record, so there is no visible item to keep in view.
@@ -29,7 +30,7 @@ export function ShelfGrid({
 }: ShelfGridProps): ReactNode {
   const listRef = useRef<FlashListRef<ShelfRowProps['books']>>(null);
   const { columnCount, coverWidth } = calculateGridLayout(useShelfPaneWidth());
-  const rows = useMemo(() => splitIntoRows(books, columnCount), [books, columnCount]);
+  const rows = useMemo(() => splitIntoChunks(books, columnCount), [books, columnCount]);
 
   useScrollToTop(listRef);
   useEffect(() => {

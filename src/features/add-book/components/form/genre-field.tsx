@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Column } from '@/components/ui/stack';
 import { MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
-import { listKnownGenres } from '@/domain/book-entry/suggestions';
+import { listKnownGenres } from '@/domain/book-entry/autocomplete';
 import { useLibrary } from '@/providers/library-provider';
 
 import { SuggestionList } from './suggestion-list';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
-import { findSuggestions } from '@/domain/book-entry/suggestions';
+import { findSuggestions } from '@/domain/book-entry/autocomplete';
 
 import type { BookFieldProps } from '../../hooks/use-book-form';
 

@@ -1,5 +1,5 @@
 import type { Book } from '../books/book';
-import { normalizeSearchText } from '../text/normalize-search-text';
+import { filterNames } from '../text/normalize-search-text';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -37,8 +37,5 @@ export function listKnownGenres(books: readonly Book[]): string[] {
 /** Returns the first `names` that contain `text`, or none once `text` is one of them. */
 export function findSuggestions(names: readonly string[], text: string): string[] {
   if (names.includes(text.trim())) return [];
-  const searchText = normalizeSearchText(text.trim());
-  return names
-    .filter((name) => normalizeSearchText(name).includes(searchText))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  return filterNames(names, text).slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,6 +1,6 @@
 import { buildBook } from '@test/builders/book';
 
-import { findSuggestions, listKnownGenres } from '../suggestions';
+import { findSuggestions, listKnownGenres } from '../autocomplete';
 
 it("lists the library's most used genres before the common ones", () => {
   const books = ['Poetry', 'Nature', 'Nature'].map((genre) => buildBook({ genre }));
