@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 
 /**
  * Returns EXPO_PUBLIC_API_URL if it is set. Otherwise the API is on Metro's host, at Metro's port
- * plus 1. `localhost` would not do, because on a phone it is the phone.
+ * plus 1. On a phone, `localhost` resolves to the phone itself.
  */
 export function getDevApiUrl(): string {
   const configuredUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;

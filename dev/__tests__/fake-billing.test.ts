@@ -1,7 +1,7 @@
 import { FakeBilling } from '../fake-billing';
 import { MemoryStorage } from '../stand-ins/memory-storage';
 
-it('remembers a purchase across a restart', async () => {
+it('persists a purchase across a restart', async () => {
   const storage = new MemoryStorage();
 
   await new FakeBilling(storage).purchasePro();

@@ -19,7 +19,7 @@ interface CameraPermissionPromptProps {
   onRequest: () => void;
 }
 
-/** The fox takes the height that is left, so the buttons stay in view on a small phone. */
+/** The illustration uses the remaining height, so the buttons stay visible on a small phone. */
 export function CameraPermissionPrompt({
   status,
   onRequest,

@@ -6,7 +6,7 @@ import type { LocalDate } from '../local-date';
 import type { ReadThrough } from '../reading/session';
 import { ALL_BOOKS_SHELF_ID } from '../shelves/shelf';
 
-/** Where a new book goes. */
+/** The status and custom shelves of a new book. */
 export type Destination = Pick<Book, 'status' | 'shelfIds'>;
 
 type Edition = Pick<
@@ -24,7 +24,7 @@ export type BookFields = Edition &
     finishedOn: LocalDate | null;
   };
 
-/** What a search, scan or photo found out about a book. A catalogue result has these properties. */
+/** The book metadata from a search, scan or photo. A catalogue result has these properties. */
 export interface BookDraft extends Partial<Edition> {
   source: Book['source'];
   coverUrl?: string | null;

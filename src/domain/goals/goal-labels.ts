@@ -36,7 +36,7 @@ export function describeRequiredPace(goal: Goal, progress: GoalProgress): string
 }
 
 /** For a past goal. */
-export function describeOutcome(goal: Goal, { isReached }: GoalProgress): string {
+export function describeGoalOutcome(goal: Goal, { isReached }: GoalProgress): string {
   if (isReached) return 'Reached';
   return goal.active ? 'Ended' : 'Replaced';
 }

@@ -24,7 +24,7 @@ export function calculateGoalProgress(
 
   const dayCount = countDaysBetween(goal.start, getGoalEnd(goal)) + 1;
   const elapsedDayCount = clampNumber(countDaysBetween(goal.start, today), 0, dayCount);
-  // Today's share is not due until today ends, so any amount between these two is on schedule.
+  // Today's portion of `target` is due at midnight, so any amount between these two is on schedule.
   const dueAmount = Math.floor((goal.target * elapsedDayCount) / dayCount);
   const nextDueAmount = Math.floor((goal.target * (elapsedDayCount + 1)) / dayCount);
 

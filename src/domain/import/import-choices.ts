@@ -4,7 +4,7 @@ import type { BookStatus } from '../books/book';
 /** Each shelf is a segment on the Shelf tab, so more than this many need the reader's consent. */
 export const DEFAULT_SHELF_LIMIT = 20;
 
-/** The answers to what a file cannot say. */
+/** The import options that the file's content does not determine. */
 export interface ImportChoices {
   toReadStatus: 'tbr' | 'wishlist';
   ownership: 'all' | 'none' | 'fromFile';

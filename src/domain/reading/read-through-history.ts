@@ -63,7 +63,7 @@ export function formatReadThroughDates(
 }
 
 /** Gives `Finished in 12 days`, or the status alone when the duration is unknown. */
-export function describeOutcome(readThrough: ReadThrough): string {
+export function describeReadThroughOutcome(readThrough: ReadThrough): string {
   const { startedOn, endedOn, outcome } = readThrough;
   const label = STATUS_LABELS[getReadThroughStatus(readThrough)];
   if (outcome !== 'finished' || startedOn === null || endedOn === null) return label;

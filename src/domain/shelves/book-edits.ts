@@ -5,7 +5,7 @@ import type { ChangeContext } from '../change-context';
 
 /** A change for several books at once. */
 export interface BookEdit {
-  /** False for a book that already has the value, or that may not take it. */
+  /** False for a book that already has the value, or for which the value is invalid. */
   canApply: (book: Book) => boolean;
   apply: (book: Book, context: ChangeContext) => Book;
 }

@@ -23,8 +23,8 @@ type SortKey = number | string;
 /** Keys sort in ascending order. A book that lacks the value sorts last. */
 const SORT_KEY_GETTERS: Record<SortOrder, (book: Book, shelfId: string) => SortKey> = {
   manual: getSortIndex,
-  title: getTitleKey,
-  author: getAuthorKey,
+  title: getTitleSortKey,
+  author: getAuthorSortKey,
   dateAdded: (book) => -Date.parse(book.addedAt),
   dateFinished: (book) => (book.finishedAt === null ? Infinity : -Date.parse(book.finishedAt)),
   rating: (book) => -(book.rating ?? 0),
@@ -50,13 +50,13 @@ export function listShelfBooks(
 }
 
 /** Pads numbers, so that "Volume 2" precedes "Volume 10". */
-function getTitleKey(book: Book): string {
+function getTitleSortKey(book: Book): string {
   return normalizeSearchText(book.title)
     .replace(LEADING_ARTICLE_PATTERN, '')
     .replace(DIGITS_PATTERN, (digits) => digits.padStart(6, '0'));
 }
 
-function getAuthorKey(book: Book): string {
+function getAuthorSortKey(book: Book): string {
   const author = book.authors[0];
   if (author === undefined) return LAST_TEXT_KEY;
   return normalizeSearchText(`${getSurname(author)} ${author} ${book.title}`);

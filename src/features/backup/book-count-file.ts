@@ -21,7 +21,7 @@ export function deleteBookCount(files: Files): void {
 
 /**
  * Keeps the file up to date until the returned function is called. It includes `missingBookCount`,
- * so that books added later do not hide a loss that the reader has not dealt with.
+ * so that books added later do not hide an unresolved loss.
  */
 export function trackBookCount(
   store: LibraryStore,

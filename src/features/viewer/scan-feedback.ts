@@ -32,7 +32,7 @@ const SCAN_HAPTICS: Record<ScanResult['kind'], HapticKind> = {
   notIsbn: 'error',
 };
 
-/** Reports a result to a viewer who is looking at the book and not at the screen. */
+/** Reports a scan result through haptic feedback and the screen reader. */
 export function announceScanResult({ kind }: ScanResult): void {
   playHaptic(SCAN_HAPTICS[kind]);
   AccessibilityInfo.announceForAccessibility(SCAN_HEADINGS[kind].title);

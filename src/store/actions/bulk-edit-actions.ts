@@ -13,7 +13,7 @@ export interface BulkChange {
   earnedBadgeCodes: BadgeCode[];
 }
 
-/** Applies `edit` to those of the books that can take it, in one state update. */
+/** Applies `edit` to the books that pass `edit.canApply`, in one state update. */
 export function editBooks(
   store: LibraryStore,
   bookIds: readonly string[],

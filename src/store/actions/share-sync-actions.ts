@@ -22,7 +22,7 @@ export async function syncShareLinks(
   await sendPendingRevocations(store, client);
   const library = { ...store.getState(), isComplete: isLibraryComplete };
   const links = selectOwnLinks(store, client).filter((link) => isReadyToUpload(link, library));
-  await waitForAll(links.map((link) => uploadSnapshot(store, client, link)));
+  await waitForRequests(links.map((link) => uploadSnapshot(store, client, link)));
 }
 
 export async function sendPendingRevocations(
@@ -30,7 +30,7 @@ export async function sendPendingRevocations(
   client: AccountClient,
 ): Promise<void> {
   const links = selectOwnLinks(store, client).filter((link) => link.revoked);
-  await waitForAll(links.map((link) => sendRevocation(store, client, link.code)));
+  await waitForRequests(links.map((link) => sendRevocation(store, client, link.code)));
 }
 
 /** `code` can belong to a link that another phone created. */
@@ -86,7 +86,7 @@ function selectOwnLinks(store: LibraryStore, { email }: AccountClient): ShareLin
 }
 
 /** Rejects only after every request has settled, so that the next sync cannot overtake one. */
-async function waitForAll(requests: Promise<void>[]): Promise<void> {
+async function waitForRequests(requests: Promise<void>[]): Promise<void> {
   await Promise.allSettled(requests);
   await Promise.all(requests);
 }

@@ -46,7 +46,7 @@ export function clearObsoleteTimer(store: LibraryStore): void {
   writeCachedRecord(store, 'timer', null);
 }
 
-/** Brings `timer` back after its session is undone, unless another has started since. */
+/** Restores `timer` after its session is undone, unless another has started since. */
 export function restoreTimer(store: LibraryStore, timer: TimerState): void {
   if (store.getState().timer === null) writeRecord(store, 'timer', timer);
 }

@@ -11,7 +11,7 @@ interface Connection {
   readMailedCode: (email: string) => Promise<string>;
 }
 
-function describeServer(name: string, { client, shareEvents, readMailedCode }: Connection) {
+function createContractServer(name: string, { client, shareEvents, readMailedCode }: Connection) {
   async function requestCode(email: string) {
     await client.requestSignInCode(email);
     return readMailedCode(email);
@@ -34,12 +34,12 @@ const inMemoryServer = new InMemoryServer();
 const flaskBackend = new FlaskBackend(CONTRACT_API_PORT);
 
 export const SERVERS = [
-  describeServer('in-memory server', {
+  createContractServer('in-memory server', {
     client: inMemoryServer.createApiClient(),
     shareEvents: inMemoryServer.shareEvents,
     readMailedCode: async (email) => inMemoryServer.getMailedCode(email),
   }),
-  describeServer('Flask', {
+  createContractServer('Flask', {
     client: createApiClient({ baseUrl: flaskBackend.baseUrl }),
     shareEvents: createSocketShareEvents(flaskBackend.baseUrl),
     readMailedCode: (email) => flaskBackend.readMailedCode(email),

@@ -9,40 +9,40 @@ function renderScanHandler(isPaused = false) {
     initialProps: isPaused,
   });
 
-  function scanAfter(delayMs: number, text: string) {
+  function scanAfterDelay(delayMs: number, text: string) {
     jest.advanceTimersByTime(delayMs);
     hook.result.current(text);
   }
 
-  return { onScan, scanAfter, setPaused: hook.rerender };
+  return { onScan, scanAfterDelay, setPaused: hook.rerender };
 }
 
 it('reports a barcode once however long it stays in view', () => {
-  const { onScan, scanAfter } = renderScanHandler();
+  const { onScan, scanAfterDelay } = renderScanHandler();
 
-  scanAfter(0, 'first');
-  scanAfter(2000, 'first');
-  scanAfter(2000, 'first');
+  scanAfterDelay(0, 'first');
+  scanAfterDelay(2000, 'first');
+  scanAfterDelay(2000, 'first');
 
   expect(onScan.mock.calls).toEqual([['first']]);
 });
 
 it('reports two alternating barcodes once each', () => {
-  const { onScan, scanAfter } = renderScanHandler();
+  const { onScan, scanAfterDelay } = renderScanHandler();
 
-  scanAfter(0, 'first');
-  scanAfter(100, 'second');
-  scanAfter(100, 'first');
+  scanAfterDelay(0, 'first');
+  scanAfterDelay(100, 'second');
+  scanAfterDelay(100, 'first');
 
   expect(onScan.mock.calls).toEqual([['first'], ['second']]);
 });
 
 it('reports a barcode that came into view during a pause when the pause ends', () => {
-  const { onScan, scanAfter, setPaused } = renderScanHandler(true);
-  scanAfter(0, 'first');
+  const { onScan, scanAfterDelay, setPaused } = renderScanHandler(true);
+  scanAfterDelay(0, 'first');
 
   setPaused(false);
-  scanAfter(100, 'first');
+  scanAfterDelay(100, 'first');
 
   expect(onScan.mock.calls).toEqual([['first']]);
 });

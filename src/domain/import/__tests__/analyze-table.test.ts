@@ -32,9 +32,12 @@ it.each([
 it.each([
   ['Title,Owned Copies\nEmma,1\nKim,0', 'fromFile'],
   ['Title,Owned Copies\nEmma,0\nKim,0', 'all'],
-])('trusts an ownership column only when it is used: %j', (text, expectedOwnership) => {
-  expect(analyzeText(text).defaultChoices.ownership).toBe(expectedOwnership);
-});
+])(
+  'reads an ownership column only when it marks a book as owned: %j',
+  (text, expectedOwnership) => {
+    expect(analyzeText(text).defaultChoices.ownership).toBe(expectedOwnership);
+  },
+);
 
 it('lists unknown shelves, most used first and ignoring case', () => {
   const analysis = analyzeText('Title,Status\nEmma,poetry\nKim,Fiction\nWe,fiction\nSula,read');

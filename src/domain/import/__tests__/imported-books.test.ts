@@ -40,7 +40,7 @@ describe('reading history', () => {
     ).toEqual(expectedReads);
   });
 
-  it('invents no session or streak day', () => {
+  it('creates no session or streak day', () => {
     const { activity } = importLibrary(readFixtureText('import/openreads-19-columns.csv'));
 
     expect(activity.allTime).toMatchObject({ streakSessionCount: 0, loggedPages: 0, minutes: 0 });

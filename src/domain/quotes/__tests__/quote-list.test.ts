@@ -14,7 +14,7 @@ it('lists the newest quote first', () => {
   expect(OLDER_ENTRIES.map(({ quote }) => quote.text)).toEqual(['From 2025', 'From 2024']);
 });
 
-it('resurfaces a different quote on the next day', () => {
+it('selects a different daily quote on the next day', () => {
   expect(findDailyQuote(OLDER_ENTRIES, addLocalDays(TODAY, 1))).not.toBe(
     findDailyQuote(OLDER_ENTRIES, TODAY),
   );
@@ -26,7 +26,7 @@ it("keeps the day's quote when another is added that day", () => {
   expect(findDailyQuote(entries, TODAY)?.quote).toBe(findDailyQuote(OLDER_ENTRIES, TODAY)?.quote);
 });
 
-it('resurfaces nothing when every quote is from today', () => {
+it('selects no daily quote when every quote is from today', () => {
   expect(
     findDailyQuote(listQuotes([buildBook({ quotes: [buildQuote()] })]), TODAY),
   ).toBeUndefined();

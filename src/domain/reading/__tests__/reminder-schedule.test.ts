@@ -2,7 +2,7 @@ import { NOW } from '@test/builders/change-context';
 
 import { listReminderInstants } from '../reminder-schedule';
 
-it('starts today when the time is still to come', () => {
+it('starts today when the time is in the future', () => {
   expect(listReminderInstants('20:00', false, NOW)[0]).toEqual(new Date('2026-10-09T20:00:00'));
 });
 

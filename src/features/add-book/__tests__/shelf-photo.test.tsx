@@ -35,7 +35,7 @@ describe('access', () => {
 });
 
 describe('the photo', () => {
-  it('yields the titles of spines that run either way', async () => {
+  it('yields the titles of spines in both text directions', async () => {
     const { services } = await openShelfPhoto();
     services.textRecognizer.lines = ['PENGUIN', '£8.99'];
     services.textRecognizer.linesByUri.set('file:///cache/photo.jpg#rotated-270', ['SALT ROADS']);

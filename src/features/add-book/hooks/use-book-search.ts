@@ -10,7 +10,7 @@ const DEBOUNCE_MS = 300;
 
 export type BookSearch =
   | { kind: 'idle' | 'offline' | 'loading' }
-  | { kind: 'failed'; error: Error; retry: () => void }
+  | { kind: 'failed'; error: Error; retrySearch: () => void }
   | { kind: 'loaded'; books: CatalogueBook[] };
 
 /** Searches the catalogue for `query` once the reader pauses typing. */
@@ -26,7 +26,8 @@ export function useBookSearch(query: string): BookSearch {
   if (searchText === '') return { kind: 'idle' };
   if (data !== undefined) return { kind: 'loaded', books: data };
   if (!isOnline) return { kind: 'offline' };
-  if (error !== null && !isFetching) return { kind: 'failed', error, retry: () => void refetch() };
+  if (error !== null && !isFetching)
+    return { kind: 'failed', error, retrySearch: () => void refetch() };
   return { kind: 'loading' };
 }
 

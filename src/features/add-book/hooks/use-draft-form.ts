@@ -19,7 +19,7 @@ interface DraftForm {
   selectDraft: (draft: BookDraft | null) => void;
 }
 
-/** The one form behind all tabs of Add Book. Saving replaces the screen with the book's journal. */
+/** The form state that all tabs of Add Book share. Saving replaces the screen with the book's journal. */
 export function useDraftForm(destination: Destination): DraftForm {
   const navigation = useRootNavigation();
   const requestConfirmation = useConfirmation();

@@ -32,7 +32,7 @@ export function usePendingLookups(): PendingLookups {
   const [activeIsbn, setActiveIsbn] = useState<string | null>(null);
   const [missingIsbns, setMissingIsbns] = useState<readonly string[]>([]);
 
-  async function resolveInOrder(
+  async function resolveIsbnsSequentially(
     pendingIsbns: readonly PendingIsbn[],
   ): Promise<PendingIsbnOutcome[]> {
     const outcomes: PendingIsbnOutcome[] = [];
@@ -47,7 +47,7 @@ export function usePendingLookups(): PendingLookups {
   }
 
   const { mutate } = useMutation({
-    mutationFn: resolveInOrder,
+    mutationFn: resolveIsbnsSequentially,
     onSettled: () => setActiveIsbn(null),
     throwOnError: true,
   });

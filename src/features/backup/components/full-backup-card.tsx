@@ -11,9 +11,9 @@ import { useLibrary } from '@/providers/library-provider';
 
 import { formatBackupTime } from '../backup-texts';
 import { useExportArchive } from '../hooks/use-export-file';
-import type { BackupOpening } from '../hooks/use-open-backup';
+import type { OpenBackupMutation } from '../hooks/use-open-backup';
 
-export function FullBackupCard({ opening }: { opening: BackupOpening }): ReactNode {
+export function FullBackupCard({ openMutation }: { openMutation: OpenBackupMutation }): ReactNode {
   const today = useToday();
   const hasBooks = useLibrary((state) => state.books.length > 0);
   const lastExportedAt = useLibrary((state) => state.lastExportedAt);
@@ -24,8 +24,8 @@ export function FullBackupCard({ opening }: { opening: BackupOpening }): ReactNo
       label="Restore from a file"
       icon="folder-open-outline"
       variant={hasBooks ? 'tonal' : 'primary'}
-      isLoading={opening.isPending && opening.variables === 'file'}
-      onPress={() => opening.mutate('file')}
+      isLoading={openMutation.isPending && openMutation.variables === 'file'}
+      onPress={() => openMutation.mutate('file')}
     />
   );
 

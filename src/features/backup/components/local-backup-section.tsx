@@ -11,14 +11,18 @@ import { useToday } from '@/hooks/use-today';
 
 import { formatBackupTime } from '../backup-texts';
 import { useLocalBackups } from '../hooks/use-local-backups';
-import type { BackupOpening } from '../hooks/use-open-backup';
+import type { OpenBackupMutation } from '../hooks/use-open-backup';
 
 const KIND_LABELS: Record<LocalBackupKind, string> = {
   daily: 'daily copy',
   'before-restore': 'before a restore',
 };
 
-export function LocalBackupSection({ opening }: { opening: BackupOpening }): ReactNode {
+export function LocalBackupSection({
+  openMutation,
+}: {
+  openMutation: OpenBackupMutation;
+}): ReactNode {
   const today = useToday();
   const backups = useLocalBackups();
   return (
@@ -45,8 +49,8 @@ export function LocalBackupSection({ opening }: { opening: BackupOpening }): Rea
                   accessibilityLabel={`Restore ${time}, ${KIND_LABELS[backup.kind]}`}
                   variant="tonal"
                   isCompact
-                  isLoading={opening.isPending && opening.variables === backup}
-                  onPress={() => opening.mutate(backup)}
+                  isLoading={openMutation.isPending && openMutation.variables === backup}
+                  onPress={() => openMutation.mutate(backup)}
                 />
               }
             />

@@ -6,18 +6,19 @@ import { Sheet } from '@/components/ui/sheet';
 
 import { RestoreSheet } from './restore-sheet';
 import { describeOpenError } from '../backup-texts';
-import type { BackupOpening } from '../hooks/use-open-backup';
+import type { OpenBackupMutation } from '../hooks/use-open-backup';
 
 /** Shows what an opened backup holds and asks to restore it, or says why it did not open. */
-export function RestoreFlow({ opening }: { opening: BackupOpening }): ReactNode {
-  if (opening.data) return <RestoreSheet archive={opening.data} onClose={opening.reset} />;
-  if (opening.error === null) return null;
+export function RestoreFlow({ openMutation }: { openMutation: OpenBackupMutation }): ReactNode {
+  if (openMutation.data)
+    return <RestoreSheet archive={openMutation.data} onClose={openMutation.reset} />;
+  if (openMutation.error === null) return null;
 
-  const { title, message } = describeOpenError(opening.error);
+  const { title, message } = describeOpenError(openMutation.error);
   return (
     <Sheet
       title={title}
-      onClose={opening.reset}
+      onClose={openMutation.reset}
       header={
         <EmptyState
           pose="searching"
@@ -27,7 +28,7 @@ export function RestoreFlow({ opening }: { opening: BackupOpening }): ReactNode 
         />
       }
     >
-      <Button label="OK" variant="tonal" onPress={opening.reset} />
+      <Button label="OK" variant="tonal" onPress={openMutation.reset} />
     </Sheet>
   );
 }

@@ -13,10 +13,14 @@ import type { FilePicker } from '@/services/file-picker/file-picker';
 import { readLocalBackup } from '../local-backups';
 
 /** Its data is null when the reader cancels the file picker. */
-export type BackupOpening = UseMutationResult<BackupArchive | null, Error, LocalBackup | 'file'>;
+export type OpenBackupMutation = UseMutationResult<
+  BackupArchive | null,
+  Error,
+  LocalBackup | 'file'
+>;
 
 /** Reads and validates a local copy or a file that the reader picks. It changes nothing. */
-export function useOpenBackup(): BackupOpening {
+export function useOpenBackup(): OpenBackupMutation {
   const { filePicker, files } = useServices();
   return useMutation({
     mutationFn: async (source) => {

@@ -22,7 +22,7 @@ export function BackupScreen(): ReactNode {
   const isTwoPane = useIsTwoPane();
   const hasBooks = useLibrary((state) => state.books.length > 0);
   const { needsRecovery } = useLibraryHealth();
-  const opening = useOpenBackup();
+  const openMutation = useOpenBackup();
   return (
     <Screen>
       <ScreenHeader title="Export and backup" />
@@ -45,14 +45,14 @@ export function BackupScreen(): ReactNode {
         <SplitColumns
           left={
             <>
-              <FullBackupCard opening={opening} />
+              <FullBackupCard openMutation={openMutation} />
               {hasBooks && <ExportSection />}
             </>
           }
-          right={<LocalBackupSection opening={opening} />}
+          right={<LocalBackupSection openMutation={openMutation} />}
         />
       </ScrollContent>
-      <RestoreFlow opening={opening} />
+      <RestoreFlow openMutation={openMutation} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function RecoveryScreen(): ReactNode {
   const { files } = useServices();
   const health = useLibraryHealth();
   const backups = useLocalBackups();
-  const opening = useOpenBackup();
+  const openMutation = useOpenBackup();
   const requestAcceptance = useAcceptLibrary();
   const isDamaged = health.status === 'damaged';
   const isHealthy = health.status === 'healthy';
@@ -54,22 +54,22 @@ export function RecoveryScreen(): ReactNode {
             <Button
               label="Restore the latest backup"
               icon="refresh"
-              isLoading={opening.isPending && opening.variables === latestBackup}
-              onPress={() => opening.mutate(latestBackup)}
+              isLoading={openMutation.isPending && openMutation.variables === latestBackup}
+              onPress={() => openMutation.mutate(latestBackup)}
             />
           )}
           <Button
             label="Restore from a file"
             icon="folder-open-outline"
             variant="tonal"
-            isLoading={opening.isPending && opening.variables === 'file'}
-            onPress={() => opening.mutate('file')}
+            isLoading={openMutation.isPending && openMutation.variables === 'file'}
+            onPress={() => openMutation.mutate('file')}
           />
           <Button label="Keep my library as it is" variant="text" onPress={requestAcceptance} />
         </EmptyState>
-        {backups.length > 0 && <LocalBackupSection opening={opening} />}
+        {backups.length > 0 && <LocalBackupSection openMutation={openMutation} />}
       </ScrollContent>
-      <RestoreFlow opening={opening} />
+      <RestoreFlow openMutation={openMutation} />
     </Screen>
   );
 }

@@ -94,7 +94,7 @@ describe('past goals', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('frees the slot of an ended goal', async () => {
+  it('excludes an ended goal from the goal limit', async () => {
     const { readLibrary } = await renderGoalsScreen({ goals });
     await pressButton('New goal');
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { getGoalPeriodKey, type Goal } from '@/domain/goals/goal';
-import { describeOutcome, formatGoalProgress } from '@/domain/goals/goal-labels';
+import { describeGoalOutcome, formatGoalProgress } from '@/domain/goals/goal-labels';
 import { calculateGoalProgress } from '@/domain/goals/goal-progress';
 import type { LocalDate } from '@/domain/local-date';
 import { formatPeriod } from '@/domain/period';
@@ -22,7 +22,7 @@ export function PastGoalCard({ goal, today }: { goal: Goal; today: LocalDate }):
       <GoalSummary
         progress={progress}
         title={formatGoalProgress(goal, progress)}
-        description={`${periodName} · ${describeOutcome(goal, progress)}`}
+        description={`${periodName} · ${describeGoalOutcome(goal, progress)}`}
         trailing={
           <IconButton
             icon="trash-outline"

@@ -12,14 +12,14 @@ import type { ImportDraft } from '../hooks/use-import-draft';
 import type { PickedTable } from '../hooks/use-pick-table';
 
 interface FileCardProps {
-  picked: PickedTable;
+  pickedTable: PickedTable;
   draft: ImportDraft;
   onPickFile: () => void;
 }
 
-export function FileCard({ picked, draft, onPickFile }: FileCardProps): ReactNode {
+export function FileCard({ pickedTable, draft, onPickFile }: FileCardProps): ReactNode {
   const { format, rows } = draft.table;
-  const isHeaderUncertain = picked.table.mapping.title === undefined;
+  const isHeaderUncertain = pickedTable.table.mapping.title === undefined;
   return (
     <Card>
       <Row gap="md">
@@ -29,7 +29,7 @@ export function FileCard({ picked, draft, onPickFile }: FileCardProps): ReactNod
             {format.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {formatCount(rows.length, 'row')} · {picked.fileName}
+            {formatCount(rows.length, 'row')} · {pickedTable.fileName}
           </Text>
         </Column>
         <Button

@@ -11,13 +11,13 @@ import type { PickedTable } from '../hooks/use-pick-table';
 import { useRunImport } from '../hooks/use-run-import';
 
 interface FileImportProps {
-  picked: PickedTable;
+  pickedTable: PickedTable;
   onPickFile: () => void;
 }
 
 /** One file's preview, progress and summary. The reader's answers outlast an Undo or a failure. */
-export function FileImport({ picked, onPickFile }: FileImportProps): ReactNode {
-  const draft = useImportDraft(picked.table);
+export function FileImport({ pickedTable, onPickFile }: FileImportProps): ReactNode {
+  const draft = useImportDraft(pickedTable.table);
   const { startImport, progress, result, clearResult } = useRunImport();
 
   // Leaving would lose the summary and its Undo.
@@ -26,6 +26,11 @@ export function FileImport({ picked, onPickFile }: FileImportProps): ReactNode {
   if (progress !== null) return <ImportProgress fraction={progress} />;
   if (result) return <ImportSummary result={result} onReturnToPreview={clearResult} />;
   return (
-    <ImportPreview picked={picked} draft={draft} onPickFile={onPickFile} onImport={startImport} />
+    <ImportPreview
+      pickedTable={pickedTable}
+      draft={draft}
+      onPickFile={onPickFile}
+      onImport={startImport}
+    />
   );
 }

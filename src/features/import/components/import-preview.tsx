@@ -19,14 +19,14 @@ import type { ImportDraft } from '../hooks/use-import-draft';
 import type { PickedTable } from '../hooks/use-pick-table';
 
 interface ImportPreviewProps {
-  picked: PickedTable;
+  pickedTable: PickedTable;
   draft: ImportDraft;
   onPickFile: () => void;
   onImport: (request: ImportRequest) => void;
 }
 
 export function ImportPreview({
-  picked,
+  pickedTable,
   draft,
   onPickFile,
   onImport,
@@ -42,7 +42,7 @@ export function ImportPreview({
         <SplitColumns
           left={
             <>
-              <FileCard picked={picked} draft={draft} onPickFile={onPickFile} />
+              <FileCard pickedTable={pickedTable} draft={draft} onPickFile={onPickFile} />
               <FileNotices table={table} />
               {hasTitleColumn && <QuestionSection draft={draft} />}
               {hasTitleColumn && <ShelfSection draft={draft} />}

@@ -27,7 +27,7 @@ const OWNERSHIP_OPTIONS: ChipOption<ImportChoices['ownership']>[] = [
   { value: 'none', label: "I don't" },
 ];
 
-/** Asks only what the file cannot say. */
+/** The controls for the `ImportChoices` that the file leaves ambiguous. */
 export function QuestionSection({ draft }: { draft: ImportDraft }): ReactNode {
   const { analysis, choices, updateChoices } = draft;
   const { ambiguousDate, toReadCount, unknownShelves } = analysis;

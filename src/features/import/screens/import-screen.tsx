@@ -8,24 +8,28 @@ import { ImportStart } from '../components/import-start';
 import { type PickedTable, usePickTable } from '../hooks/use-pick-table';
 
 export function ImportScreen(): ReactNode {
-  const picking = usePickTable();
-  const [picked, setPicked] = useState<PickedTable | null>(null);
+  const pickMutation = usePickTable();
+  const [pickedTable, setPickedTable] = useState<PickedTable | null>(null);
 
   function pickFile(): void {
-    picking.mutate(undefined, {
+    pickMutation.mutate(undefined, {
       // Cancelling the picker keeps the current file.
-      onSuccess: (nextPicked) => setPicked(nextPicked ?? picked),
-      onError: () => setPicked(null),
+      onSuccess: (nextTable) => setPickedTable(nextTable ?? pickedTable),
+      onError: () => setPickedTable(null),
     });
   }
 
   return (
     <Screen>
       <ScreenHeader title="Import" />
-      {picked ? (
-        <FileImport key={picked.id} picked={picked} onPickFile={pickFile} />
+      {pickedTable ? (
+        <FileImport key={pickedTable.id} pickedTable={pickedTable} onPickFile={pickFile} />
       ) : (
-        <ImportStart error={picking.error} isReading={picking.isPending} onPickFile={pickFile} />
+        <ImportStart
+          error={pickMutation.error}
+          isReading={pickMutation.isPending}
+          onPickFile={pickFile}
+        />
       )}
     </Screen>
   );

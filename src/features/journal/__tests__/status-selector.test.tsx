@@ -64,7 +64,7 @@ it('continues from the last page on Resume', async () => {
   expect(screen.getByText('Page 70 of 320')).toBeOnTheScreen();
 });
 
-it('finishes a TBR book without inventing a start date', async () => {
+it('leaves startedOn null when a TBR book is finished', async () => {
   const { readBook } = await renderJournal({ pageCount: null });
 
   await selectStatusAction('Mark finished');

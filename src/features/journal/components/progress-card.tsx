@@ -22,7 +22,7 @@ export function ProgressCard({ book }: { book: Book }): ReactNode {
 
 function buildMetrics(book: Book, libraryTotals: ReadingTotals): Metric[] {
   const { minutesRead } = calculateProgress(book);
-  // The library's pace says nothing about a book that was finished untimed.
+  // The library's pace does not apply to a finished book without timed sessions.
   if (book.status === 'finished' && minutesRead === 0) return [];
 
   const pagesPerHour = calculateBookPace(book, libraryTotals);

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
 import type { Book } from '@/domain/books/book';
 import {
-  describeOutcome,
+  describeReadThroughOutcome,
   formatReadThroughDates,
   getReadThroughStatus,
   sortReadThroughs,
@@ -42,7 +42,7 @@ export function ReadingHistory({ book }: { book: Book }): ReactNode {
               icon={STATUS_ICONS[status]}
               tone={status === 'dnf' ? 'neutral' : 'primary'}
               title={formatReadThroughDates(readThrough, today)}
-              description={describeOutcome(readThrough)}
+              description={describeReadThroughOutcome(readThrough)}
               onPress={() =>
                 navigation.navigate('ReadThroughEditor', {
                   bookId: book.id,

@@ -15,7 +15,7 @@ import { EntryCard } from './entry-card';
 import { useEntryKind } from '../hooks/use-entry-kind';
 import { ENTRY_KIND_LABELS, ENTRY_KINDS, listJournalEntries } from '../journal-entries';
 
-// The rest are on a virtualized screen, so a long history neither slows nor buries the journal.
+// Older entries are on a virtualized screen, which bounds the journal's height and render time.
 const RECENT_ENTRY_COUNT = 3;
 
 export function RecentEntries({ book }: { book: Book }): ReactNode {

@@ -13,7 +13,7 @@ import { NoCurrentBookCard } from './no-current-book-card';
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 10;
 
-/** The latest book in a large card, and the others in rows, so that the streak stays near. */
+/** The latest book in a large card, and the others in rows, which limits the section's height. */
 export function CurrentBooks({ books }: { books: readonly Book[] }): ReactNode {
   const [latestBook, ...otherBooks] = useMemo(() => listCurrentBooks(books), [books]);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);

@@ -13,10 +13,10 @@ import { showUndoToast } from '@/store/show-undo-toast';
 interface PickActionsProps {
   bookId: string;
   hasAlternatives: boolean;
-  onAnother: () => void;
+  onDrawNext: () => void;
 }
 
-export function PickActions({ bookId, hasAlternatives, onAnother }: PickActionsProps): ReactNode {
+export function PickActions({ bookId, hasAlternatives, onDrawNext }: PickActionsProps): ReactNode {
   const navigation = useRootNavigation();
   const store = useLibraryStore();
   const saveOnce = useSaveOnce();
@@ -37,7 +37,7 @@ export function PickActions({ bookId, hasAlternatives, onAnother }: PickActionsP
           variant="tonal"
           isFlexible
           isDisabled={!hasAlternatives}
-          onPress={onAnother}
+          onPress={onDrawNext}
         />
         <Button label="Accept" icon="checkmark" isFlexible onPress={acceptBook} />
       </Row>

@@ -6,7 +6,7 @@ import { drawNextRead } from '@/domain/suggestions/next-read';
 interface RandomPick {
   /** Undefined when there is no candidate. */
   book: Book | undefined;
-  drawAnother: () => void;
+  drawNextBook: () => void;
 }
 
 /** Keeps one of `candidates` selected, and draws again when that one stops being a candidate. */
@@ -23,5 +23,5 @@ export function useRandomPick(candidates: readonly Book[]): RandomPick {
   }
 
   if (book === undefined && candidates.length > 0) drawBook(initialRandom);
-  return { book, drawAnother: () => drawBook(Math.random()) };
+  return { book, drawNextBook: () => drawBook(Math.random()) };
 }

@@ -31,7 +31,7 @@ export function NextReadScreen(): ReactNode {
     () => filterCandidates(tbrBooks, filters, pagesPerHour),
     [tbrBooks, filters, pagesPerHour],
   );
-  const { book, drawAnother } = useRandomPick(candidates);
+  const { book, drawNextBook } = useRandomPick(candidates);
 
   return (
     <Screen backdrop={book && <CoverBackdrop book={book} />}>
@@ -79,7 +79,7 @@ export function NextReadScreen(): ReactNode {
         <PickActions
           bookId={book.id}
           hasAlternatives={candidates.length > 1}
-          onAnother={drawAnother}
+          onDrawNext={drawNextBook}
         />
       )}
     </Screen>

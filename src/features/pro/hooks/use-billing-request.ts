@@ -25,14 +25,14 @@ export function useBillingRequest(): BillingRequest {
   const store = useLibraryStore();
   const { billing } = useServices();
 
-  async function callStore(kind: BillingRequestKind): Promise<PurchaseResult> {
+  async function sendBillingRequest(kind: BillingRequestKind): Promise<PurchaseResult> {
     if (kind === 'verify') return verifyEntitlement(store, billing);
     const result = kind === 'purchase' ? await billing.purchasePro() : await billing.restore();
     if (result.status === 'owned') recordEntitlementResult(store, result);
     return result;
   }
 
-  const mutation = useMutation({ mutationFn: callStore });
+  const mutation = useMutation({ mutationFn: sendBillingRequest });
   return {
     sendRequest: mutation.mutate,
     pendingKind: mutation.isPending ? mutation.variables : null,

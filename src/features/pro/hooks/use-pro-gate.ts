@@ -15,7 +15,7 @@ interface ProGate {
   requirePro: (feature: ProFeature, onAllowed: () => void) => void;
 }
 
-/** The one gate of every Pro feature. Saved data is never behind it. */
+/** The access check for every Pro feature. Reading saved data never requires it. */
 export function useProGate(): ProGate {
   const navigation = useRootNavigation();
   const proState = useLibrary((state) => getProState(state.entitlement, new Date()));

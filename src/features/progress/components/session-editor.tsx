@@ -9,7 +9,7 @@ import { NumberForm } from './number-form';
 import { SessionForm } from './session-form';
 import { type SessionEditorOptions, useSessionEditor } from '../hooks/use-session-editor';
 
-/** The session form, and the two forms that it links to. Its values survive a visit to either. */
+/** The session form, and the two forms that it links to. Its values persist while either is open. */
 export function SessionEditor(options: SessionEditorOptions): ReactNode {
   const { book, editedSession } = options;
   const { form, submitForm, saveAndContinue, saveAndClose } = useSessionEditor(options);

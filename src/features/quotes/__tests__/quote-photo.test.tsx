@@ -16,7 +16,7 @@ async function photographPage() {
   await pressButton('Take a photo');
 }
 
-it('saves the chosen lines with the hyphen mended', async () => {
+it('saves the chosen lines with a hyphenated word joined', async () => {
   const { readLibrary } = await openNewQuote();
   await photographPage();
 

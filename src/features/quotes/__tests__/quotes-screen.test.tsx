@@ -25,7 +25,7 @@ it('asks for a book first in an empty library', async () => {
   expect(screen.getByRole('button', { name: 'Add a book first' })).toBeOnTheScreen();
 });
 
-it('resurfaces an older quote', async () => {
+it('shows an older quote as the daily quote', async () => {
   await openQuotes([
     buildBook({ quotes: [buildQuote({ createdAt: '2025-01-01T12:00:00.000Z' })] }),
   ]);

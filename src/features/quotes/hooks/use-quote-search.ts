@@ -13,7 +13,7 @@ export function useQuoteSearch(entries: readonly QuoteEntry[], query: string): Q
   const deferredQuery = useDeferredValue(query);
   const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
   const isSearching = terms.length > 0;
-  // The index is built at the first keystroke, so opening the tab does not pay for it.
+  // The index is built at the first keystroke, so it does not delay the tab's first render.
   const index = useMemo(
     () => (isSearching ? buildQuoteIndex(entries) : null),
     [entries, isSearching],

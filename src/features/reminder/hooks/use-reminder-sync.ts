@@ -10,7 +10,7 @@ import { useServices } from '@/providers/services-context';
 
 import { REMINDER_CONTENT } from '../reminder-content';
 
-/** Keeps the scheduled notifications in step with the reminder time and today's reading. */
+/** Reschedules the notifications when `reminderTime` or `hasReadToday` changes. */
 export function useReminderSync(): void {
   const { notifications } = useServices();
   const today = useToday();

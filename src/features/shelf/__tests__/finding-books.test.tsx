@@ -143,7 +143,7 @@ describe('filters', () => {
 describe('sort order', () => {
   const books = buildShelfBooks(['Walden', 'Emma']);
 
-  it('is remembered after a restart', async () => {
+  it('persists across a restart', async () => {
     const { restartApp } = await renderApp({ books });
     await chooseInFilterSheet('radio', 'Title');
 

@@ -48,7 +48,7 @@ describe('segments', () => {
     expect(screen.getByRole('tab', { name: 'Finished, 1' })).toBeSelected();
   });
 
-  it('remembers the selection after a restart', async () => {
+  it('restores the selection after a restart', async () => {
     const { restartApp } = await renderApp({ books: [buildBook()] });
     await selectShelf('All');
 

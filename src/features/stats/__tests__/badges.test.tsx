@@ -71,7 +71,7 @@ describe('the gold finish', () => {
     ).toBeOnTheScreen();
   });
 
-  it('is not removed without a question after Pro is lost', async () => {
+  it('is not removed without confirmation after Pro is lost', async () => {
     const { readLibrary } = await renderStatsTab({
       badges: goldBadges,
       ...PRO_STATE_OPTIONS.expired,

@@ -34,7 +34,7 @@ describe('free statistics', () => {
     expect(screen.getByLabelText('Current streak: 1 day')).toBeOnTheScreen();
   });
 
-  it('leads from the empty state to the Log tab', async () => {
+  it('navigates from the empty state to the Log tab', async () => {
     await renderStatsTab();
 
     await pressButton('Log some reading');

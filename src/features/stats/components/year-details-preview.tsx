@@ -18,7 +18,7 @@ const SKETCHES = [
   { title: 'Series progress', renderSketch: renderSeriesSketch },
 ];
 
-/** Miniatures of the Pro charts. They carry no figures, so they cannot pass for the reader's data. */
+/** Miniatures of the Pro charts. They have no values, so they are not mistaken for real data. */
 export function YearDetailsPreview(): ReactNode {
   const styles = useStyles();
   const colors = useColors();

@@ -20,7 +20,7 @@ interface SearchContentProps {
   onEnterManually: () => void;
 }
 
-/** The results of a search, or the state that stands in for them. */
+/** The search results, or the idle, loading, offline or error state. */
 export function SearchContent({
   search,
   onSelect,
@@ -53,7 +53,7 @@ export function SearchContent({
         isCompact
       >
         <Button {...manualEntryProps} />
-        <Button label="Try again" icon="refresh" variant="tonal" onPress={search.retry} />
+        <Button label="Try again" icon="refresh" variant="tonal" onPress={search.retrySearch} />
       </EmptyState>
     );
   }
