@@ -1,6 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, Dimensions } from 'react-native';
 
+import type { FakeServices } from './fakes/create-fake-services';
+
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_LANDSCAPE_SIZE = { width: 1180, height: 820 };
 export const TABLET_PORTRAIT_SIZE = { width: 820, height: 1180 };
@@ -27,4 +29,13 @@ export async function suspendApp(durationMs: number) {
 export async function resizeWindow(size: typeof PHONE_SIZE) {
   const window = { ...size, scale: 3, fontScale: 1 };
   await act(async () => Dimensions.set({ window, screen: window }));
+}
+
+/** Changes the reported connectivity, and whether requests reach the server. */
+export async function setOnline({ network, server }: FakeServices, isOnline: boolean) {
+  await act(async () => {
+    server.setNetworkCondition(isOnline ? 'online' : 'unreachable');
+    network.setOnline(isOnline);
+  });
+  await advanceTime(0);
 }

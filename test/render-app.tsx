@@ -8,7 +8,7 @@ import { NOW } from './builders/change-context';
 import { advanceTime, PHONE_SIZE, resizeWindow } from './device-events';
 import { createFakeServices, type FakeServices } from './fakes/create-fake-services';
 
-interface RenderOptions extends LibrarySeed {
+export interface RenderOptions extends LibrarySeed {
   services?: FakeServices;
   isPro?: boolean;
   now?: Date;

@@ -1,12 +1,9 @@
-import { act } from '@testing-library/react-native';
-
 import type { Book } from '@/domain/books/book';
 import { buildSnapshot, type SnapshotBook } from '@/domain/sharing/snapshot';
 import { writeCredentials } from '@/store/account-session';
 import { seedStorage } from '@dev/sample-library/library-seed';
 
 import { buildShareLink, OWNER_EMAIL } from './builders/sharing';
-import { advanceTime } from './device-events';
 import { createFakeServices, type FakeServices } from './fakes/create-fake-services';
 
 export async function createSignedInServices() {
@@ -43,12 +40,4 @@ export async function fetchSnapshot({ api }: FakeServices, code: string) {
   const result = await api.getSharedSnapshot(code);
   if (!result.isModified) throw new Error('A request without an ETag got status 304');
   return result.snapshot;
-}
-
-export async function setOnline({ network, server }: FakeServices, isOnline: boolean) {
-  await act(async () => {
-    server.setNetworkCondition(isOnline ? 'online' : 'unreachable');
-    network.setOnline(isOnline);
-  });
-  await advanceTime(0);
 }

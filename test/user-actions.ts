@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { advanceTime } from './device-events';
+
 type Name = string | RegExp;
 
 export async function pressControl(role: string, name: Name) {
@@ -8,6 +10,12 @@ export async function pressControl(role: string, name: Name) {
 
 export async function pressButton(name: Name) {
   await pressControl('button', name);
+}
+
+/** Presses a button whose handler is asynchronous, and waits for the handler to end. */
+export async function pressAsyncButton(name: string | RegExp) {
+  await pressButton(name);
+  await advanceTime(0);
 }
 
 export async function selectTab(name: Name) {

@@ -6,7 +6,8 @@ import { backend } from './servers';
 import { fillField, pressButton, selectTab } from './user-actions';
 
 /** Starts on the sign-in screen. */
-export async function signInByMail(page: Page, email = createUniqueEmail()) {
+export async function signInByMail(page: Page) {
+  const email = createUniqueEmail();
   await fillField(page, 'Email address', email);
   await pressButton(page, 'Email me a code');
   await fillField(page, 'Six-digit code', await backend.readMailedCode(email));

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { COVER_PALETTES } from '@/constants/cover-colors';
 
-import { pressButton } from './user-actions';
+import { chooseFile } from './user-actions';
 
 export const SPINE_LINES = [
   'THE HOBBIT',
@@ -31,10 +31,7 @@ export async function chooseSpinePhoto(page: Page) {
     ${SPINE_LINES.map(drawSpine).join('')}
     <rect y="830" width="1200" height="70" fill="#cfae82"/>
   </svg>`;
-  const fileChooserEvent = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a photo');
-  const fileChooser = await fileChooserEvent;
-  await fileChooser.setFiles({
+  await chooseFile(page, 'Choose a photo', {
     name: 'shelf.svg',
     mimeType: 'image/svg+xml',
     buffer: Buffer.from(svg),

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openAddBook, pressAsyncButton } from '../journeys/add-book';
+import { openAddBook } from '../journeys/add-book';
 import { selectShelf } from '../journeys/shelf';
-import { fillField, pressButton, pressControl } from '../user-actions';
+import { fillField, pressAsyncButton, pressButton, pressControl } from '../user-actions';
 
 async function addSaltRoadsToTbr() {
   await openAddBook('Manual');

@@ -1,8 +1,8 @@
 import { buildBook, buildQuote, buildSession } from '../builders/book';
 import { NOW } from '../builders/change-context';
-import { SALT_ROADS_ISBN } from '../builders/sharing';
 import { shareWholeLibrary } from '../journeys/sharing';
 import { renderApp } from '../render-app';
+import { SALT_ROADS_ISBN } from '../sample-isbns';
 import { createSignedInServices, fetchSnapshot } from '../sharing-fixtures';
 
 it('shares a book without its quote, note, rating or progress', async () => {

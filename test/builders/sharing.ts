@@ -2,11 +2,9 @@ import type { ShareLink } from '@/domain/sharing/share-link';
 import type { SnapshotBook } from '@/domain/sharing/snapshot';
 
 import { createTestId, NOW } from './change-context';
+import { SALT_ROADS_ISBN } from '../sample-isbns';
 
 export const OWNER_EMAIL = 'owner@example.com';
-
-/** The ISBN of "Salt Roads" in the catalogue. */
-export const SALT_ROADS_ISBN = '9780000000017';
 
 /** Builds an uploaded link to all books. */
 export function buildShareLink(overrides: Partial<ShareLink> = {}): ShareLink {

@@ -1,20 +1,15 @@
-import { act } from '@testing-library/react-native';
-
 import type { Book } from '@/domain/books/book';
 
 import { openJournal } from './shelf';
 import { advanceTime } from '../device-events';
 import type { FakeServices } from '../fakes/create-fake-services';
-import { renderApp } from '../render-app';
+import { renderApp, type RenderOptions } from '../render-app';
 import { fillField, pressButton, selectTab } from '../user-actions';
 
 const TYPING_PAUSE_MS = 500;
 
 /** Launches the app, and opens one tab of Add Book from the Shelf. */
-export async function openAddBook(
-  tabName: 'Search' | 'Scan' | 'Manual',
-  options?: Parameters<typeof renderApp>[0],
-) {
+export async function openAddBook(tabName: 'Search' | 'Scan' | 'Manual', options?: RenderOptions) {
   const app = await renderApp(options);
   await pressButton(/^Add( book)?$/);
   await selectTab(tabName);
@@ -41,15 +36,4 @@ export async function scanBarcodes(services: FakeServices, ...barcodes: string[]
     await services.barcodeScanner.scan(barcode);
     await advanceTime(0);
   }
-}
-
-/** Presses a button whose handler is asynchronous, and waits for the handler to end. */
-export async function pressAsyncButton(name: string | RegExp) {
-  await pressButton(name);
-  await advanceTime(0);
-}
-
-export async function setOnline(services: FakeServices, isOnline: boolean) {
-  await act(async () => services.network.setOnline(isOnline));
-  await advanceTime(0);
 }

@@ -1,10 +1,10 @@
 import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 
-import { renderApp } from '../render-app';
+import { renderApp, type RenderOptions } from '../render-app';
 import { fillField, pressButton } from '../user-actions';
 
 /** Launches the app on the Log tab. `readBook` returns the first stored book. */
-export async function renderLogTab(options: Parameters<typeof renderApp>[0] = {}) {
+export async function renderLogTab(options: RenderOptions = {}) {
   const preferences = { ...DEFAULT_PREFERENCES, ...options.preferences, lastTab: 'Log' as const };
   const app = await renderApp({ ...options, preferences });
   return { ...app, readBook: () => app.readLibrary().books[0] };

@@ -5,7 +5,7 @@ import { advanceTime } from '../device-events';
 import { createFakeServices, type FakeServices } from '../fakes/create-fake-services';
 import { renderApp } from '../render-app';
 import { createRemoteShare } from '../sharing-fixtures';
-import { fillField, pressButton, selectTab } from '../user-actions';
+import { fillField, pressAsyncButton, pressButton, selectTab } from '../user-actions';
 
 /** Longer than the debounce of the automatic sync. */
 const SYNC_DELAY_MS = 2000;
@@ -16,26 +16,23 @@ export async function waitForShareSync() {
 
 export async function openProfileRow(title: string) {
   await selectTab('Profile');
-  await pressButton(title);
-  await advanceTime(0);
+  await pressAsyncButton(title);
 }
 
 export async function requestSignInCode(email = OWNER_EMAIL) {
   await fillField('Email address', email);
-  await pressButton('Email me a code');
-  await advanceTime(0);
+  await pressAsyncButton('Email me a code');
 }
 
 export async function submitSignInCode(code: string) {
   await fillField('Six-digit code', code);
-  await pressButton('Sign in');
-  await advanceTime(0);
+  await pressAsyncButton('Sign in');
 }
 
 /** Starts on the sign-in screen. */
-export async function signInByMail({ server }: FakeServices, email = OWNER_EMAIL) {
-  await requestSignInCode(email);
-  await submitSignInCode(server.getMailedCode(email));
+export async function signInByMail({ server }: FakeServices) {
+  await requestSignInCode();
+  await submitSignInCode(server.getMailedCode(OWNER_EMAIL));
 }
 
 export async function previewWholeLibrary() {
@@ -55,14 +52,12 @@ export async function shareWholeLibrary() {
 /** Presses a button, and then the button of the same name in its confirmation. */
 export async function pressAndConfirm(name: string) {
   await pressButton(name);
-  await pressButton(name);
-  await advanceTime(0);
+  await pressAsyncButton(name);
 }
 
 export async function enterShareCode(text: string) {
   await fillField('Share code or link', text);
-  await pressButton('Open shelf');
-  await advanceTime(0);
+  await pressAsyncButton('Open shelf');
 }
 
 /** Launches a phone without an account, and opens a shelf of `books` that someone has shared. */

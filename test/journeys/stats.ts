@@ -3,10 +3,8 @@ import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import { GRACE_PERIOD_DAYS, type ProState } from '@/domain/pro/entitlement';
 
 import { NOW } from '../builders/change-context';
-import { renderApp } from '../render-app';
+import { renderApp, type RenderOptions } from '../render-app';
 import { fillField, pressButton } from '../user-actions';
-
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 /** A stored purchase that the fake store, which has sold nothing, refuses at launch. */
 function buildRefusedEntitlement(unverifiedDayCount: number) {

@@ -1,4 +1,5 @@
-import { buildSnapshotBook, SALT_ROADS_ISBN } from '@test/builders/sharing';
+import { buildSnapshotBook } from '@test/builders/sharing';
+import { SALT_ROADS_ISBN } from '@test/sample-isbns';
 
 import { createSnapshotSearch, findOtherEdition, lookUpBarcode } from '../snapshot-lookup';
 

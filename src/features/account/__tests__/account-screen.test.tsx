@@ -1,3 +1,4 @@
+import { setOnline } from '@test/device-events';
 import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
@@ -9,7 +10,6 @@ import {
   createSharingPhone,
   createSignedInServices,
   fetchSnapshot,
-  setOnline,
 } from '@test/sharing-fixtures';
 import { pressButton } from '@test/user-actions';
 

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 import { buildBook } from '@test/builders/book';
-import { advanceTime } from '@test/device-events';
-import { openAddBook, pressAsyncButton, scanBarcodes, setOnline } from '@test/journeys/add-book';
+import { advanceTime, setOnline } from '@test/device-events';
+import { openAddBook, scanBarcodes } from '@test/journeys/add-book';
 import { SALT_ROADS_ISBN, TEHANU_ISBN, UNKNOWN_ISBN } from '@test/sample-isbns';
-import { pressButton, pressControl } from '@test/user-actions';
+import { pressAsyncButton, pressButton, pressControl } from '@test/user-actions';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

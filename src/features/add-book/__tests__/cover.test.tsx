@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
-import { openAddBook, openEditBook, pressAsyncButton } from '@test/journeys/add-book';
-import { fillField, pressButton } from '@test/user-actions';
+import { openAddBook, openEditBook } from '@test/journeys/add-book';
+import { fillField, pressAsyncButton, pressButton } from '@test/user-actions';
 
 async function openCoverSheet() {
   const app = await openEditBook(buildBook({ coverUri: 'covers/old.jpg' }));

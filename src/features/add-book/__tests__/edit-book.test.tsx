@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBook, buildQuote, buildSession } from '@test/builders/book';
-import { openEditBook, pressAsyncButton } from '@test/journeys/add-book';
-import { fillField, pressControl } from '@test/user-actions';
+import { openEditBook } from '@test/journeys/add-book';
+import { fillField, pressAsyncButton, pressControl } from '@test/user-actions';
 
 const STARTED_BOOK = buildBook({
   status: 'reading',

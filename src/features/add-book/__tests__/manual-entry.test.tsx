@@ -5,8 +5,8 @@ import { createSeries } from '@/domain/series/series';
 import { createCustomShelf, SYSTEM_SHELVES } from '@/domain/shelves/shelf';
 import { buildBook } from '@test/builders/book';
 import { buildChangeContext } from '@test/builders/change-context';
-import { openAddBook, pressAsyncButton } from '@test/journeys/add-book';
-import { fillField, pressButton, pressControl } from '@test/user-actions';
+import { openAddBook } from '@test/journeys/add-book';
+import { fillField, pressAsyncButton, pressButton, pressControl } from '@test/user-actions';
 
 async function enterSaltRoads(options = {}) {
   const app = await openAddBook('Manual', options);
@@ -64,10 +64,17 @@ describe('saving', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('warns about a wrong check digit, and saves the ISBN', async () => {
+  it('warns about a wrong check digit', async () => {
+    await enterSaltRoads();
+
+    await fillField('ISBN', '978-0-00-000001-7');
+
+    expect(screen.getByText(/may have a typo/)).toBeOnTheScreen();
+  });
+
+  it('saves an ISBN with a wrong check digit', async () => {
     const { readLibrary } = await enterSaltRoads();
     await fillField('ISBN', '978-0-00-000001-7');
-    expect(screen.getByText(/may have a typo/)).toBeOnTheScreen();
 
     await pressAsyncButton('Save');
 

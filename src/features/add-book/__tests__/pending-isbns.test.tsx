@@ -1,11 +1,12 @@
+import { setOnline } from '@test/device-events';
 import { screen } from '@testing-library/react-native';
 
 import type { PendingIsbn } from '@/domain/books/pending-isbn';
 import { buildBook } from '@test/builders/book';
 import { NOW } from '@test/builders/change-context';
-import { openAddBook, pressAsyncButton, setOnline } from '@test/journeys/add-book';
+import { openAddBook } from '@test/journeys/add-book';
 import { SALT_ROADS_ISBN, TEHANU_ISBN, UNKNOWN_ISBN } from '@test/sample-isbns';
-import { fillField, pressButton } from '@test/user-actions';
+import { fillField, pressAsyncButton, pressButton } from '@test/user-actions';
 
 function buildPendingIsbn(isbn13: string): PendingIsbn {
   return { isbn13, status: 'wishlist', scannedAt: NOW.toISOString() };

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import type { PermissionStatus } from '@/services/permission-status';
 import { buildBook } from '@test/builders/book';
-import { advanceTime, suspendApp } from '@test/device-events';
+import { advanceTime, setOnline, suspendApp } from '@test/device-events';
 import { createFakeServices } from '@test/fakes/create-fake-services';
-import { openAddBook, pressAsyncButton, scanBarcodes, setOnline } from '@test/journeys/add-book';
+import { openAddBook, scanBarcodes } from '@test/journeys/add-book';
 import { SALT_ROADS_ISBN, UNKNOWN_ISBN } from '@test/sample-isbns';
-import { fillField, pressButton } from '@test/user-actions';
+import { fillField, pressAsyncButton, pressButton } from '@test/user-actions';
 
 async function openScanWithPermission(permissionStatus: PermissionStatus) {
   const services = createFakeServices();

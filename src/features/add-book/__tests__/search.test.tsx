@@ -5,11 +5,18 @@ import {
   advanceTime,
   PHONE_SIZE,
   resizeWindow,
+  setOnline,
   TABLET_LANDSCAPE_SIZE,
   TABLET_PORTRAIT_SIZE,
 } from '@test/device-events';
-import { openAddBook, pressAsyncButton, searchCatalogue, setOnline } from '@test/journeys/add-book';
-import { fillField, pressButton, pressControl, selectTab } from '@test/user-actions';
+import { openAddBook, searchCatalogue } from '@test/journeys/add-book';
+import {
+  fillField,
+  pressAsyncButton,
+  pressButton,
+  pressControl,
+  selectTab,
+} from '@test/user-actions';
 
 const SALT_ROADS_RESULT = 'Salt Roads by N. Okoye';
 
@@ -66,10 +73,17 @@ describe('results', () => {
 });
 
 describe('failures', () => {
+  it('reports a query that is not in the catalogue', async () => {
+    await openAddBook('Search');
+
+    await searchCatalogue('Harbour Lights');
+
+    expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
+  });
+
   it('starts a manual entry from a query that is not in the catalogue', async () => {
     await openAddBook('Search');
     await searchCatalogue('Harbour Lights');
-    expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
 
     await pressButton('Add it manually');
 

@@ -1,8 +1,9 @@
+import { setOnline } from '@test/device-events';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
-import { openAddBook, pressAsyncButton, setOnline } from '@test/journeys/add-book';
-import { fillField, pressButton, pressControl } from '@test/user-actions';
+import { openAddBook } from '@test/journeys/add-book';
+import { fillField, pressAsyncButton, pressButton, pressControl } from '@test/user-actions';
 
 async function openShelfPhoto(options = {}) {
   const app = await openAddBook('Search', { isPro: true, ...options });

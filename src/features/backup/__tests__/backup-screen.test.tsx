@@ -14,14 +14,23 @@ const BACKUP_BOOKS = [buildBook({ title: 'Emma' }), buildBook({ title: 'Kim' })]
 const BACKUP_BYTES = packArchive(buildArchive({ books: BACKUP_BOOKS }));
 
 describe('export', () => {
-  it('shares a full backup and records when', async () => {
-    const { services } = await renderApp({ books: CURRENT_BOOKS });
+  it('shows the time of a confirmed backup', async () => {
+    await renderApp({ books: CURRENT_BOOKS });
     await openBackupScreen();
 
     await pressButton('Save a full backup');
     await pressButton('I saved it');
 
     expect(await screen.findByText('Last backup: Today, 15:00')).toBeOnTheScreen();
+  });
+
+  it('shares a full backup', async () => {
+    const { services } = await renderApp({ books: CURRENT_BOOKS });
+    await openBackupScreen();
+
+    await pressButton('Save a full backup');
+    await screen.findByText('Did you save the file?');
+
     const bytes = services.shareSheet.sharedFiles[0]?.content as Uint8Array;
     expect(unpackArchive(bytes).backup.books).toEqual(CURRENT_BOOKS);
   });

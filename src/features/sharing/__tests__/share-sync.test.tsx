@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getBookKey } from '@/store/storage-keys';
 import { buildBook } from '@test/builders/book';
 import { buildShareLink } from '@test/builders/sharing';
-import { advanceTime } from '@test/device-events';
+import { advanceTime, setOnline } from '@test/device-events';
 import {
   openProfileRow,
   pressAndConfirm,
@@ -12,7 +12,7 @@ import {
 } from '@test/journeys/sharing';
 import { openJournal } from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
-import { createSharingPhone, fetchSnapshot, setOnline } from '@test/sharing-fixtures';
+import { createSharingPhone, fetchSnapshot } from '@test/sharing-fixtures';
 import { pressButton } from '@test/user-actions';
 
 const OWNED_SNAPSHOT = { books: [{ title: 'Salt Roads', status: 'owned' }] };

@@ -28,9 +28,14 @@ it('counts the books that do not fit', async () => {
   expect(screen.getByText('and 182 more')).toBeOnTheScreen();
 });
 
-it("adds the shelf's QR code only on request", async () => {
+it("omits the shelf's QR code by default", async () => {
   await renderWishlistCard();
+
   expect(screen.queryByLabelText('QR code of the link')).not.toBeOnTheScreen();
+});
+
+it("adds the shelf's QR code on request", async () => {
+  await renderWishlistCard();
 
   await pressControl('switch', "Add my shelf's QR code");
 

@@ -1,3 +1,4 @@
+import { setOnline } from '@test/device-events';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildSeries, buildVolume } from '@test/builders/journal';
@@ -58,7 +59,7 @@ it("saves the catalogue's volume count as the total", async () => {
 
 it('adds a gap in the numbering while offline', async () => {
   const { services, readWishlist } = await renderSeries();
-  await act(async () => services.network.setOnline(false));
+  await setOnline(services, false);
   await pressButton('Missing volumes');
 
   await pressButton('Add to wishlist: Earthsea Cycle, Book 2');

@@ -1,3 +1,4 @@
+import { setOnline } from '@test/device-events';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
@@ -20,7 +21,7 @@ it('sends no request from the journal', async () => {
 
 it('lists library books with their reason while offline', async () => {
   const { services } = await renderBookWithMatch();
-  await act(async () => services.network.setOnline(false));
+  await setOnline(services, false);
 
   await pressButton('Similar books');
 

@@ -1,3 +1,4 @@
+import { setOnline } from '@test/device-events';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -5,7 +6,7 @@ import { buildSnapshotBook } from '@test/builders/sharing';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { enterShareCode } from '@test/journeys/sharing';
 import { renderApp } from '@test/render-app';
-import { createRemoteShare, setOnline } from '@test/sharing-fixtures';
+import { createRemoteShare } from '@test/sharing-fixtures';
 import { pressButton } from '@test/user-actions';
 
 async function renderCodeEntry() {

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { readSavedShelves, readShelfCopy } from '@/store/saved-shelves';
 import { buildSnapshotBook } from '@test/builders/sharing';
-import { advanceTime } from '@test/device-events';
+import { advanceTime, setOnline } from '@test/device-events';
 import { enterShareCode, renderSharedShelf } from '@test/journeys/sharing';
-import { createRemoteShare, setOnline } from '@test/sharing-fixtures';
+import { createRemoteShare } from '@test/sharing-fixtures';
 import { fillField, pressButton } from '@test/user-actions';
 
 const TWO_HOURS_MS = 2 * 60 * 60_000;

@@ -1,8 +1,9 @@
+import { setOnline } from '@test/device-events';
+import { SALT_ROADS_ISBN } from '@test/sample-isbns';
 import { screen } from '@testing-library/react-native';
 
-import { buildSnapshotBook, SALT_ROADS_ISBN } from '@test/builders/sharing';
+import { buildSnapshotBook } from '@test/builders/sharing';
 import { renderSharedShelf, scanAgainstShelf } from '@test/journeys/sharing';
-import { setOnline } from '@test/sharing-fixtures';
 import { fillField, pressButton, selectTab } from '@test/user-actions';
 
 const OTHER_ISBN = '9780306406157';

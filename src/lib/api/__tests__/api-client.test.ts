@@ -32,15 +32,23 @@ describe('transport failures', () => {
     await expect(search).rejects.toMatchObject({ kind: 'unreachable' });
   });
 
-  it('times out after 10 seconds', async () => {
+  it('does not time out before 10 seconds', async () => {
     const onError = jest.fn();
     server.setNetworkCondition('unresponsive');
-
     server.createApiClient().searchBooks({ q: 'salt' }).catch(onError);
 
     await jest.advanceTimersByTimeAsync(9_999);
+
     expect(onError).not.toHaveBeenCalled();
-    await jest.advanceTimersByTimeAsync(1);
+  });
+
+  it('times out after 10 seconds', async () => {
+    const onError = jest.fn();
+    server.setNetworkCondition('unresponsive');
+    server.createApiClient().searchBooks({ q: 'salt' }).catch(onError);
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
     expect(onError).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
   });
 
