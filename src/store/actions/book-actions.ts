@@ -3,7 +3,7 @@ import type { Book } from '@/domain/books/book';
 import { createBook, type NewBook } from '@/domain/books/create-book';
 import type { ChangeContext } from '@/domain/change-context';
 
-import { awardBadges, removeBadges } from './badge-actions';
+import { awardBadges } from './badge-actions';
 import { undoBulkChange } from './bulk-edit-actions';
 import { selectBook } from '../library-state';
 import type { LibraryStore } from '../library-store';

@@ -1,8 +1,8 @@
-import { setOnline } from '@test/device-events';
 import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
 import { buildShareLink, buildSnapshotBook, OWNER_EMAIL } from '@test/builders/sharing';
+import { setOnline } from '@test/device-events';
 import { openProfileRow, pressAndConfirm, waitForShareSync } from '@test/journeys/sharing';
 import { renderApp } from '@test/render-app';
 import {

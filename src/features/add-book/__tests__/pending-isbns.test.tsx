@@ -1,9 +1,9 @@
-import { setOnline } from '@test/device-events';
 import { screen } from '@testing-library/react-native';
 
 import type { PendingIsbn } from '@/domain/books/pending-isbn';
 import { buildBook } from '@test/builders/book';
 import { NOW } from '@test/builders/change-context';
+import { setOnline } from '@test/device-events';
 import { openAddBook } from '@test/journeys/add-book';
 import { SALT_ROADS_ISBN, TEHANU_ISBN, UNKNOWN_ISBN } from '@test/sample-isbns';
 import { fillField, pressAsyncButton, pressButton } from '@test/user-actions';

@@ -1,7 +1,7 @@
-import { setOnline } from '@test/device-events';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
+import { setOnline } from '@test/device-events';
 import { openAddBook } from '@test/journeys/add-book';
 import { fillField, pressAsyncButton, pressButton, pressControl } from '@test/user-actions';
 

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Fox } from '@/components/fox/fox';
 import { CARD_PALETTES } from '@/constants/card-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
-import { formatAuthors } from '@/domain/books/book-labels';
-import { getMainTitle } from '@/domain/books/book-labels';
+import { formatAuthors, getMainTitle } from '@/domain/books/book-labels';
 import { CanvasText } from '@/features/image-sharing';
 
 import type { CardLayoutProps, CardTemplate } from './card-template';

@@ -1,7 +1,7 @@
-import { setOnline } from '@test/device-events';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildSeries, buildVolume } from '@test/builders/journal';
+import { setOnline } from '@test/device-events';
 import { openSeries } from '@test/journeys/series';
 import { renderApp } from '@test/render-app';
 import { pressButton } from '@test/user-actions';

@@ -1,7 +1,7 @@
-import { setOnline } from '@test/device-events';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
+import { setOnline } from '@test/device-events';
 import { renderJournal } from '@test/journeys/journal';
 import { pressButton, selectTab } from '@test/user-actions';
 

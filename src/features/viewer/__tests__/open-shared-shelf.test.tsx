@@ -1,8 +1,8 @@
-import { setOnline } from '@test/device-events';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildSnapshotBook } from '@test/builders/sharing';
+import { setOnline } from '@test/device-events';
 import { createFakeServices } from '@test/fakes/create-fake-services';
 import { enterShareCode } from '@test/journeys/sharing';
 import { renderApp } from '@test/render-app';

@@ -1,9 +1,9 @@
-import { setOnline } from '@test/device-events';
-import { SALT_ROADS_ISBN } from '@test/sample-isbns';
 import { screen } from '@testing-library/react-native';
 
 import { buildSnapshotBook } from '@test/builders/sharing';
+import { setOnline } from '@test/device-events';
 import { renderSharedShelf, scanAgainstShelf } from '@test/journeys/sharing';
+import { SALT_ROADS_ISBN } from '@test/sample-isbns';
 import { fillField, pressButton, selectTab } from '@test/user-actions';
 
 const OTHER_ISBN = '9780306406157';

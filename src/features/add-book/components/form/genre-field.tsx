@@ -2,8 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Column } from '@/components/ui/stack';
-import { MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
 import { listKnownGenres } from '@/domain/book-entry/autocomplete';
+import { MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
 import { useLibrary } from '@/providers/library-provider';
 
 import { SuggestionList } from './suggestion-list';
