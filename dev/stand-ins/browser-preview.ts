@@ -2,7 +2,6 @@ import { createSocketShareEvents } from '@/lib/api/share-events';
 import { createExpoClipboard } from '@/services/clipboard/expo-clipboard';
 import type { Services } from '@/services/services';
 import { randomUUID } from 'expo-crypto';
-import { Appearance, TextInput } from 'react-native';
 
 import { createBrowserApiClient } from '../browser-api-client';
 import type { FakeBilling } from '../fake-billing';
@@ -21,24 +20,7 @@ import { createBrowserTokenStorage } from './browser-token-storage';
 import { createBrowserViewCapture } from './browser-view-capture';
 import { getPreviewSetting } from './preview-settings';
 
-/** A browser scrolls a clipping container to reveal a focused field, which displaces a sheet. */
-function resetClippedScroll({ target }: Event): void {
-  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
-    target.scrollTop = 0;
-  }
-}
-
-/** Adds the React Native behaviour that the app relies on and react-native-web lacks. */
-export function installBrowserShims(): void {
-  document.addEventListener('scroll', resetClippedScroll, { capture: true });
-  Appearance.setColorScheme = (colorScheme) => {
-    document.documentElement.style.colorScheme =
-      colorScheme === 'unspecified' ? 'light dark' : colorScheme;
-  };
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
-  });
-}
+export { installBrowserShims } from './browser-shims';
 
 export function applyBillingSetting(billing: FakeBilling): void {
   const setting = getPreviewSetting('preview.billing');
