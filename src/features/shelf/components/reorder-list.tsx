@@ -32,6 +32,8 @@ export function ReorderList<Item extends { id: string }>({
 
   return (
     <ReorderableList
+      // In screens. The default, 21, mounts about 100 rows after opening.
+      windowSize={5}
       // The list expects its data to change after a drop. Remounting it restores the saved order.
       key={failedMoveCount}
       data={items}
