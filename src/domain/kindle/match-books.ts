@@ -1,3 +1,4 @@
+import { haveCompatibleAuthors } from '../books/author-match';
 import type { Book } from '../books/book';
 import { getMainTitle } from '../books/book-labels';
 import { reorderInvertedName } from '../text/inverted-name';
@@ -50,18 +51,4 @@ export function createBookMatcher(
 /** A Kindle title often ends with its series or imprint in parentheses. */
 function getComparableTitle({ title }: KindleBook): string {
   return normalizeSearchText(title).replace(/ \(.*\)$/, '');
-}
-
-function haveCompatibleAuthors(first: KindleBook, second: KindleBook): boolean {
-  const firstWords = listAuthorWords(first);
-  const secondWords = listAuthorWords(second);
-  if (firstWords.length === 0 || secondWords.length === 0) return true;
-  return firstWords.some((word) => secondWords.includes(word));
-}
-
-/** Omits initials, which many authors share. */
-function listAuthorWords({ authors }: KindleBook): string[] {
-  return normalizeSearchText(authors.join(' '))
-    .split(/[\s.,]+/)
-    .filter((word) => word.length > 1);
 }

@@ -1,8 +1,8 @@
 import type { SnapshotBook } from './snapshot';
+import { haveCompatibleAuthors } from '../books/author-match';
 import { parseIsbn } from '../books/isbn';
-import { normalizeSearchText } from '../text/normalize-search-text';
+import { normalizeWords, splitWords } from '../text/split-words';
 
-const PUNCTUATION_PATTERN = /[\s!-/:-@[-`{-~\u2010-\u2027]+/;
 const SUBTITLE_PATTERN = /(: |; | \(|, or,? ).*$/i;
 const IGNORED_TITLE_WORDS = new Set(['a', 'an', 'and', 'the']);
 
@@ -30,7 +30,9 @@ export function findOtherEdition(
   // A substring test costs less than splitting every title into words.
   const candidates = books.filter((book) => normalizeWords(book.title).includes(firstWord));
   return selectBestMatch(
-    candidates.filter((book) => getTitleKey(book.title) === titleKey && canShareAuthor(book, work)),
+    candidates.filter(
+      (book) => getTitleKey(book.title) === titleKey && haveCompatibleAuthors(book, work),
+    ),
   );
 }
 
@@ -38,7 +40,7 @@ export function findOtherEdition(
 export function createSnapshotSearch(
   books: readonly SnapshotBook[],
 ): (query: string) => readonly SnapshotBook[] {
-  // Built by the first search, so that opening a long list does not pay for it.
+  // Built by the first search, so that opening a long list does not wait for it.
   let searchTexts: string[] | undefined;
 
   return (query) => {
@@ -63,27 +65,4 @@ function selectBestMatch(matches: readonly SnapshotBook[]): SnapshotBook | undef
 function getTitleKey(title: string): string {
   const words = splitWords(title.replace(SUBTITLE_PATTERN, ''));
   return words.filter((word) => !IGNORED_TITLE_WORDS.has(word)).join(' ');
-}
-
-/** Editions abbreviate and order names differently, so one common name is enough. */
-function canShareAuthor(first: Work, second: Work): boolean {
-  const firstNames = listAuthorNames(first);
-  const secondNames = listAuthorNames(second);
-  if (firstNames.length === 0 || secondNames.length === 0) return true;
-  return firstNames.some((name) => secondNames.includes(name));
-}
-
-/** Omits initials. */
-function listAuthorNames({ authors }: Work): string[] {
-  return splitWords(authors.join(' ')).filter((word) => word.length > 1);
-}
-
-function splitWords(text: string): string[] {
-  return normalizeWords(text)
-    .split(PUNCTUATION_PATTERN)
-    .filter((word) => word !== '');
-}
-
-function normalizeWords(text: string): string {
-  return normalizeSearchText(text).replace(/'/g, '');
 }

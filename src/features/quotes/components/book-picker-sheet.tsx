@@ -30,7 +30,7 @@ export function BookPickerSheet({
   const [query, setQuery] = useState('');
   const choices = useMemo(() => sortBookChoices(books), [books]);
   const isSearching = query !== '';
-  // The index is built at the first keystroke, so opening the sheet does not pay for it.
+  // The index is built at the first keystroke, so opening the sheet does not wait for it.
   const index = useMemo(
     () => (isSearching ? buildSearchIndex(choices, []) : null),
     [choices, isSearching],
