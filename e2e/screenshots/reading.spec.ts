@@ -160,6 +160,6 @@ test('reminder', async ({ page }) => {
   await captureScreen(page, 'reminder-off');
   await pressControl(page, 'switch', 'Daily reminder');
   await captureScreen(page, 'reminder-blocked');
-  await pressButton(page, 'Open Settings');
+  await pressButton(page, 'Open settings');
   await captureScreen(page, 'reminder');
 });

@@ -36,7 +36,8 @@ function formatPosition(book: Book, { currentPage, minutesRead }: Progress): str
       : `${formatMinutes(minutesRead)} of ${formatMinutes(book.durationMinutes)}`;
   }
   // An e-book's page is usually converted from a percentage.
-  const pageText = `${book.format === 'ebook' ? 'About page' : 'Page'} ${formatNumber(currentPage)}`;
+  const isEstimate = book.format === 'ebook' && book.status !== 'finished' && currentPage > 0;
+  const pageText = `${isEstimate ? 'About page' : 'Page'} ${formatNumber(currentPage)}`;
   if (book.pageCount !== null) return `${pageText} of ${formatNumber(book.pageCount)}`;
   return book.status === 'finished' ? 'Read to the end' : pageText;
 }

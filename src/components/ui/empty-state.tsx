@@ -9,7 +9,7 @@ import { Text } from './text';
 import { Fox, type FoxPose } from '../fox/fox';
 
 const MAX_ILLUSTRATION_SIZE = 240;
-const COMPACT_ILLUSTRATION_SIZE = 132;
+const COMPACT_ILLUSTRATION_SCALE = 0.56;
 
 interface EmptyStateProps extends PropsWithChildren {
   pose: FoxPose;
@@ -29,7 +29,8 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : Math.min(MAX_ILLUSTRATION_SIZE, height / 4);
+  const fullSize = Math.min(MAX_ILLUSTRATION_SIZE, height / 4);
+  const size = isCompact ? fullSize * COMPACT_ILLUSTRATION_SCALE : fullSize;
   return (
     <Column gap="gutter" align="center" justify="center" style={styles.container}>
       <Column

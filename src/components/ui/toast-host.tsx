@@ -77,7 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.md,
     borderRadius: RADII.button,
     borderWidth: BORDER_WIDTH,
-    borderColor: colors.border,
+    // A shadow does not separate the toast from a card in dark mode.
+    borderColor: colors.selection,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },

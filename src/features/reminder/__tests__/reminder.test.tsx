@@ -62,7 +62,7 @@ describe('the setting', () => {
     const { openSettings } = await openReminderScreen('blocked');
     await toggleReminder();
 
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
 
     expect(openSettings).toHaveBeenCalled();
   });
