@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.button,
     borderWidth: BORDER_WIDTH,
     // A shadow does not separate the toast from a card in dark mode.
-    borderColor: colors.selection,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,
   },
