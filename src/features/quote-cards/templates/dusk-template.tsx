@@ -40,11 +40,13 @@ const STARS = [
 function DuskLayout({ book, page, children }: CardLayoutProps): ReactNode {
   return (
     <>
-      <Svg width={CANVAS_WIDTH} height={130} style={styles.stars}>
-        {STARS.map((star) => (
-          <Circle key={star.cx} {...star} fill={palette.accent} />
-        ))}
-      </Svg>
+      <View style={styles.stars}>
+        <Svg width={CANVAS_WIDTH} height={130}>
+          {STARS.map((star) => (
+            <Circle key={star.cx} {...star} fill={palette.accent} />
+          ))}
+        </Svg>
+      </View>
       <View style={styles.sky}>{children}</View>
       <Svg width={CANVAS_WIDTH} height={96}>
         <Circle cx={270} cy={70} r={66} fill={palette.accent} fillOpacity={0.2} />

@@ -33,16 +33,18 @@ const QUOTATION_MARK_PATH = 'M22 0C8 4 0 14 0 26a12 12 0 1 0 9-11.6C11 9 16 5 23
 function TideLayout({ book, page, children }: CardLayoutProps): ReactNode {
   return (
     <View style={styles.card}>
-      <Svg width={CANVAS_WIDTH} height={170} style={styles.waves}>
-        {WAVE_OFFSETS.map((offset) => (
-          <Path
-            key={offset}
-            d={`M${-offset} ${offset}q75-44 150 0t150 0t150 0t150 0t150 0V170H0z`}
-            fill={palette.shape}
-            fillOpacity={0.05}
-          />
-        ))}
-      </Svg>
+      <View style={styles.waves}>
+        <Svg width={CANVAS_WIDTH} height={170}>
+          {WAVE_OFFSETS.map((offset) => (
+            <Path
+              key={offset}
+              d={`M${-offset} ${offset}q75-44 150 0t150 0t150 0t150 0t150 0V170H0z`}
+              fill={palette.shape}
+              fillOpacity={0.05}
+            />
+          ))}
+        </Svg>
+      </View>
       <Svg width={56} height={40}>
         <Path d={QUOTATION_MARK_PATH} fill={palette.accent} />
         <Path d={QUOTATION_MARK_PATH} fill={palette.accent} transform="translate(30 0)" />
