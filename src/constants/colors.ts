@@ -69,3 +69,9 @@ export const SHADOWS = {
   cover: '0 3px 6px rgba(15, 23, 42, 0.22)',
   floating: '0 10px 20px rgba(15, 23, 42, 0.22)',
 };
+
+/** The iOS system colours around the native date picker. */
+export const SYSTEM_DIALOG_COLORS = {
+  light: { backdrop: '#00000066', background: '#ffffff', label: '#000000' },
+  dark: { backdrop: '#00000099', background: '#1c1c1e', label: '#ffffff' },
+};

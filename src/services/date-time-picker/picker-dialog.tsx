@@ -1,11 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 
-// iOS system colours, so that the dialog matches the native picker inside it.
-const SYSTEM_COLORS = {
-  light: { backdrop: '#00000066', background: '#ffffff', label: '#000000' },
-  dark: { backdrop: '#00000099', background: '#1c1c1e', label: '#ffffff' },
-};
+import { SYSTEM_DIALOG_COLORS } from '@/constants/colors';
 
 interface DialogButtonProps {
   label: string;
@@ -35,7 +31,7 @@ interface PickerDialogProps {
 
 export function PickerDialog(props: PickerDialogProps): ReactElement {
   const { colorScheme, onCancel, onDone, children } = props;
-  const colors = SYSTEM_COLORS[colorScheme];
+  const colors = SYSTEM_DIALOG_COLORS[colorScheme];
   return (
     <Modal
       transparent
