@@ -11,14 +11,14 @@ from tests.support.concurrency import count_concurrent_statuses
 
 
 @pytest.fixture
-def code(client, smtp_sink):
+def sign_in_code(client, smtp_sink):
     request_code(client)
     return smtp_sink.get_latest_code()
 
 
 @pytest.fixture
-def incorrect_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06d}"
+def incorrect_code(sign_in_code):
+    return f"{(int(sign_in_code) + 1) % 1_000_000:06d}"
 
 
 def advance_code_age(app, age):
@@ -27,51 +27,56 @@ def advance_code_age(app, age):
         db.session.commit()
 
 
-def test_mails_the_code_to_the_requested_address(smtp_sink, code):
+def test_mails_the_code_to_the_requested_address(smtp_sink, sign_in_code):
     [message] = smtp_sink.messages
 
     assert message["X-RcptTo"] == EMAIL
-    assert message["Subject"] == f"{code} is your Foxleaf sign-in code"
+    assert message["Subject"] == f"{sign_in_code} is your Foxleaf sign-in code"
 
 
-def test_token_gives_access_to_the_existing_account(client, owner, code):
+def test_token_gives_access_to_the_existing_account(client, owner, sign_in_code):
     share_code = create_share(owner)
 
-    token = verify_code(client, code).json["token"]
+    token = verify_code(client, sign_in_code).json["token"]
 
     [share] = client.get("/shares", headers={"Authorization": f"Bearer {token}"}).json
     assert share["code"] == share_code
 
 
-def test_ignores_case_and_surrounding_spaces_in_the_email(client, code):
-    assert verify_code(client, code, " Reader@EXAMPLE.com ").status_code == 200
+def test_ignores_case_and_surrounding_spaces_in_the_email(client, sign_in_code):
+    assert verify_code(client, sign_in_code, " Reader@EXAMPLE.com ").status_code == 200
 
 
 def test_rejects_an_incorrect_code(client, incorrect_code):
     assert get_error(verify_code(client, incorrect_code)) == (401, "invalid_code")
 
 
-def test_rejects_the_code_of_another_address(client, code):
-    assert get_error(verify_code(client, code, "other@example.com")) == (401, "invalid_code")
+def test_rejects_the_code_of_another_address(client, sign_in_code):
+    assert get_error(verify_code(client, sign_in_code, "other@example.com")) == (
+        401,
+        "invalid_code",
+    )
 
 
-def test_rejects_a_used_code(client, code):
-    verify_code(client, code)
+def test_rejects_a_used_code(client, sign_in_code):
+    verify_code(client, sign_in_code)
 
-    assert get_error(verify_code(client, code)) == (401, "invalid_code")
+    assert get_error(verify_code(client, sign_in_code)) == (401, "invalid_code")
 
 
-def test_accepts_one_of_many_concurrent_requests(app, code):
-    statuses = count_concurrent_statuses(lambda: verify_code(app.test_client(), code), 20)
+def test_accepts_one_of_many_concurrent_requests(app, sign_in_code):
+    statuses = count_concurrent_statuses(lambda: verify_code(app.test_client(), sign_in_code), 20)
 
     assert statuses == {200: 1, 401: 19}
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 401)])
-def test_allows_five_attempts(app, client, code, incorrect_code, failure_count, expected_status):
+def test_allows_five_attempts(
+    app, client, sign_in_code, incorrect_code, failure_count, expected_status
+):
     count_concurrent_statuses(lambda: verify_code(app.test_client(), incorrect_code), failure_count)
 
-    assert verify_code(client, code).status_code == expected_status
+    assert verify_code(client, sign_in_code).status_code == expected_status
 
 
 def test_new_code_resets_the_attempt_count(app, client, smtp_sink, incorrect_code):
@@ -82,23 +87,23 @@ def test_new_code_resets_the_attempt_count(app, client, smtp_sink, incorrect_cod
     assert verify_code(client, smtp_sink.get_latest_code()).status_code == 200
 
 
-def test_new_code_invalidates_the_previous_one(client, code):
+def test_new_code_invalidates_the_previous_one(client, sign_in_code):
     request_code(client)
 
-    assert verify_code(client, code).status_code == 401
+    assert verify_code(client, sign_in_code).status_code == 401
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(9, 200), (10, 401)])
-def test_code_expires_after_ten_minutes(app, client, code, age_minutes, expected_status):
+def test_code_expires_after_ten_minutes(app, client, sign_in_code, age_minutes, expected_status):
     advance_code_age(app, timedelta(minutes=age_minutes))
 
-    assert verify_code(client, code).status_code == expected_status
+    assert verify_code(client, sign_in_code).status_code == expected_status
 
 
-def test_stored_hash_depends_on_the_secret_key(client, code, override_settings):
+def test_stored_hash_depends_on_the_secret_key(client, sign_in_code, override_settings):
     override_settings(jwt_secret_key=SecretStr("a different key"))
 
-    assert verify_code(client, code).status_code == 401
+    assert verify_code(client, sign_in_code).status_code == 401
 
 
 @pytest.mark.usefixtures("owner", "smtp_sink")

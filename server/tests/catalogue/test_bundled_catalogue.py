@@ -7,27 +7,27 @@ from tests.catalogue.builders import build_work
 
 
 @pytest.fixture(scope="module")
-def works():
+def bundled_works():
     lines = BUNDLED_CATALOGUE_PATH.read_bytes().splitlines()
     return [WorkRecord.model_validate_json(line, extra="forbid") for line in lines]
 
 
-def test_holds_at_least_1000_valid_works(works):
-    assert len(works) >= 1000
+def test_holds_at_least_1000_valid_works(bundled_works):
+    assert len(bundled_works) >= 1000
 
 
-def test_external_ids_are_unique(works):
-    assert len({work.external_id for work in works}) == len(works)
+def test_external_ids_are_unique(bundled_works):
+    assert len({work.external_id for work in bundled_works}) == len(bundled_works)
 
 
-def test_isbns_are_unique(works):
-    isbn13s = [isbn13 for work in works for isbn13 in work.isbn13s or []]
+def test_isbns_are_unique(bundled_works):
+    isbn13s = [isbn13 for work in bundled_works for isbn13 in work.isbn13s or []]
 
     assert len(set(isbn13s)) == len(isbn13s)
 
 
-def test_genres_are_in_the_vocabulary(works):
-    assert {work.genre for work in works} <= GENRES
+def test_genres_are_in_the_vocabulary(bundled_works):
+    assert {work.genre for work in bundled_works} <= GENRES
 
 
 def test_load_bundled_fills_an_empty_catalogue(run_command, search_books):

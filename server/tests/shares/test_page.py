@@ -20,7 +20,7 @@ BOOKS = [
 
 
 @pytest.fixture
-def code(owner):
+def share_code(owner):
     return create_share(owner, BOOKS)
 
 
@@ -29,18 +29,18 @@ def list_titles(response):
     return [html.unescape(title) for title in titles]
 
 
-def test_lists_wishlist_books_first(client, code):
-    response = client.get(f"/s/{code}")
+def test_lists_wishlist_books_first(client, share_code):
+    response = client.get(f"/s/{share_code}")
 
     assert list_titles(response) == ["Salt Roads", "Jane Eyre", "The Hobbit", "ノルウェイの森"]
 
 
-def test_links_to_the_app(client, code):
-    assert f'href="foxleaf://s/{code}">Open in Foxleaf' in client.get(f"/s/{code}").text
+def test_links_to_the_app(client, share_code):
+    assert f'href="foxleaf://s/{share_code}">Open in Foxleaf' in client.get(f"/s/{share_code}").text
 
 
-def test_filters_by_status(client, code):
-    assert list_titles(client.get(f"/s/{code}?status=wishlist")) == ["Salt Roads"]
+def test_filters_by_status(client, share_code):
+    assert list_titles(client.get(f"/s/{share_code}?status=wishlist")) == ["Salt Roads"]
 
 
 @pytest.mark.parametrize(
@@ -57,19 +57,19 @@ def test_filters_by_status(client, code):
         ("森", "ノルウェイの森"),
     ],
 )
-def test_searches_by_title_author_or_isbn(client, code, query, expected_title):
-    response = client.get(f"/s/{code}", query_string={"q": query})
+def test_searches_by_title_author_or_isbn(client, share_code, query, expected_title):
+    response = client.get(f"/s/{share_code}", query_string={"q": query})
 
     assert list_titles(response) == [expected_title]
 
 
 @pytest.mark.parametrize("query", ["Emma", "(*", "\0"])
-def test_reports_a_search_without_matches(client, code, query):
-    assert "Not found" in client.get(f"/s/{code}", query_string={"q": query}).text
+def test_reports_a_search_without_matches(client, share_code, query):
+    assert "Not found" in client.get(f"/s/{share_code}", query_string={"q": query}).text
 
 
-def test_suggests_a_title_search_for_an_unmatched_isbn(client, code):
-    assert "search for the title too" in client.get(f"/s/{code}?q=9780261102217").text
+def test_suggests_a_title_search_for_an_unmatched_isbn(client, share_code):
+    assert "search for the title too" in client.get(f"/s/{share_code}?q=9780261102217").text
 
 
 @pytest.mark.parametrize(
@@ -77,35 +77,35 @@ def test_suggests_a_title_search_for_an_unmatched_isbn(client, code):
     [("1", PAGE_SIZE), ("2", 1), ("99", 1), ("-1", PAGE_SIZE), ("x", PAGE_SIZE)],
 )
 def test_paginates_a_long_list(client, owner, page, expected_book_count):
-    code = create_share(owner, [build_book()] * (PAGE_SIZE + 1))
+    share_code = create_share(owner, [build_book()] * (PAGE_SIZE + 1))
 
-    assert len(list_titles(client.get(f"/s/{code}?page={page}"))) == expected_book_count
+    assert len(list_titles(client.get(f"/s/{share_code}?page={page}"))) == expected_book_count
 
 
 def test_shows_the_empty_state(client, owner):
     assert "No books here yet" in client.get(f"/s/{create_share(owner)}").text
 
 
-def test_shows_the_revoked_state(client, owner, code):
-    owner.delete(f"/shares/{code}")
+def test_shows_the_revoked_state(client, owner, share_code):
+    owner.delete(f"/shares/{share_code}")
 
-    response = client.get(f"/s/{code}")
+    response = client.get(f"/s/{share_code}")
 
     assert response.status_code == 404
     assert "This shelf is no longer shared</h1>" in response.text
 
 
 def test_escapes_book_text(client, owner):
-    code = create_share(owner, [build_book(title=MARKUP, authors=[MARKUP])])
+    share_code = create_share(owner, [build_book(title=MARKUP, authors=[MARKUP])])
 
-    response = client.get(f"/s/{code}")
+    response = client.get(f"/s/{share_code}")
 
     assert list_titles(response) == [MARKUP]
     assert "<script>" not in response.text
 
 
-def test_escapes_the_query(client, code):
-    assert "<script>" not in client.get(f"/s/{code}", query_string={"q": MARKUP}).text
+def test_escapes_the_query(client, share_code):
+    assert "<script>" not in client.get(f"/s/{share_code}", query_string={"q": MARKUP}).text
 
 
 @pytest.mark.parametrize(
@@ -117,8 +117,8 @@ def test_escapes_the_query(client, code):
         ("Content-Security-Policy", "default-src 'none'"),
     ],
 )
-def test_sets_privacy_headers(client, code, header, expected_directive):
-    assert expected_directive in client.get(f"/s/{code}").headers[header]
+def test_sets_privacy_headers(client, share_code, header, expected_directive):
+    assert expected_directive in client.get(f"/s/{share_code}").headers[header]
 
 
 @pytest.mark.parametrize(

@@ -12,29 +12,29 @@ def get_error(response):
 
 
 @pytest.fixture
-def code(owner):
+def share_code(owner):
     return create_share(owner)
 
 
 @pytest.mark.parametrize("path", ["/health", "/shares/{code}", "/books/search?q=salt"])
 class TestPostgresqlOutage:
-    def test_gives_503(self, deployment, code, path):
+    def test_gives_503(self, deployment, share_code, path):
         with deployment.postgresql.simulate_outage():
-            response = deployment.send_request("GET", path.format(code=code))
+            response = deployment.send_request("GET", path.format(code=share_code))
 
         assert get_error(response) == SERVICE_UNAVAILABLE
 
-    def test_first_request_after_a_restart_succeeds(self, deployment, code, path):
-        deployment.send_request("GET", path.format(code=code))
+    def test_first_request_after_a_restart_succeeds(self, deployment, share_code, path):
+        deployment.send_request("GET", path.format(code=share_code))
 
         deployment.postgresql.simulate_restart()
 
-        assert deployment.send_request("GET", path.format(code=code)).status_code == 200
+        assert deployment.send_request("GET", path.format(code=share_code)).status_code == 200
 
 
-def test_page_reports_a_postgresql_outage(deployment, code):
+def test_page_reports_a_postgresql_outage(deployment, share_code):
     with deployment.postgresql.simulate_outage():
-        response = deployment.send_request("GET", f"/s/{code}")
+        response = deployment.send_request("GET", f"/s/{share_code}")
 
     assert response.status_code == 503
     assert "We can’t load this shelf right now" in response.text
@@ -54,18 +54,18 @@ def test_code_request_gives_503_during_a_redis_outage(deployment):
     assert get_error(response) == SERVICE_UNAVAILABLE
 
 
-def test_serves_a_snapshot_during_a_redis_outage(deployment, code):
+def test_serves_a_snapshot_during_a_redis_outage(deployment, share_code):
     with deployment.redis.simulate_outage():
-        response = deployment.send_request("GET", f"/shares/{code}")
+        response = deployment.send_request("GET", f"/shares/{share_code}")
 
     assert response.status_code == 200
 
 
-def test_revokes_a_share_during_a_redis_outage(app, deployment, code):
+def test_revokes_a_share_during_a_redis_outage(app, deployment, share_code):
     headers = create_auth_headers(app, EMAIL)
 
     with deployment.redis.simulate_outage():
-        response = deployment.send_request("DELETE", f"/shares/{code}", headers=headers)
+        response = deployment.send_request("DELETE", f"/shares/{share_code}", headers=headers)
 
     assert response.status_code == 204
 

@@ -5,45 +5,45 @@ from tests.support.api import UNKNOWN_SHARE_CODE, create_share
 UNKNOWN_SHARE_PATH = f"/shares/{UNKNOWN_SHARE_CODE}"
 
 
-def get_next_event(events):
-    return events.get(timeout=30)
+def get_next_event(received_events):
+    return received_events.get(timeout=30)
 
 
 @pytest.fixture
-def code(owner):
+def share_code(owner):
     return create_share(owner)
 
 
 @pytest.fixture
-def events(connect_viewer, code):
-    events = connect_viewer({"code": code})
-    assert get_next_event(events) == ("connect", None)
-    return events
+def received_events(connect_viewer, share_code):
+    received_events = connect_viewer({"code": share_code})
+    assert get_next_event(received_events) == ("connect", None)
+    return received_events
 
 
-def test_update_in_another_process_notifies_the_viewer(owner, code, events):
-    owner.put(f"/shares/{code}", json={"books": []})
+def test_update_in_another_process_notifies_the_viewer(owner, share_code, received_events):
+    owner.put(f"/shares/{share_code}", json={"books": []})
 
-    assert get_next_event(events) == ("share_updated", {"code": code})
-
-
-def test_revocation_notifies_the_viewer(owner, code, events):
-    owner.delete(f"/shares/{code}")
-
-    assert get_next_event(events) == ("share_revoked", {"code": code})
+    assert get_next_event(received_events) == ("share_updated", {"code": share_code})
 
 
-def test_account_deletion_notifies_the_viewer(owner, code, events):
+def test_revocation_notifies_the_viewer(owner, share_code, received_events):
+    owner.delete(f"/shares/{share_code}")
+
+    assert get_next_event(received_events) == ("share_revoked", {"code": share_code})
+
+
+def test_account_deletion_notifies_the_viewer(owner, share_code, received_events):
     owner.delete("/account")
 
-    assert get_next_event(events) == ("share_revoked", {"code": code})
+    assert get_next_event(received_events) == ("share_revoked", {"code": share_code})
 
 
-def test_viewer_receives_no_event_of_another_share(owner, code, events):
+def test_viewer_receives_no_event_of_another_share(owner, share_code, received_events):
     owner.delete(f"/shares/{create_share(owner)}")
-    owner.delete(f"/shares/{code}")
+    owner.delete(f"/shares/{share_code}")
 
-    assert get_next_event(events) == ("share_revoked", {"code": code})
+    assert get_next_event(received_events) == ("share_revoked", {"code": share_code})
 
 
 @pytest.mark.parametrize("auth", [{"code": UNKNOWN_SHARE_CODE}, {"code": ["\0"]}, None])
@@ -70,6 +70,8 @@ def test_limit_uses_the_address_that_the_trusted_proxy_appended(
 ):
     deployment.send_request("GET", UNKNOWN_SHARE_PATH, headers={"X-Forwarded-For": "192.0.2.1"})
 
-    events = connect_viewer({"code": UNKNOWN_SHARE_CODE}, {"X-Forwarded-For": forwarded_for})
+    received_events = connect_viewer(
+        {"code": UNKNOWN_SHARE_CODE}, {"X-Forwarded-For": forwarded_for}
+    )
 
-    assert get_next_event(events) == ("connect_error", expected_error)
+    assert get_next_event(received_events) == ("connect_error", expected_error)
