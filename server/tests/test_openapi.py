@@ -7,11 +7,11 @@ from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
 
+from benchmarks.environment import UNREACHABLE_RATE_LIMIT
 from tests.support.api import create_share
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 SEED = 1
-UNREACHABLE_RATE_LIMIT = "100000 per minute"
 CHECKS = [not_a_server_error, content_type_conformance, response_schema_conformance]
 
 schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=schemathesis.Config(seed=SEED))

@@ -2,6 +2,7 @@ import pytest
 
 from foxleaf.client_address import get_client_key
 from tests.support.api import (
+    SEARCH_PATH,
     UNKNOWN_SHARE_CODE,
     create_share,
     get_error,
@@ -21,6 +22,12 @@ UNKNOWN_SHARE_PATH = f"/shares/{UNKNOWN_SHARE_CODE}"
 def exhausted_unknown_code_limit(client, override_settings):
     override_settings(rate_limit_unknown_share_per_ip=ONE_PER_HOUR)
     assert client.get(UNKNOWN_SHARE_PATH).status_code == 404
+
+
+@pytest.fixture
+def exhausted_search_limit(client, override_settings):
+    override_settings(rate_limit_search_per_ip=ONE_PER_HOUR)
+    assert client.get(SEARCH_PATH).status_code == 200
 
 
 @pytest.mark.usefixtures("smtp_sink")
@@ -54,6 +61,30 @@ def test_limits_uploads_per_account(owner, override_settings):
     upload_image(owner, build_image())
 
     assert get_error(upload_image(owner, build_image())) == RATE_LIMITED
+
+
+def test_default_search_limit_allows_a_batch_of_500_barcodes(client):
+    statuses = {client.get("/books/search?isbn=9780000000017").status_code for _ in range(500)}
+
+    assert statuses == {200}
+
+
+@pytest.mark.usefixtures("exhausted_search_limit")
+class TestExhaustedSearchLimit:
+    @pytest.mark.parametrize("query_string", ["q=dune", "isbn=9780000000017", "genre=Fiction"])
+    def test_refuses_each_kind_of_search(self, client, query_string):
+        assert get_error(client.get(f"/books/search?{query_string}")) == RATE_LIMITED
+
+    def test_sets_retry_after(self, client):
+        assert int(client.get(SEARCH_PATH).headers["Retry-After"]) > 0
+
+    def test_serves_another_client(self, client):
+        response = client.get(SEARCH_PATH, environ_base={"REMOTE_ADDR": "192.0.2.1"})
+
+        assert response.status_code == 200
+
+    def test_serves_a_snapshot(self, client, owner):
+        assert client.get(f"/shares/{create_share(owner)}").status_code == 200
 
 
 def test_counts_each_unknown_code_once(app, override_settings):

@@ -8,6 +8,7 @@ from foxleaf.catalogue.schemas import BookSearchQuery, CatalogueBook, CatalogueB
 from foxleaf.catalogue.search.candidates import Candidate
 from foxleaf.catalogue.search.service import find_works
 from foxleaf.config import get_settings
+from foxleaf.extensions import limiter
 
 blueprint = APIBlueprint("catalogue", __name__, cli_group="catalogue")
 blueprint.cli.help = "Fill the book catalogue."
@@ -16,9 +17,10 @@ for command in COMMANDS:
 
 
 @blueprint.get("/books/search")
+@limiter.limit(lambda: get_settings().rate_limit_search_per_ip)
 @blueprint.input(BookSearchQuery, location="query", arg_name="query")
 @blueprint.output(CatalogueBookList)
-@blueprint.doc(operation_id="searchBooks")
+@blueprint.doc(operation_id="searchBooks", responses={429: "rate_limited"})
 def search_books(query: BookSearchQuery) -> CatalogueBookList:
     """Search the catalogue.
 

@@ -1,6 +1,7 @@
 from io import BytesIO
 
 EMAIL = "reader@example.com"
+SEARCH_PATH = "/books/search?q=salt"
 UNKNOWN_SHARE_CODE = "ZZZZZZZZ"
 
 

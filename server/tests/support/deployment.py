@@ -9,6 +9,7 @@ from tests.support.smtp_sink import SmtpSink
 from tests.support.tcp_proxy import TcpProxy
 
 APP_TIMEOUT_SECONDS = 10
+MAX_SEARCHES_PER_HOUR = 5
 
 
 @dataclass

@@ -8,7 +8,7 @@ from sqlalchemy import make_url
 
 from benchmarks.processes import run_gunicorn, run_module
 from foxleaf.extensions import db
-from tests.support.deployment import Deployment
+from tests.support.deployment import MAX_SEARCHES_PER_HOUR, Deployment
 from tests.support.smtp_sink import run_smtp_sink
 from tests.support.tcp_proxy import TcpProxy
 
@@ -55,6 +55,7 @@ def module_deployment(session_app, environment, tmp_path_factory):
             "MAIL_PORT": str(smtp.port),
             "TRUSTED_PROXY_COUNT": "1",
             "RATE_LIMIT_UNKNOWN_SHARE_PER_IP": "1 per hour",
+            "RATE_LIMIT_SEARCH_PER_IP": f"{MAX_SEARCHES_PER_HOUR} per hour",
         }
         worker_arguments = [
             "celery",

@@ -2,7 +2,8 @@ import pytest
 
 from benchmarks.processes import wait_until
 from benchmarks.sample_data import create_auth_headers
-from tests.support.api import EMAIL, create_share
+from tests.support.api import EMAIL, SEARCH_PATH, create_share
+from tests.support.deployment import MAX_SEARCHES_PER_HOUR
 
 SERVICE_UNAVAILABLE = (503, "service_unavailable")
 
@@ -16,7 +17,7 @@ def share_code(owner):
     return create_share(owner)
 
 
-@pytest.mark.parametrize("path", ["/health", "/shares/{code}", "/books/search?q=salt"])
+@pytest.mark.parametrize("path", ["/health", "/shares/{code}", SEARCH_PATH])
 class TestPostgresqlOutage:
     def test_gives_503(self, deployment, share_code, path):
         with deployment.postgresql.simulate_outage():
@@ -59,6 +60,18 @@ def test_serves_a_snapshot_during_a_redis_outage(deployment, share_code):
         response = deployment.send_request("GET", f"/shares/{share_code}")
 
     assert response.status_code == 200
+
+
+def test_serves_searches_up_to_the_limit_during_a_redis_outage(deployment):
+    headers = {"X-Forwarded-For": "192.0.2.1"}
+
+    with deployment.redis.simulate_outage():
+        statuses = [
+            deployment.send_request("GET", SEARCH_PATH, headers=headers).status_code
+            for _ in range(MAX_SEARCHES_PER_HOUR + 1)
+        ]
+
+    assert statuses == [200] * MAX_SEARCHES_PER_HOUR + [429]
 
 
 def test_revokes_a_share_during_a_redis_outage(app, deployment, share_code):
