@@ -12,6 +12,7 @@ from foxleaf.extensions import init_extensions
 from foxleaf.json_provider import StrictJsonProvider
 from foxleaf.media import routes as media_routes
 from foxleaf.openapi import configure_openapi
+from foxleaf.request_body import SizeLimitedRequest
 from foxleaf.response_headers import add_privacy_headers
 from foxleaf.shares import page as share_page
 from foxleaf.shares import routes as share_routes
@@ -35,6 +36,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app = APIFlask(__name__, title="Foxleaf API", version="1.0.0", docs_path=None)
     app.config.from_mapping(build_flask_config(settings))
     app.json = StrictJsonProvider(app)
+    app.request_class = SizeLimitedRequest
 
     init_extensions(app, settings)
     init_celery(app, settings)

@@ -7,7 +7,7 @@ from benchmarks.environment import (
 )
 from benchmarks.sample_data import create_auth_headers
 from foxleaf.extensions import db
-from tests.support.api import EMAIL
+from tests.support.api import EMAIL, create_share
 from tests.support.smtp_sink import run_smtp_sink
 
 
@@ -75,3 +75,8 @@ def owner(create_signed_in_client):
 @pytest.fixture
 def other_user(create_signed_in_client):
     return create_signed_in_client("other@example.com")
+
+
+@pytest.fixture
+def share_code(owner):
+    return create_share(owner)

@@ -8,7 +8,6 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
 
 from benchmarks.environment import UNREACHABLE_RATE_LIMIT
-from tests.support.api import create_share
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 SEED = 1
@@ -31,11 +30,6 @@ def call_as_owner(app, owner, smtp_sink, override_settings):
     )
     headers = {"Authorization": owner.environ_base["HTTP_AUTHORIZATION"]}
     return lambda case: case.call(app=app, headers=headers)
-
-
-@pytest.fixture
-def share_code(owner):
-    return create_share(owner)
 
 
 def test_openapi_file_matches_the_routes(app):

@@ -1,3 +1,4 @@
+import json
 from io import BytesIO
 
 EMAIL = "reader@example.com"
@@ -6,7 +7,8 @@ UNKNOWN_SHARE_CODE = "ZZZZZZZZ"
 
 
 def get_error(response):
-    return response.status_code, response.json["error"]["code"]
+    """Return the status and error code of a response from the test client or from requests."""
+    return response.status_code, json.loads(response.text)["error"]["code"]
 
 
 def request_code(client, email=EMAIL):

@@ -7,7 +7,9 @@ from socketio import Client
 from sqlalchemy import make_url
 
 from benchmarks.processes import run_gunicorn, run_module
+from benchmarks.sample_data import create_auth_headers
 from foxleaf.extensions import db
+from tests.support.api import EMAIL
 from tests.support.deployment import MAX_SEARCHES_PER_HOUR, Deployment
 from tests.support.smtp_sink import run_smtp_sink
 from tests.support.tcp_proxy import TcpProxy
@@ -76,6 +78,11 @@ def module_deployment(session_app, environment, tmp_path_factory):
 def deployment(module_deployment, app):
     """The running server. It shares its database and Redis keys with the `app` fixture."""
     return module_deployment
+
+
+@pytest.fixture
+def auth_headers(app):
+    return create_auth_headers(app, EMAIL)
 
 
 @pytest.fixture

@@ -1,20 +1,10 @@
 import pytest
 
 from benchmarks.processes import wait_until
-from benchmarks.sample_data import create_auth_headers
-from tests.support.api import EMAIL, SEARCH_PATH, create_share
+from tests.support.api import SEARCH_PATH, get_error
 from tests.support.deployment import MAX_SEARCHES_PER_HOUR
 
 SERVICE_UNAVAILABLE = (503, "service_unavailable")
-
-
-def get_error(response):
-    return response.status_code, response.json()["error"]["code"]
-
-
-@pytest.fixture
-def share_code(owner):
-    return create_share(owner)
 
 
 @pytest.mark.parametrize("path", ["/health", "/shares/{code}", SEARCH_PATH])
@@ -74,11 +64,9 @@ def test_serves_searches_up_to_the_limit_during_a_redis_outage(deployment):
     assert statuses == [200] * MAX_SEARCHES_PER_HOUR + [429]
 
 
-def test_revokes_a_share_during_a_redis_outage(app, deployment, share_code):
-    headers = create_auth_headers(app, EMAIL)
-
+def test_revokes_a_share_during_a_redis_outage(deployment, auth_headers, share_code):
     with deployment.redis.simulate_outage():
-        response = deployment.send_request("DELETE", f"/shares/{share_code}", headers=headers)
+        response = deployment.send_request("DELETE", f"/shares/{share_code}", headers=auth_headers)
 
     assert response.status_code == 204
 

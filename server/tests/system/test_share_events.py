@@ -10,11 +10,6 @@ def get_next_event(received_events):
 
 
 @pytest.fixture
-def share_code(owner):
-    return create_share(owner)
-
-
-@pytest.fixture
 def received_events(connect_viewer, share_code):
     received_events = connect_viewer({"code": share_code})
     assert get_next_event(received_events) == ("connect", None)
