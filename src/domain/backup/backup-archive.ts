@@ -26,14 +26,13 @@ export function assertArchiveSize(byteCount: number): void {
 
 /** @throws BackupError for an archive that `unpackArchive` would refuse. */
 export function packArchive({ backup, covers }: BackupArchive): Uint8Array {
-  const library = strToU8(JSON.stringify(validateBackup(backup)));
-  const checksums = strToU8(formatChecksums({ [LIBRARY_PATH]: library, ...covers }));
-  // JPEG does not compress further, and level 1 is several times faster than the default.
+  const entries = { [LIBRARY_PATH]: strToU8(JSON.stringify(validateBackup(backup))), ...covers };
+  // On Hermes, even the lowest compression level takes longer than all the other steps together.
   const archive = zipSync(
-    { [LIBRARY_PATH]: [library, { level: 1 }], [CHECKSUMS_PATH]: checksums, ...covers },
+    { ...entries, [CHECKSUMS_PATH]: strToU8(formatChecksums(entries)) },
     { level: 0, mtime: backup.createdAt },
   );
-  assertArchiveSize(archive.length + library.length);
+  assertArchiveSize(archive.length);
   return archive;
 }
 

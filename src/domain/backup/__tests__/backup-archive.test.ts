@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, type Zippable, zipSync } from 'fflate';
 
 import { buildArchive } from '@test/builders/backup';
 import { buildBook } from '@test/builders/book';
-import { NOW } from '@test/builders/change-context';
+import { buildEntitlement } from '@test/builders/entitlement';
 
 import { parseBackup } from '../backup';
 import { packArchive, unpackArchive } from '../backup-archive';
@@ -33,15 +33,7 @@ it('unpacks the records and covers that it packed', () => {
 });
 
 it('holds no entitlement or share link', () => {
-  const timestamp = NOW.toISOString();
-  const entitlement = {
-    pro: true,
-    purchasedAt: timestamp,
-    lastVerified: timestamp,
-    lastFailure: null,
-  };
-
-  const entries = unzipSync(packArchive(buildArchive({ entitlement })));
+  const entries = unzipSync(packArchive(buildArchive({ entitlement: buildEntitlement() })));
 
   expect(strFromU8(entries['library.json']!)).not.toMatch(/entitlement|purchasedAt|shareLinks/);
 });
@@ -67,7 +59,7 @@ it.each([
     'tooLarge',
   ],
 ])('rejects %s', (_description, bytes, expectedCode) => {
-  expect(() => unpackArchive(bytes)).toThrow(expectedCode);
+  expect(() => unpackArchive(bytes)).toThrow(expect.objectContaining({ code: expectedCode }));
 });
 
 it('extracts no entry that a book does not name', () => {
@@ -87,7 +79,7 @@ it.each([
 ])('rejects the coverUri "%s"', (coverUri) => {
   const text = serializeBackup({ books: [buildBook({ coverUri })] });
 
-  expect(() => parseBackup(text)).toThrow('damaged');
+  expect(() => parseBackup(text)).toThrow(expect.objectContaining({ code: 'damaged' }));
 });
 
 it.each([
@@ -95,9 +87,13 @@ it.each([
   ['a repeated book id', { books: [buildBook({ id: 'a' }), buildBook({ id: 'a' })] }],
   ['no system shelves', { records: { ...ARCHIVE.backup.records, shelves: [] } }],
 ])('rejects a backup with %s', (_description, overrides) => {
-  expect(() => parseBackup(serializeBackup(overrides))).toThrow('damaged');
+  expect(() => parseBackup(serializeBackup(overrides))).toThrow(
+    expect.objectContaining({ code: 'damaged' }),
+  );
 });
 
 it('packs no archive that could not be restored', () => {
-  expect(() => packArchive(buildArchive({ books: [buildBook({ rating: 9 })] }))).toThrow('damaged');
+  expect(() => packArchive(buildArchive({ books: [buildBook({ rating: 9 })] }))).toThrow(
+    expect.objectContaining({ code: 'damaged' }),
+  );
 });
