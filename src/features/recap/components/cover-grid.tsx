@@ -7,11 +7,16 @@ import { RECAP_COLORS } from '@/constants/recap-colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 import type { Recap } from '@/domain/stats/recap';
 import { CanvasText } from '@/features/image-sharing';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 
 import { arrangeCoverGrid, BOARD_HEIGHT, COVER_GAP, ROW_GAP } from '../recap-layout';
 
 /** Rows of covers on shelf boards. The last cell counts the books that do not fit. */
 export function CoverGrid({ books }: Pick<Recap, 'books'>): ReactNode {
+  // Mounting 35 covers takes as long as the rest of the screen.
+  const isFirstRender = useIsFirstRender();
+  if (isFirstRender) return null;
+
   const { rows, coverWidth, overflowCount } = arrangeCoverGrid(books);
   return (
     <View style={styles.grid}>

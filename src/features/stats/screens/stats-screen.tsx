@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/ui/tab-header';
 import { hasReading } from '@/domain/reading/reading-totals';
 import { ProView } from '@/features/pro';
 import { useFocusedLibrary } from '@/hooks/use-focused-library';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
@@ -25,7 +26,7 @@ export function StatsScreen(): ReactNode {
   const { activity, badges, books, series } = useFocusedLibrary();
   const hasStatistics = hasReading(activity.allTime);
   // The year's details visit every book, so the first render omits them.
-  const isFirstRender = useDeferredValue(false, true);
+  const isFirstRender = useIsFirstRender();
 
   return (
     <Screen>

@@ -1,7 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
 import { useBook } from '@/hooks/use-book';
 import { useCloseWhenDeleted } from '@/hooks/use-close-when-deleted';
+import { useIsFirstRender } from '@/hooks/use-is-first-render';
 import type { ScreenProps } from '@/types/navigation';
 
 import { SimilarBookList } from '../components/similar-book-list';
@@ -11,7 +12,7 @@ export function SimilarBooksScreen({ route }: ScreenProps<'SimilarBooks'>): Reac
   const book = useBook(route.params.bookId);
   useCloseWhenDeleted(book);
   // The list compares every library book, so the first render omits it.
-  const isFirstRender = useDeferredValue(false, true);
+  const isFirstRender = useIsFirstRender();
   if (book === undefined) return null;
   return (
     <SuggestionScreen title="Similar books" feature="similarBooks">
