@@ -7,7 +7,7 @@ import { indexBooksById, type LibraryState } from './library-state';
 import { BOOK_KEY_PREFIX } from './storage-keys';
 
 /**
- * Reads every record. It checks only their outline: validating each field with zod would multiply
+ * Reads every record. It checks only their shape: validating each field with zod would multiply
  * the launch time.
  */
 export function loadLibrary(storage: KeyValueStorage): LibraryState {
@@ -17,7 +17,7 @@ export function loadLibrary(storage: KeyValueStorage): LibraryState {
   for (const key of storage.getAllKeys()) {
     if (!key.startsWith(BOOK_KEY_PREFIX)) continue;
     const value = parseJson(storage.getString(key) ?? '');
-    if (hasBookOutline(value)) books.push(value);
+    if (hasBookShape(value)) books.push(value);
     else unreadableKeys.push(key);
   }
 
@@ -26,7 +26,7 @@ export function loadLibrary(storage: KeyValueStorage): LibraryState {
     const text = storage.getString(key);
     if (text === undefined) continue;
     const value = parseJson(text);
-    if (hasSameOutline(value, defaultValue)) storedRecords[key] = value;
+    if (hasSameShape(value, defaultValue)) storedRecords[key] = value;
     else unreadableKeys.push(key);
   }
 
@@ -49,23 +49,29 @@ function parseJson(text: string): unknown {
   }
 }
 
-function hasBookOutline(value: unknown): value is Book {
+function hasBookShape(value: unknown): value is Book {
   const book = value as Partial<Book> | null | undefined;
   return (
     typeof book?.id === 'string' &&
     typeof book.title === 'string' &&
     Array.isArray(book.authors) &&
     Array.isArray(book.shelfIds) &&
+    isObject(book.sortIndexByShelfId) &&
+    Array.isArray(book.moods) &&
     Array.isArray(book.readThroughs) &&
     Array.isArray(book.sessions) &&
     Array.isArray(book.quotes) &&
+    Array.isArray(book.quoteCards) &&
     Array.isArray(book.notes) &&
     Array.isArray(book.loans)
   );
 }
 
-function hasSameOutline(value: unknown, defaultValue: unknown): boolean {
+function hasSameShape(value: unknown, defaultValue: unknown): boolean {
   if (defaultValue === null) return value !== undefined;
-  const isObject = typeof value === 'object' && value !== null;
-  return isObject && Array.isArray(value) === Array.isArray(defaultValue);
+  return isObject(value) && Array.isArray(value) === Array.isArray(defaultValue);
+}
+
+function isObject(value: unknown): boolean {
+  return typeof value === 'object' && value !== null;
 }

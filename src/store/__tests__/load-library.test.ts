@@ -27,6 +27,14 @@ describe.each(['{"id":"1","tit', 'null', '{"id":"1"}'])('the unreadable book %s'
   });
 });
 
+it.each(['moods', 'quoteCards', 'sortIndexByShelfId'])('reports a book without %s', (field) => {
+  const value = JSON.stringify({ ...buildBook({ id: '1' }), [field]: undefined });
+
+  const { store } = createStoreWithValue('book:1', value);
+
+  expect(store.getState().unreadableKeys).toEqual(['book:1']);
+});
+
 it('preserves an unreadable record before its key is overwritten', () => {
   const { store, storage } = createStoreWithValue('goals', '[{"id":');
 
