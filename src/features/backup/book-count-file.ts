@@ -3,7 +3,7 @@
 import type { Files } from '@/services/files/files';
 import type { LibraryStore } from '@/store/library-store';
 
-import { getBackupPath } from './local-backups';
+import { deleteBackupFile, getBackupPath } from './local-backups';
 
 const BOOK_COUNT_PATH = getBackupPath('book-count.txt');
 
@@ -16,7 +16,7 @@ export async function countMissingBooks(store: LibraryStore, files: Files): Prom
 }
 
 export function deleteBookCount(files: Files): void {
-  files.delete(BOOK_COUNT_PATH);
+  deleteBackupFile(files, BOOK_COUNT_PATH);
 }
 
 /**

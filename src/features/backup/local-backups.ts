@@ -19,12 +19,22 @@ import { toLocalDate } from '@/domain/local-date';
 import { splitIntoChunks } from '@/lib/split-into-chunks';
 import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 import type { Files } from '@/services/files/files';
+import { StorageWriteError } from '@/services/storage/key-value-storage';
 
 const BACKUP_DIRECTORY = 'backups';
 const VALIDATION_BATCH_SIZE = 50;
 
 export function getBackupPath(fileName: string): string {
   return `${BACKUP_DIRECTORY}/${fileName}`;
+}
+
+/** @throws StorageWriteError, so that `attemptWrite` reports the failure. */
+export function deleteBackupFile(files: Files, path: string): void {
+  try {
+    files.delete(path);
+  } catch (error) {
+    throw new StorageWriteError(path, error);
+  }
 }
 
 /** Newest first. */

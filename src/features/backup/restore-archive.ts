@@ -7,6 +7,7 @@ import type { LibraryStore } from '@/store/library-store';
 
 import { deleteBookCount } from './book-count-file';
 import {
+  deleteBackupFile,
   deleteLocalBackups,
   getBackupPath,
   listLocalBackups,
@@ -55,7 +56,7 @@ export async function resumeRestore(store: LibraryStore, files: Files): Promise<
 }
 
 export function cancelPendingRestore(files: Files): void {
-  files.delete(PENDING_RESTORE_PATH);
+  deleteBackupFile(files, PENDING_RESTORE_PATH);
 }
 
 async function copyCurrentLibrary(store: LibraryStore, files: Files): Promise<void> {

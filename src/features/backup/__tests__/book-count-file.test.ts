@@ -1,3 +1,4 @@
+import { StorageWriteError } from '@/services/storage/key-value-storage';
 import { addBook, deleteBooks } from '@/store/actions/book-actions';
 import { buildBook } from '@test/builders/book';
 import { createTestStore } from '@test/create-test-store';
@@ -41,6 +42,17 @@ it('reports no loss when the app is killed during a bulk deletion', async () => 
   deleteBooks(store, ['emma', 'kim']);
 
   expect(await countMissingBooks(createTestStore().store, files)).toBe(0);
+});
+
+it('fails a deletion as a storage write when the count file cannot be deleted', () => {
+  const { store } = createTestStore({ books: BOOKS });
+  const files = new FakeFiles();
+  trackBookCount(store, files, 0);
+  jest.spyOn(files, 'delete').mockImplementation(() => {
+    throw new Error('Read-only file system');
+  });
+
+  expect(() => deleteBooks(store, ['kim'])).toThrow(StorageWriteError);
 });
 
 it('still reports a loss after a book is added', async () => {

@@ -35,7 +35,7 @@ export function FullBackupCard({ openMutation }: { openMutation: OpenBackupMutat
         <EmptyState
           pose="reading"
           title="New phone?"
-          message="Save a full backup on the old one, send it here, and everything comes back."
+          message="Save a full backup on the old one, send it here, and your library comes back. Share links stay with the old phone."
         >
           {restoreButton}
         </EmptyState>
