@@ -13,6 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// jest-expo has no mock of this package's native module.
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
+
 // Without the Nitro runtime, createMMKV returns an in-memory instance.
 jest.mock('react-native-nitro-modules', () => ({}));
 
