@@ -48,6 +48,8 @@ export async function createBrowserServices(apiUrl: string): Promise<Omit<Servic
     shareSheet: createBrowserShareSheet(),
     storage: createBrowserStorage(),
     textRecognizer: createBrowserTextRecognizer(),
+    // A browser's `Date` follows the system's zone without a reload.
+    timeZone: { reloadAppIfChanged: () => Promise.resolve() },
     tokenStorage: createBrowserTokenStorage(),
     viewCapture: createBrowserViewCapture(),
   };

@@ -4,7 +4,8 @@ import { type LocalDate, toLocalDate } from '@/domain/local-date';
 
 import { useOnForeground } from './use-on-foreground';
 
-// Polling also catches a changed clock or time zone, which a timeout until midnight would miss.
+// Polling also catches a changed clock, which a timeout until midnight would miss. A changed time
+// zone requires a reload: see TimeZoneReloader.
 const POLL_INTERVAL_MS = 30_000;
 
 /** Returns today's date, and re-renders when it changes. */

@@ -17,6 +17,7 @@ import { saveNavigationState } from '@/store/actions/preference-actions';
 import type { TabRoutes } from '@/types/navigation';
 
 import { TabBar } from './tab-bar';
+import { TimeZoneReloader } from './time-zone-reloader';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -45,6 +46,7 @@ export function Tabs(): ReactNode {
         <Tab.Screen name="Stats" component={StatsScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
+      <TimeZoneReloader />
     </Column>
   );
 }

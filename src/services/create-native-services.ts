@@ -20,6 +20,7 @@ import type { Services } from './services';
 import { createExpoShareSheet } from './share-sheet/expo-share-sheet';
 import { createMmkvStorage } from './storage/mmkv-storage';
 import { createExpoTextRecognizer } from './text-recognizer/expo-text-recognizer';
+import { createExpoTimeZone } from './time-zone/expo-time-zone';
 import { createSecureTokenStorage } from './token-storage/secure-token-storage';
 import { createViewShotCapture } from './view-capture/view-shot-capture';
 
@@ -45,6 +46,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'billing'> 
     shareSheet: createExpoShareSheet(),
     storage: createMmkvStorage(),
     textRecognizer: createExpoTextRecognizer(),
+    timeZone: createExpoTimeZone(),
     tokenStorage: createSecureTokenStorage(),
     viewCapture: createViewShotCapture(),
   };

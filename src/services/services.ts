@@ -14,6 +14,7 @@ import type { Photos } from './photos/photos';
 import type { ShareSheet } from './share-sheet/share-sheet';
 import type { KeyValueStorage } from './storage/key-value-storage';
 import type { TextRecognizer } from './text-recognizer/text-recognizer';
+import type { TimeZone } from './time-zone/time-zone';
 import type { TokenStorage } from './token-storage/token-storage';
 import type { ViewCapture } from './view-capture/view-capture';
 
@@ -38,6 +39,7 @@ export interface Services {
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
   textRecognizer: TextRecognizer;
+  timeZone: TimeZone;
   tokenStorage: TokenStorage;
   viewCapture: ViewCapture;
 }

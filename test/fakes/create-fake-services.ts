@@ -40,6 +40,7 @@ export function createFakeServices(server = new InMemoryServer()) {
     shareSheet: new FakeShareSheet(),
     storage: new MemoryStorage(),
     textRecognizer: new FakeTextRecognizer(),
+    timeZone: { reloadAppIfChanged: jest.fn(async () => {}) },
     tokenStorage: new FakeTokenStorage(),
     viewCapture: new FakeViewCapture(),
   } satisfies Services;
