@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { RADII, SPACING } from '@/constants/layout';
@@ -13,6 +13,9 @@ import { ThemeProvider } from '@/providers/theme-provider';
 import { Button } from './button';
 import { Column } from './stack';
 import { Text } from './text';
+
+const MAX_WIDTH = 400;
+const WINDOW_FRACTION = 0.86;
 
 /** Shows the dialog that `useConfirmation` requests, above `children`. */
 export function ConfirmationHost({ children }: PropsWithChildren): ReactNode {
@@ -42,13 +45,21 @@ interface ConfirmationDialogProps {
 }
 
 function ConfirmationDialog({ request, onClose }: ConfirmationDialogProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper puts `width` on an outer view and `maxWidth` and `maxHeight` on an inner one,
+  // where they neither limit the outer view nor resolve a percentage against the window.
+  const sizeStyle = {
+    width: Math.min(MAX_WIDTH, width * WINDOW_FRACTION),
+    maxHeight: height * WINDOW_FRACTION,
+  };
+
   function handleConfirm(): void {
     onClose();
     request.onConfirm();
   }
 
   return (
-    <Dialog visible onDismiss={onClose} style={styles.dialog}>
+    <Dialog visible onDismiss={onClose} style={[styles.dialog, sizeStyle]}>
       <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
         <Text role="heading" variant="heading">
           {request.title}
@@ -68,13 +79,7 @@ function ConfirmationDialog({ request, onClose }: ConfirmationDialogProps): Reac
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '86%',
-    maxWidth: 400,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    borderRadius: RADII.card,
-  },
+  dialog: { alignSelf: 'center', borderRadius: RADII.card },
   // Paper adds a top margin to a dialog's first child.
   scrollView: { marginTop: 0 },
   content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
