@@ -1,12 +1,16 @@
 import type { BarcodeScanner, ScannerViewProps } from '@/services/barcode-scanner/barcode-scanner';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { createBrowserPermission } from './browser-permission';
 import { CameraScene } from './camera-scene';
+import { getPreviewSetting } from './preview-settings';
 
-function ScannerView({ isTorchOn, onScan, style }: ScannerViewProps): ReactElement {
+function ScannerView({ isTorchOn, onScan, onMountError, style }: ScannerViewProps): ReactElement {
   const [text, setText] = useState('');
+  useEffect(() => {
+    if (getPreviewSetting('preview.camera') === 'unavailable') onMountError();
+  }, [onMountError]);
 
   function emitScan(): void {
     onScan(text);

@@ -11,6 +11,8 @@ export interface PreviewSettings {
    * any other value is the outcome of every call. By default a purchase succeeds.
    */
   'preview.billing': PurchaseResult['status'] | 'noResponse';
+  /** Read each time the scanner's camera starts, which then fails. */
+  'preview.camera': 'unavailable';
   /** For the scanner and for taking photos. Default: `granted`. */
   'preview.cameraPermission': PermissionStatus;
   'preview.devMenu': 'hidden';

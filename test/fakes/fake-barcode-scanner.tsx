@@ -19,4 +19,8 @@ export class FakeBarcodeScanner extends FakePermission implements BarcodeScanner
   async scan(text: string) {
     await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'scan', text);
   }
+
+  async emitMountError() {
+    await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'mountError');
+  }
 }

@@ -8,6 +8,8 @@ export interface ScannerViewProps {
   isTorchOn: boolean;
   /** Called many times a second while a barcode is in view, so ignore repeats. */
   onScan: (text: string) => void;
+  /** Called when the camera fails to start. Remount the view to retry. */
+  onMountError: () => void;
   style?: StyleProp<ViewStyle>;
 }
 

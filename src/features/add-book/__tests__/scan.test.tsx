@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useLayoutEffect, useState } from 'react';
 
 import type { PermissionStatus } from '@/services/permission-status';
 import { buildBook } from '@test/builders/book';
@@ -105,6 +106,41 @@ describe('the camera', () => {
     expect(services.barcodeScanner.viewProps).toBeUndefined();
   });
 
+  it("is created only after the previous screen's camera is destroyed", async () => {
+    const events: string[] = [];
+    const services = createFakeServices();
+    services.barcodeScanner.ScannerView = function RecordingView() {
+      useState(() => events.push('create'));
+      useLayoutEffect(() => () => void events.push('destroy'), []);
+      return <></>;
+    };
+    await openAddBook('Scan', { services });
+
+    await pressAsyncButton('Scan several books');
+
+    expect(events).toEqual(['create', 'destroy', 'create']);
+  });
+
+  it('reports a failed start and offers ISBN entry', async () => {
+    const { services } = await openAddBook('Scan');
+
+    await services.barcodeScanner.emitMountError();
+
+    expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Type the ISBN' })).toBeOnTheScreen();
+  });
+
+  it('is remounted by a retry after a failed start', async () => {
+    const { services } = await openAddBook('Scan');
+    const failedPreview = screen.getByTestId('scanner-view');
+    await services.barcodeScanner.emitMountError();
+
+    await pressAsyncButton('Try again');
+
+    expect(failedPreview).not.toBeOnTheScreen();
+    expect(screen.getByTestId('scanner-view')).toBeOnTheScreen();
+  });
+
   it('is released while the app is in the background', async () => {
     await openAddBook('Scan');
     const preview = screen.getByTestId('scanner-view');
@@ -118,7 +154,7 @@ describe('the camera', () => {
   it('starts once the reader grants the permission', async () => {
     const { services } = await openScanWithPermission('undetermined');
 
-    await pressAsyncButton('Turn on the camera');
+    await pressAsyncButton('Continue');
 
     expect(services.barcodeScanner.viewProps).toBeDefined();
   });

@@ -19,7 +19,7 @@ export function PermissionNotice({ isBlocked, onRequest }: PermissionNoticeProps
       message="Your reminder can't appear until you allow them."
     >
       <Button
-        label={isBlocked ? 'Open settings' : 'Allow notifications'}
+        label={isBlocked ? 'Open settings' : 'Continue'}
         isCompact
         onPress={isBlocked ? openSettings : onRequest}
       />
