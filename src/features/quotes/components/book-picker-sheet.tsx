@@ -27,6 +27,21 @@ export function BookPickerSheet({
   onSelect,
   onClose,
 }: BookPickerSheetProps): ReactNode {
+  function selectBook(book: Book): void {
+    onClose();
+    onSelect(book);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <BookPicker books={books} onSelect={selectBook} />
+    </Sheet>
+  );
+}
+
+type BookPickerProps = Pick<BookPickerSheetProps, 'books' | 'onSelect'>;
+
+function BookPicker({ books, onSelect }: BookPickerProps): ReactNode {
   const [query, setQuery] = useState('');
   const choices = useMemo(() => sortBookChoices(books), [books]);
   const isSearching = query !== '';
@@ -38,13 +53,8 @@ export function BookPickerSheet({
   const matches = index === null ? choices : searchIndexedBooks(index, query);
   const hiddenCount = matches.length - MAX_VISIBLE_COUNT;
 
-  function selectBook(book: Book): void {
-    onClose();
-    onSelect(book);
-  }
-
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <SearchField
         label="Search books"
         placeholder="Title or author"
@@ -52,7 +62,7 @@ export function BookPickerSheet({
         onChange={setQuery}
       />
       {matches.slice(0, MAX_VISIBLE_COUNT).map((book) => (
-        <Touchable key={book.id} aria-label={book.title} onPress={() => selectBook(book)}>
+        <Touchable key={book.id} aria-label={book.title} onPress={() => onSelect(book)}>
           <BookRow
             book={book}
             trailing={
@@ -71,6 +81,6 @@ export function BookPickerSheet({
           Search to find {formatCount(hiddenCount, 'more book')}.
         </Text>
       )}
-    </Sheet>
+    </>
   );
 }

@@ -27,11 +27,6 @@ export function FilterOptionSheet({
   onChange,
   onClose,
 }: FilterOptionSheetProps): ReactNode {
-  const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query.trim());
-  const matches = options.filter(({ label }) => normalizeSearchText(label).includes(searchText));
-  const unlistedCount = matches.length - MAX_LISTED_COUNT;
-
   function selectValue(nextValue: string | undefined): void {
     onChange(nextValue);
     onClose();
@@ -39,6 +34,21 @@ export function FilterOptionSheet({
 
   return (
     <Sheet title={`Filter by ${noun}`} onClose={onClose}>
+      <FilterOptionList noun={noun} options={options} value={value} onChange={selectValue} />
+    </Sheet>
+  );
+}
+
+type FilterOptionListProps = Omit<FilterOptionSheetProps, 'onClose'>;
+
+function FilterOptionList({ noun, options, value, onChange }: FilterOptionListProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const searchText = normalizeSearchText(query.trim());
+  const matches = options.filter(({ label }) => normalizeSearchText(label).includes(searchText));
+  const unlistedCount = matches.length - MAX_LISTED_COUNT;
+
+  return (
+    <>
       {options.length > MAX_LISTED_COUNT && (
         <SearchField
           label={`Find a ${noun}`}
@@ -52,7 +62,7 @@ export function FilterOptionSheet({
           role="radio"
           title={`Any ${noun}`}
           isSelected={value === undefined}
-          onPress={() => selectValue(undefined)}
+          onPress={() => onChange(undefined)}
         />
         {matches.slice(0, MAX_LISTED_COUNT).map((option) => (
           <OptionRow
@@ -61,7 +71,7 @@ export function FilterOptionSheet({
             title={option.label}
             description={formatCount(option.bookCount, 'book')}
             isSelected={option.value === value}
-            onPress={() => selectValue(option.value)}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </Column>
@@ -73,6 +83,6 @@ export function FilterOptionSheet({
           No {noun} found. You can give a book its {noun} when you edit it.
         </Text>
       )}
-    </Sheet>
+    </>
   );
 }
