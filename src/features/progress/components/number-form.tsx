@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -27,10 +27,12 @@ export function NumberForm({
   onSubmit,
   onCancel,
 }: NumberFormProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: String(initialValue ?? '') },
   });
+  // On iOS, `selectTextOnFocus` applies to the focus command but not to `autoFocus`.
+  useEffect(() => setFocus('value'), [setFocus]);
 
   function submitForm(): void {
     void handleSubmit(({ value }) => onSubmit(value))();
@@ -44,7 +46,6 @@ export function NumberForm({
         name="value"
         label={label}
         hint={hint}
-        autoFocus
         onSubmitEditing={submitForm}
       />
       <Row gap="sm">
