@@ -22,6 +22,9 @@ import {
   type HttpClientOptions,
 } from './http-client';
 
+// On Android a timeout covers the whole request, even while its body is still being sent.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
 /** The file descriptor that React Native's FormData streams from `uri`. */
 export interface ImageFile {
   uri: string;
@@ -48,6 +51,7 @@ export interface ApiClient {
   /** With the `etag` of a cached snapshot, an unchanged snapshot is not downloaded again. */
   getSharedSnapshot: (code: string, etag?: string) => Promise<SnapshotResult>;
 
+  /** `image` is a Blob in Node and in browsers, whose FormData cannot read an ImageFile's `uri`. */
   uploadMedia: (token: string, image: ImageFile | Blob) => Promise<MediaItem>;
   listMedia: (token: string) => Promise<MediaItem[]>;
   deleteMedia: (token: string, id: string) => Promise<void>;
@@ -106,7 +110,8 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
       const body = new FormData();
       // The DOM typings of FormData lack React Native's file descriptor.
       body.append('file', image as Blob);
-      const response = await http.post('/media', body, buildAuthConfig(token));
+      const config = { ...buildAuthConfig(token), timeout: UPLOAD_TIMEOUT_MS };
+      const response = await http.post('/media', body, config);
       return readObjectBody<MediaItem>(response, 'url');
     },
     async listMedia(token) {

@@ -4,6 +4,7 @@ import { createApiClient } from '../api-client';
 import { ApiError, hasApiErrorCode } from '../api-error';
 
 const SHARE_CODE = 'ABCD2345';
+const IMAGE = { uri: 'file:///cache/card.png', name: 'card.png', type: 'image/png' } as const;
 
 let server: InMemoryServer;
 
@@ -50,6 +51,19 @@ describe('transport failures', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(onError).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
+  });
+
+  it.each([
+    [59_999, 0],
+    [60_000, 1],
+  ])('gives an upload 60 seconds: %i ms cause %i errors', async (elapsedMs, errorCount) => {
+    const onError = jest.fn();
+    server.setNetworkCondition('unresponsive');
+    server.createApiClient().uploadMedia('token', IMAGE).catch(onError);
+
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(onError).toHaveBeenCalledTimes(errorCount);
   });
 
   it('does not report an aborted search as an ApiError', async () => {
@@ -136,9 +150,8 @@ describe('API errors', () => {
 
 it('uploads a file descriptor as form data', async () => {
   const token = server.createSessionToken('reader@example.com');
-  const image = { uri: 'file:///cache/card.png', name: 'card.png', type: 'image/png' } as const;
 
-  await server.createApiClient().uploadMedia(token, image);
+  await server.createApiClient().uploadMedia(token, IMAGE);
 
   expect(server.requests[0]?.body).toBeInstanceOf(FormData);
 });
