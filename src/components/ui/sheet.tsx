@@ -25,7 +25,11 @@ interface SheetProps extends PropsWithChildren {
   isWide?: boolean;
 }
 
-/** A modal bottom sheet, open while mounted. It fits its content and scrolls when that is taller. */
+/**
+ * A modal bottom sheet, open while mounted. It fits its content and scrolls when that is taller.
+ * Keep a text input's state inside `children`: Portal delivers new props one commit late, and a
+ * late `value` moves the caret.
+ */
 export function Sheet({ title, onClose, header, isWide = false, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -55,7 +59,13 @@ export function Sheet({ title, onClose, header, isWide = false, children }: Shee
   if (!isKeyboardDismissed) return null;
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        accessibilityViewIsModal
+        onAccessibilityEscape={requestClose}
+        style={StyleSheet.absoluteFill}
+      >
         <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
           <Pressable
             role="button"

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncementRequest } from '@/hooks/use-announcement';
+
 import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
 import { Text } from './text';
@@ -26,15 +28,22 @@ export function Stepper<Value>({
   const index = values.indexOf(value);
   const previousValue = values[index - 1];
   const nextValue = values[index + 1];
+  const requestAnnouncement = useAnnouncementRequest(`${title}. ${description ?? ''}`);
+
+  function selectValue(selectedValue: Value): void {
+    onChange(selectedValue);
+    requestAnnouncement();
+  }
+
   return (
     <Row gap="sm">
       <IconButton
         icon="chevron-back"
         label={`Previous ${unitName}`}
         isDisabled={previousValue === undefined}
-        onPress={() => onChange(previousValue ?? value)}
+        onPress={() => selectValue(previousValue ?? value)}
       />
-      <Column aria-live="polite" isFlexible>
+      <Column isFlexible>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -48,7 +57,7 @@ export function Stepper<Value>({
         icon="chevron-forward"
         label={`Next ${unitName}`}
         isDisabled={nextValue === undefined}
-        onPress={() => onChange(nextValue ?? value)}
+        onPress={() => selectValue(nextValue ?? value)}
       />
     </Row>
   );

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { getDestination } from '@/domain/book-entry/book-fields';
 import { formatCount } from '@/domain/text/format-number';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { showSuccessToast } from '@/lib/toast';
 import type { ScreenProps } from '@/types/navigation';
@@ -25,6 +26,7 @@ export function BatchScanScreen({ route }: ScreenProps<'BatchScan'>): ReactNode 
   const { entries, warning, handleScan, undoAddition } = useBatchScan(destination);
   const additions = entries.filter((entry) => entry.kind === 'added');
   const summary = `${formatCount(additions.length, 'book')} added`;
+  useAnnouncement(additions.length > 0 ? summary : undefined);
 
   function finishScanning(): void {
     const hasPendingScans = entries.some(({ kind }) => kind !== 'added' && kind !== 'duplicate');
@@ -47,7 +49,7 @@ export function BatchScanScreen({ route }: ScreenProps<'BatchScan'>): ReactNode 
         <Text variant="overline" color="textMuted">
           Next scan goes to
         </Text>
-        <Text aria-live="polite" variant="label" color="primary">
+        <Text variant="label" color="primary">
           {additions.length > 0 && summary}
         </Text>
       </Row>

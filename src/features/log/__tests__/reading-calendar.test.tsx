@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildReadingBook } from '@test/builders/reading';
 import { renderLogTab } from '@test/journeys/reading';
@@ -27,6 +28,14 @@ it('moves to the previous month', async () => {
   await pressButton('Previous month');
 
   expect(screen.getByRole('button', { name: '30 Sep: Salt Roads' })).toBeOnTheScreen();
+});
+
+it('announces the month that it moves to', async () => {
+  await pressButton('Previous month');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'September 2026. 40 pages',
+  );
 });
 
 it('offers no future month', () => {

@@ -8,6 +8,7 @@ import { formatPeriod, shiftPeriod } from '@/domain/period';
 import { type Activity, calculatePeriodTotals } from '@/domain/reading/activity';
 import { countTotalPages } from '@/domain/reading/reading-totals';
 import { formatReadingAmount } from '@/domain/reading/session-labels';
+import { useAnnouncementRequest } from '@/hooks/use-announcement';
 
 interface MonthSelectorProps {
   monthKey: string;
@@ -24,6 +25,15 @@ export function MonthSelector({
   onChange,
 }: MonthSelectorProps): ReactNode {
   const totals = calculatePeriodTotals(activity, monthKey);
+  const title = formatPeriod(monthKey);
+  const summary =
+    formatReadingAmount(countTotalPages(totals), totals.minutes) || 'No pages or minutes';
+  const requestAnnouncement = useAnnouncementRequest(`${title}. ${summary}`);
+
+  function shiftMonth(monthCount: number): void {
+    onChange(shiftPeriod(monthKey, monthCount));
+    requestAnnouncement();
+  }
 
   return (
     <Row gap="md">
@@ -31,14 +41,14 @@ export function MonthSelector({
         icon="arrow-back"
         label="Previous month"
         variant="tonal"
-        onPress={() => onChange(shiftPeriod(monthKey, -1))}
+        onPress={() => shiftMonth(-1)}
       />
-      <Column aria-live="polite" isFlexible>
+      <Column isFlexible>
         <Text role="heading" variant="headline" align="center">
-          {formatPeriod(monthKey)}
+          {title}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          {formatReadingAmount(countTotalPages(totals), totals.minutes) || 'No pages or minutes'}
+          {summary}
         </Text>
       </Column>
       <IconButton
@@ -46,7 +56,7 @@ export function MonthSelector({
         label="Next month"
         variant="tonal"
         isDisabled={monthKey >= getMonthKey(today)}
-        onPress={() => onChange(shiftPeriod(monthKey, 1))}
+        onPress={() => shiftMonth(1)}
       />
     </Row>
   );

@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Book } from '@/domain/books/book';
 import { formatNumber } from '@/domain/text/format-number';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { ModeHeader } from './mode-header';
 import type { BookSelection } from '../hooks/use-book-selection';
@@ -17,11 +18,13 @@ interface SelectionHeaderProps {
 export function SelectionHeader({ selection, visibleBooks }: SelectionHeaderProps): ReactNode {
   const selectedCount = selection.selectedBooks.length;
   const areAllSelected = selectedCount > 0 && selectedCount === visibleBooks.length;
+  const title = selectedCount === 0 ? 'Select books' : `${formatNumber(selectedCount)} selected`;
+  useAnnouncement(title);
   return (
     <ModeHeader closeLabel="Stop selecting" onClose={selection.endSelection}>
       <Column isFlexible>
-        <Text role="heading" aria-live="polite" variant="heading">
-          {selectedCount === 0 ? 'Select books' : `${formatNumber(selectedCount)} selected`}
+        <Text role="heading" variant="heading">
+          {title}
         </Text>
       </Column>
       <Button
