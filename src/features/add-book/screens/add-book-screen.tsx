@@ -8,7 +8,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/layout';
 import { getDestination } from '@/domain/book-entry/book-fields';
-import { useAndroidBack } from '@/hooks/use-android-back';
+import { useInnerStep } from '@/hooks/use-inner-step';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -35,7 +35,7 @@ export function AddBookScreen({ route }: ScreenProps<'AddBook'>): ReactNode {
 
   // With one pane, a selected result covers the tabs until the reader goes back.
   const isReviewingDraft = draft !== null && !isTwoPane;
-  useAndroidBack(() => selectDraft(null), isReviewingDraft);
+  useInnerStep(() => selectDraft(null), isReviewingDraft);
 
   if (isReviewingDraft) {
     return (

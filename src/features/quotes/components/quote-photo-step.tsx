@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { PhotoPrompt } from '@/components/photo/photo-prompt';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useAndroidBack } from '@/hooks/use-android-back';
+import { useInnerStep } from '@/hooks/use-inner-step';
 import { usePhotoRecognition } from '@/hooks/use-photo-recognition';
 import { useServices } from '@/providers/services-context';
 
@@ -32,7 +32,7 @@ export function QuotePhotoStep({ onText, onClose }: QuotePhotoStepProps): ReactN
     (photo) => textRecognizer.recognizeLines(photo.uri),
     (recognizedLines) => setLines(recognizedLines),
   );
-  useAndroidBack(onClose);
+  useInnerStep(onClose);
 
   function submitText(text: string): void {
     onText(text);
