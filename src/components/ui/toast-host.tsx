@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -30,13 +32,21 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomOffset = insets.bottom + BOTTOM_OFFSET;
+  // The library's `avoidKeyboard` works only on iOS, so the container avoids the keyboard instead.
+  const keyboardOverlap = Math.max(0, keyboardHeight + SPACING.md - bottomOffset);
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.sm}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <View style={[styles.container, { bottom: keyboardOverlap }]}>
+      <Toast
+        avoidKeyboard={false}
+        config={TOAST_CONFIG}
+        topOffset={insets.top + SPACING.sm}
+        bottomOffset={bottomOffset}
+      />
+    </View>
   );
 }
 
@@ -70,6 +80,7 @@ function ToastCard({ kind, params }: { kind: ToastKind; params: ToastParams }): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     width: '92%',
     maxWidth: 420,
