@@ -10,6 +10,9 @@ import { RADII, SPACING } from '@/constants/layout';
 import type { Move } from '@/domain/shelves/manual-order';
 import { playHaptic } from '@/lib/haptics';
 
+// Longer than a tap. The list does not release a row whose drag starts after the touch has ended.
+const HANDLE_PRESS_DELAY_MS = 150;
+
 interface RowPosition {
   index: number;
   itemCount: number;
@@ -53,7 +56,14 @@ export function ReorderRow({
       >
         {children}
       </Touchable>
-      <Pressable aria-hidden tabIndex={-1} onPressIn={startDrag} style={styles.handle}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="drag-handle"
+        delayLongPress={HANDLE_PRESS_DELAY_MS}
+        onLongPress={startDrag}
+        style={styles.handle}
+      >
         <Icon name="reorder-three" size={26} color="textMuted" />
       </Pressable>
       {isSheetOpen && (
