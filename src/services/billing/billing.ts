@@ -19,7 +19,7 @@ export type PriceResult =
 
 /** The one-time purchase of Foxleaf Pro. A store failure is a result. No call has a timeout. */
 export interface Billing {
-  /** Shows no prompt. Offline, the store can still answer from the device. */
+  /** Shows no prompt. Offline, the store may still answer from the device. */
   getEntitlement(): Promise<EntitlementResult>;
   purchasePro(): Promise<PurchaseResult>;
   /** May ask the reader to sign in to the store, so call it only after a tap. */

@@ -50,10 +50,11 @@ export function createStoreBilling(store: StoreBillingModule, network: Network):
       try {
         await store.syncPurchases?.();
       } catch (error) {
-        return toPromptFailureResult(error);
+        // Offline, AppStore.sync() is reported to throw userCancelled.
+        return network.isOnline() ? toPromptFailureResult(error) : { status: 'offline' };
       }
       const result = await getEntitlement();
-      // Offline, Google Play answers from a cache that can lack a purchase made on another device.
+      // Offline, Google Play may answer from a cache that lacks a purchase made on another device.
       return result.status === 'notOwned' && !network.isOnline() ? { status: 'offline' } : result;
     },
     async getPrice() {

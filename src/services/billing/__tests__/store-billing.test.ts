@@ -137,6 +137,14 @@ describe('restore', () => {
     expect(await billing.restore()).toEqual({ status: 'cancelled' });
   });
 
+  it('reports a cancellation without a connection as offline', async () => {
+    const { store, network, billing } = setUpBilling();
+    store.syncPurchases.mockRejectedValue(createCodedError('ERR_STORE_CANCELLED'));
+    network.setOnline(false);
+
+    expect(await billing.restore()).toEqual({ status: 'offline' });
+  });
+
   it('reports an empty cache without a connection as offline', async () => {
     const { store, network, billing } = setUpBilling();
     store.getPurchase.mockResolvedValue({ state: 'none' });
