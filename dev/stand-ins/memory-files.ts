@@ -31,11 +31,6 @@ export abstract class MemoryFiles implements Files {
     return Promise.resolve();
   }
 
-  async move(sourcePath: string, destinationPath: string): Promise<void> {
-    await this.writeBytes(destinationPath, await this.readBytes(sourcePath));
-    this.deleteFile(sourcePath);
-  }
-
   delete(path: string): void {
     [path, ...this.findDescendantPaths(path)].forEach((filePath) => this.deleteFile(filePath));
   }

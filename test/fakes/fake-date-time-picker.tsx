@@ -12,17 +12,7 @@ const QUERY_OPTIONS = { includeHiddenElements: true };
 export class FakeDateTimePicker implements DateTimePicker {
   DateTimePickerView = (props: DateTimePickerViewProps) => <View testID={TEST_ID} {...props} />;
 
-  /** The props of the open picker, or undefined when it is closed. */
-  get viewProps() {
-    return screen.queryByTestId(TEST_ID, QUERY_OPTIONS)?.props as
-      DateTimePickerViewProps | undefined;
-  }
-
   async select(value: Date) {
     await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'select', value);
-  }
-
-  async dismiss() {
-    await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'dismiss');
   }
 }

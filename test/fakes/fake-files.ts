@@ -3,7 +3,7 @@ import { MemoryFiles } from '@dev/stand-ins/memory-files';
 export class FakeFiles extends MemoryFiles {
   private remainingWriteCount = Infinity;
 
-  /** Simulates a disk that is full after `writeCount` more writes, moves or copies. */
+  /** Simulates a disk that is full after `writeCount` more writes or copies. */
   failAfterWrites(writeCount: number) {
     this.remainingWriteCount = writeCount;
   }

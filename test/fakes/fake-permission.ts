@@ -1,10 +1,8 @@
 import type { PermissionStatus } from '@/services/permission-status';
 
-/** Granted by default. Set `permissionStatus`, and `promptResult` for the reader's answer. */
+/** Granted by default. A request grants an undetermined permission and changes no other status. */
 export class FakePermission {
   permissionStatus: PermissionStatus = 'granted';
-  /** When null, a prompt grants an undetermined permission and a denied one stays denied. */
-  promptResult: PermissionStatus | null = null;
   permissionRequestCount = 0;
 
   async getPermissionStatus() {
@@ -13,11 +11,7 @@ export class FakePermission {
 
   async requestPermission() {
     this.permissionRequestCount += 1;
-    if (this.permissionStatus === 'undetermined') {
-      this.permissionStatus = this.promptResult ?? 'granted';
-    } else if (this.permissionStatus === 'denied') {
-      this.permissionStatus = this.promptResult ?? 'denied';
-    }
+    if (this.permissionStatus === 'undetermined') this.permissionStatus = 'granted';
     return this.permissionStatus;
   }
 }

@@ -58,8 +58,6 @@ export function createExpoFiles(): Files {
     writeText: (path, text) => enqueue(() => writeAtomically(path, text)),
     writeBytes: (path, bytes) => enqueue(() => writeAtomically(path, bytes)),
     copyFromUri: (sourceUri, path) => enqueue(() => copyAtomically(sourceUri, path)),
-    move: (sourcePath, destinationPath) =>
-      enqueue(() => moveFile(getFile(sourcePath), destinationPath)),
     delete: deletePath,
     exists: (path) => getFile(path).exists,
     list: listFileNames,

@@ -1,6 +1,6 @@
 /**
  * The app's own files. Paths are relative to the document directory, such as `covers/1.jpg`.
- * Writing, moving and copying create parent directories, replace an existing file, and never
+ * Writing and copying create parent directories, replace an existing file, and never
  * leave a partial file at the destination.
  */
 export interface Files {
@@ -11,8 +11,6 @@ export interface Files {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Stores a photo or a captured view. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
-  /** Moves one file. */
-  move(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   delete(path: string): void;
   /** Whether `path` is a file. */
