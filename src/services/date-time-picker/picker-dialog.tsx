@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { SYSTEM_DIALOG_COLORS } from '@/constants/colors';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 
 interface DialogButtonProps {
   label: string;
@@ -58,9 +59,9 @@ export function PickerDialog(props: PickerDialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dialog: { borderRadius: 20, padding: 12 },
+  dialog: { borderRadius: RADII.card, padding: SPACING.md },
   actions: { flexDirection: 'row', justifyContent: 'space-between' },
-  button: { minHeight: 44, justifyContent: 'center', paddingHorizontal: 12 },
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
   pressed: { opacity: 0.5 },
   buttonLabel: { fontSize: 17 },
 });

@@ -6,6 +6,8 @@ import {
   updateActivity,
 } from 'expo-live-activity';
 
+import { COLORS } from '@/constants/colors';
+
 import { hasErrorCode } from '../has-error-code';
 import { formatElapsedTime } from './format-elapsed-time';
 import type { LiveActivity } from './live-activity';
@@ -17,11 +19,11 @@ const ACTIVITY_ID_KEY = 'activityId';
 const IMAGE_NAME = 'fox';
 
 const CONFIG: LiveActivityConfig = {
-  backgroundColor: '#131d31',
-  titleColor: '#eef2f7',
-  subtitleColor: '#a8b5c9',
-  progressViewTint: '#2dd4bf',
-  progressViewLabelColor: '#2dd4bf',
+  backgroundColor: COLORS.dark.surface,
+  titleColor: COLORS.dark.text,
+  subtitleColor: COLORS.dark.textMuted,
+  progressViewTint: COLORS.dark.primary,
+  progressViewLabelColor: COLORS.dark.primary,
   imagePosition: 'left',
   imageSize: { width: 44, height: 44 },
 };
