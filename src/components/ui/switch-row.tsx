@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, Switch, type SwitchProps, View } from 'react-native';
 
-import { RADII } from '@/constants/layout';
-import { createThemedStyles } from '@/providers/theme-context';
+import type { Colors } from '@/constants/colors';
+import { useColors } from '@/providers/theme-context';
 
 import { ListRow, type ListRowProps } from './list-row';
 import { Touchable } from './touchable';
@@ -14,10 +14,10 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing'> {
 
 /** The whole row is the control, because a platform switch is shorter than MIN_TOUCH_SIZE. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const styles = useStyles();
+  const colors = useColors();
   const indicator = (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
-      <View style={styles.thumb} />
+    <View aria-hidden style={styles.indicator}>
+      <Switch value={isOn} focusable={false} {...getColorProps(colors, isOn)} />
     </View>
   );
   return (
@@ -34,8 +34,15 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  track: { width: 50, padding: 3, borderRadius: RADII.round, backgroundColor: colors.outline },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: RADII.round, backgroundColor: colors.surface },
-}));
+/** iOS tints the track. Android tints the thumb, over a paler track. */
+function getColorProps(colors: Colors, isOn: boolean): SwitchProps {
+  if (Platform.OS === 'ios') return { trackColor: { true: colors.primary } };
+  return {
+    trackColor: { false: colors.border, true: colors.selection },
+    thumbColor: isOn ? colors.primary : colors.outline,
+  };
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
