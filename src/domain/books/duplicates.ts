@@ -26,21 +26,3 @@ export function findDuplicateBook(
 export function findBookByIsbn(books: readonly Book[], isbn13: string): Book | undefined {
   return books.find((book) => book.isbn13 === isbn13);
 }
-
-/** Maps each candidate that has a duplicate to it, in one pass over `books`. */
-export function findDuplicateBooks<Candidate extends BookIdentity>(
-  books: readonly Book[],
-  candidates: readonly Candidate[],
-): Map<Candidate, Book> {
-  const isbns = new Set(candidates.flatMap((candidate) => candidate.isbn13 ?? []));
-  const titleAuthorKeys = new Set(candidates.map(getTitleAuthorKey));
-  const possibleDuplicates = books.filter(
-    (book) => isbns.has(book.isbn13 ?? '') || titleAuthorKeys.has(getTitleAuthorKey(book)),
-  );
-  const duplicateByCandidate = new Map<Candidate, Book>();
-  for (const candidate of candidates) {
-    const duplicateBook = findDuplicateBook(possibleDuplicates, candidate);
-    if (duplicateBook !== undefined) duplicateByCandidate.set(candidate, duplicateBook);
-  }
-  return duplicateByCandidate;
-}

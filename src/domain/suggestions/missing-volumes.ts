@@ -1,4 +1,5 @@
-import { excludeLibraryBooks, getAuthorKey, type SuggestedBook } from './suggested-book';
+import { excludeLibraryBooks, type SuggestedBook } from './suggested-book';
+import { getAuthorKey } from '../books/author-match';
 import type { Book } from '../books/book';
 import type { Series } from '../series/series';
 import {

@@ -5,9 +5,9 @@ import {
   createEnteredReadThroughs,
   type Destination,
 } from '@/domain/book-entry/book-fields';
+import { findDraftDuplicate } from '@/domain/book-entry/draft-duplicate';
 import { editBook } from '@/domain/book-entry/edit-book';
 import type { Book } from '@/domain/books/book';
-import { findDuplicateBook } from '@/domain/books/duplicates';
 
 import { addBook, type BookAddition, type BookChange, updateBook } from './book-actions';
 import { clearCompletedIsbn } from './pending-isbn-actions';
@@ -39,7 +39,7 @@ export function addDraftUnlessDuplicate(
   destination: Destination,
 ): DraftOutcome {
   const fields = createBookFields(draft, destination);
-  const duplicateBook = findDuplicateBook(store.getState().books, fields);
+  const duplicateBook = findDraftDuplicate(store.getState().books, fields, draft.source);
   if (duplicateBook === undefined)
     return { kind: 'added', ...addEnteredBook(store, fields, draft) };
   clearCompletedIsbn(store, fields.isbn13);

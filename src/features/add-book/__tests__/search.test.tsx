@@ -10,6 +10,7 @@ import {
   TABLET_PORTRAIT_SIZE,
 } from '@test/device-events';
 import { openAddBook, searchCatalogue } from '@test/journeys/add-book';
+import { UNKNOWN_ISBN } from '@test/sample-isbns';
 import {
   fillField,
   pressAsyncButton,
@@ -53,12 +54,22 @@ describe('results', () => {
     expect(services.server.requests).toHaveLength(1);
   });
 
-  it('flags a result that is in the library', async () => {
-    await openAddBook('Search', { books: [buildBook()] });
+  it('flags a result that is in the library in another edition', async () => {
+    await openAddBook('Search', { books: [buildBook({ isbn13: UNKNOWN_ISBN })] });
 
     await searchCatalogue('salt');
 
     expect(screen.getByRole('button', { name: /already in your library$/ })).toBeOnTheScreen();
+  });
+
+  it('warns before saving another edition of a library book', async () => {
+    await openAddBook('Search', { books: [buildBook({ isbn13: UNKNOWN_ISBN })] });
+    await searchCatalogue('salt');
+    await pressButton(/^Salt Roads by/);
+
+    await pressAsyncButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Add a second copy' })).toBeOnTheScreen();
   });
 
   it('returns from the prefilled form to the results', async () => {

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildBook } from '@test/builders/book';
 import { setOnline } from '@test/device-events';
 import { openAddBook } from '@test/journeys/add-book';
+import { UNKNOWN_ISBN } from '@test/sample-isbns';
 import { fillField, pressAsyncButton, pressButton, pressControl } from '@test/user-actions';
 
 async function openShelfPhoto(options = {}) {
@@ -137,8 +138,9 @@ describe('the matches', () => {
     expect(screen.getByRole('checkbox', { name: /^Tehanu/ })).toBeChecked();
   });
 
-  it('exclude a book that is in the library', async () => {
-    await photographSpines(['Salt Roads', 'Tehanu'], { books: [buildBook()] });
+  it('exclude a book that is in the library in another edition', async () => {
+    const books = [buildBook({ isbn13: UNKNOWN_ISBN })];
+    await photographSpines(['Salt Roads', 'Tehanu'], { books });
 
     await pressAsyncButton('Add 2 titles');
 

@@ -12,8 +12,8 @@ import {
   type BookFormValues,
   toBookFormValues,
 } from '@/domain/book-entry/book-form';
+import { findDraftDuplicate } from '@/domain/book-entry/draft-duplicate';
 import type { Book } from '@/domain/books/book';
-import { findDuplicateBook } from '@/domain/books/duplicates';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
@@ -78,7 +78,7 @@ export function useNewBookForm({ draft, destination, onAdded }: NewBookFormOptio
 
   async function saveUnlessDuplicate(output: BookFormOutput): Promise<void> {
     Keyboard.dismiss();
-    const book = findDuplicateBook(store.getState().books, output);
+    const book = findDraftDuplicate(store.getState().books, output, draft.source);
     if (book === undefined || book.id === draft.copyOfBookId) await saveBook(output);
     else setDuplicate({ book, output });
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { isTitleOnSpine } from '@/domain/book-entry/spine-titles';
-import { findDuplicateBooks } from '@/domain/books/duplicates';
+import { findLibraryEditions } from '@/domain/books/editions';
 import { useCatalogueSearches } from '@/hooks/use-catalogue-search';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { CatalogueBook } from '@/lib/api/api-types';
@@ -39,7 +39,7 @@ export function useSpineMatches(titles: readonly string[]): SpineMatches {
   const [choiceByTitle, setChoiceByTitle] = useState<ReadonlyMap<string, MatchChoice>>(new Map());
 
   const allCandidates = searches.flatMap((search) => search.data ?? []);
-  const duplicateByCandidate = findDuplicateBooks(books, allCandidates);
+  const editionByCandidate = findLibraryEditions(books, allCandidates);
 
   function createMatch(title: string, index: number): SpineMatch {
     const search = searches[index];
@@ -49,7 +49,7 @@ export function useSpineMatches(titles: readonly string[]): SpineMatches {
     }
     const choice = choiceByTitle.get(title) ?? getDefaultChoice(title, search.data);
     if (choice === undefined) return { kind: 'missing', title };
-    const isInLibrary = duplicateByCandidate.has(choice.book);
+    const isInLibrary = editionByCandidate.has(choice.book);
     const isSelected = choice.isSelected && !isInLibrary;
     return {
       kind: 'found',

@@ -4,7 +4,7 @@ import { TouchableCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { formatAuthors } from '@/domain/books/book-labels';
-import { findDuplicateBooks } from '@/domain/books/duplicates';
+import { findLibraryEditions } from '@/domain/books/editions';
 import type { CatalogueBook } from '@/lib/api/api-types';
 import { useLibrary } from '@/providers/library-provider';
 
@@ -19,11 +19,11 @@ interface SearchResultsProps {
 
 export function SearchResults({ books, onSelect }: SearchResultsProps): ReactNode {
   const libraryBooks = useLibrary((state) => state.books);
-  const duplicates = useMemo(() => findDuplicateBooks(libraryBooks, books), [libraryBooks, books]);
+  const editions = useMemo(() => findLibraryEditions(libraryBooks, books), [libraryBooks, books]);
   return (
     <Column gap="md">
       {books.map((book) => {
-        const isInLibrary = duplicates.has(book);
+        const isInLibrary = editions.has(book);
         const label = `${book.title} by ${formatAuthors(book.authors)}`;
         return (
           <TouchableCard
