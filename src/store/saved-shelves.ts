@@ -13,6 +13,7 @@ const SUMMARIES_KEY = 'savedShelves';
 const storedSnapshotSchema = z.object({
   books: z.custom<SnapshotBook[]>(Array.isArray),
   etag: z.string().optional(),
+  updatedAt: z.string().optional(),
 });
 
 export function readSavedShelves(storage: KeyValueStorage): SavedShelf[] {
@@ -34,11 +35,11 @@ export function writeShelfCopy(storage: KeyValueStorage, code: string, copy: She
     updateSavedShelf(storage, code, { isRevoked: true, bookCount: 0 });
     return;
   }
-  const { books, etag, checkedAt } = copy;
+  const { books, etag, updatedAt, checkedAt } = copy;
   const summary = { bookCount: books.length, checkedAt, isRevoked: false };
   const shelves = readSavedShelves(storage);
   const snapshotKey = getSnapshotKey(code);
-  const snapshotText = JSON.stringify({ books, etag });
+  const snapshotText = JSON.stringify({ books, etag, updatedAt });
   // Most checks find no change, and MMKV appends every write to its file.
   if (storage.getString(snapshotKey) !== snapshotText) storage.set(snapshotKey, snapshotText);
   if (shelves.some((shelf) => shelf.code === code)) updateSavedShelf(storage, code, summary);

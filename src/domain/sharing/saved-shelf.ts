@@ -22,6 +22,8 @@ export interface AvailableShelfCopy {
   etag?: string;
   /** When the server last confirmed `books`. It is the age that the viewer sees. */
   checkedAt: Timestamp;
+  /** When the owner last changed `books`. A stored copy can lack it until the next download. */
+  updatedAt?: Timestamp;
 }
 
 /** The server's last answer for a code. It does not tell a revoked code from an unknown one. */

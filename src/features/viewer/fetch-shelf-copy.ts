@@ -9,11 +9,14 @@ export async function fetchShelfCopy(
   previousCopy: ShelfCopy | undefined,
 ): Promise<ShelfCopy> {
   const cachedCopy = previousCopy?.isRevoked ? undefined : previousCopy;
+  // A 304 response has no body, so a copy without `updatedAt` is downloaded again.
+  const etag = cachedCopy?.updatedAt === undefined ? undefined : cachedCopy.etag;
   try {
-    const result = await api.getSharedSnapshot(code, cachedCopy?.etag);
+    const result = await api.getSharedSnapshot(code, etag);
     const checkedAt = new Date().toISOString();
     if (result.isModified) {
-      return { isRevoked: false, books: result.snapshot.books, etag: result.etag, checkedAt };
+      const { books, updatedAt } = result.snapshot;
+      return { isRevoked: false, books, etag: result.etag, updatedAt, checkedAt };
     }
     if (cachedCopy) return { ...cachedCopy, checkedAt };
     throw new ApiError('invalidResponse', 'Response has status 304, but the request had no ETag');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { readSavedShelves, readShelfCopy } from '@/store/saved-shelves';
+import { NOW } from '@test/builders/change-context';
 import { buildSnapshotBook } from '@test/builders/sharing';
 import { advanceTime, setOnline } from '@test/device-events';
 import { enterShareCode, renderSharedShelf } from '@test/journeys/sharing';
@@ -8,6 +9,11 @@ import { createRemoteShare } from '@test/sharing-fixtures';
 import { fillField, pressButton } from '@test/user-actions';
 
 const TWO_HOURS_MS = 2 * 60 * 60_000;
+
+// The share gets its `updatedAt` before `renderApp` sets the clock.
+beforeEach(() => {
+  jest.setSystemTime(NOW);
+});
 
 async function openSavedShelf() {
   await pressButton('I have a share code');
@@ -23,7 +29,7 @@ it('shows the cached copy with its age after an offline restart', async () => {
   await openSavedShelf();
 
   expect(screen.getByText('Salt Roads')).toBeOnTheScreen();
-  expect(screen.getByText('Offline · updated 2 hours ago')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · checked 2 hours ago')).toBeOnTheScreen();
 });
 
 it('resets the age when the server confirms an unchanged copy', async () => {
@@ -32,7 +38,46 @@ it('resets the age when the server confirms an unchanged copy', async () => {
   await restartApp(TWO_HOURS_MS);
   await openSavedShelf();
 
-  expect(await screen.findByText('Saved · updated just now')).toBeOnTheScreen();
+  expect(await screen.findByText('Saved · checked just now')).toBeOnTheScreen();
+});
+
+it.each([true, false])('shows when the list last changed, with isOnline %s', async (isOnline) => {
+  const { services, restartApp } = await renderSharedShelf();
+  await setOnline(services, isOnline);
+
+  await restartApp(TWO_HOURS_MS);
+  await openSavedShelf();
+
+  expect(screen.getByText('List last changed 2 hours ago')).toBeOnTheScreen();
+});
+
+describe('a stored copy without updatedAt', () => {
+  async function renderWithoutUpdatedAt() {
+    const app = await renderSharedShelf();
+    const key = `savedShelf:${app.code}`;
+    const { books, etag } = JSON.parse(app.services.storage.getString(key) ?? '');
+    app.services.storage.set(key, JSON.stringify({ books, etag }));
+    return app;
+  }
+
+  it('opens offline', async () => {
+    const { services, restartApp } = await renderWithoutUpdatedAt();
+    await setOnline(services, false);
+
+    await restartApp();
+    await openSavedShelf();
+
+    expect(screen.getByText('Salt Roads')).toBeOnTheScreen();
+  });
+
+  it('gets updatedAt from the next check', async () => {
+    const { restartApp } = await renderWithoutUpdatedAt();
+
+    await restartApp(TWO_HOURS_MS);
+    await openSavedShelf();
+
+    expect(await screen.findByText('List last changed 2 hours ago')).toBeOnTheScreen();
+  });
 });
 
 it.each(['unresponsive', 'captivePortal200', 'captivePortal404'] as const)(
@@ -85,7 +130,7 @@ it('shows an update that a full disk cannot store, and says that it is not saved
   await updateShare([buildSnapshotBook({ title: 'Emma' })]);
 
   expect(await screen.findByText('Emma')).toBeOnTheScreen();
-  expect(screen.getByText('Not saved · updated just now')).toBeOnTheScreen();
+  expect(screen.getByText('Not saved · checked just now')).toBeOnTheScreen();
 });
 
 it('keeps a name after a restart', async () => {

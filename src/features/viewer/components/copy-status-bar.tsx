@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import type { Timestamp } from '@/domain/local-date';
 import type { AvailableShelfCopy, ShelfCopy } from '@/domain/sharing/saved-shelf';
 import { showApiErrorToast } from '@/lib/api/show-api-error-toast';
 
+import { useAgeText } from '../hooks/use-age-text';
 import { useCopyStatus } from '../hooks/use-copy-status';
 
 interface CopyStatusBarProps {
@@ -26,7 +29,10 @@ export function CopyStatusBar({ code, copy, query }: CopyStatusBarProps): ReactN
 
   return (
     <Row gap="sm" justify="space-between">
-      <Tag icon={icon} tone={tone} label={text} style={styles.tag} />
+      <Column gap="xs" align="flex-start" isFlexible style={styles.status}>
+        <Tag icon={icon} tone={tone} label={text} style={styles.tag} />
+        {copy.updatedAt !== undefined && <LastChangeText updatedAt={copy.updatedAt} />}
+      </Column>
       <Button
         label="Refresh"
         icon="refresh"
@@ -40,7 +46,17 @@ export function CopyStatusBar({ code, copy, query }: CopyStatusBarProps): ReactN
   );
 }
 
+function LastChangeText({ updatedAt }: { updatedAt: Timestamp }): ReactNode {
+  const ageText = useAgeText(updatedAt);
+  return (
+    <Text variant="caption" color="textMuted">
+      List last changed {ageText}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  tag: { flexShrink: 1 },
+  status: { paddingVertical: SPACING.xs },
+  tag: { maxWidth: '100%' },
   button: { paddingHorizontal: SPACING.xs },
 });

@@ -19,7 +19,7 @@ export function SavedShelfRow({ shelf }: { shelf: SavedShelf }): ReactNode {
       description={
         shelf.isRevoked
           ? 'No longer shared'
-          : `${formatCount(shelf.bookCount, 'book')} · updated ${ageText}`
+          : `${formatCount(shelf.bookCount, 'book')} · checked ${ageText}`
       }
       onPress={() => navigation.navigate('SharedShelf', { code: shelf.code })}
     />

@@ -20,7 +20,7 @@ export function useCopyStatus(
 ): CopyStatus {
   const isOnline = useIsOnline();
   const savedShelf = useSavedShelf(code);
-  const ageText = `updated ${useAgeText(copy.checkedAt)}`;
+  const ageText = `checked ${useAgeText(copy.checkedAt)}`;
 
   if (!isOnline || hasRefreshFailed) {
     const cause = isOnline ? "Can't refresh" : 'Offline';
