@@ -1,6 +1,7 @@
 import { haveCompatibleAuthors } from '../books/author-match';
 import type { Book } from '../books/book';
 import { getMainTitle } from '../books/book-labels';
+import { areCompatibleTitles } from '../books/title-match';
 import { reorderInvertedName } from '../text/inverted-name';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
@@ -19,10 +20,7 @@ export function parseTitleLine(titleLine: string): KindleBook {
   return { title: title.trim(), authors, externalId: `kindle:${titleLine}` };
 }
 
-/**
- * Returns a function that finds a Kindle book in `books`. One title may omit the subtitle of the
- * other, but two different subtitles are two books.
- */
+/** Returns a function that finds a Kindle book in `books`. */
 export function createBookMatcher(
   books: readonly Book[],
 ): (kindleBook: KindleBook) => Book | undefined {
@@ -43,7 +41,7 @@ export function createBookMatcher(
       bookByExternalId.get(kindleBook.externalId) ??
       candidates.find((book) => book.title === kindleBook.title) ??
       candidates.find((book) => getComparableTitle(book) === title) ??
-      candidates.find((book) => title === mainTitle || getComparableTitle(book) === mainTitle)
+      candidates.find((book) => areCompatibleTitles(getComparableTitle(book), title))
     );
   };
 }

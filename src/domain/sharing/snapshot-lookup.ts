@@ -1,9 +1,11 @@
 import type { SnapshotBook } from './snapshot';
-import { haveCompatibleAuthors } from '../books/author-match';
+import { getAuthorKey, haveCompatibleAuthors } from '../books/author-match';
 import { parseIsbn } from '../books/isbn';
+import { areCompatibleTitles } from '../books/title-match';
 import { normalizeWords, splitWords } from '../text/split-words';
 
-const SUBTITLE_PATTERN = /(: |; | \(|, or,? ).*$/i;
+const PARENTHESES_PATTERN = / \([^()]*\)/g;
+const SUBTITLE_SEPARATOR_PATTERN = /[:;,] or,? |[:;] /i;
 const IGNORED_TITLE_WORDS = new Set(['a', 'an', 'and', 'the']);
 
 type Work = Pick<SnapshotBook, 'title' | 'authors'>;
@@ -20,41 +22,32 @@ export function lookUpBarcode(books: readonly SnapshotBook[], barcode: string): 
   return match ? { kind: match.status, book: match } : { kind: 'notFound', isbn13 };
 }
 
-/** Finds a book with the main title and an author of `work`, whatever its ISBN. */
+/** Finds a book with the title and an author of `work`, whatever its ISBN. */
 export function findOtherEdition(
   books: readonly SnapshotBook[],
   work: Work,
 ): SnapshotBook | undefined {
   const titleKey = getTitleKey(work.title);
-  const [firstWord = ''] = titleKey.split(' ');
+  const [firstWord = ''] = splitWords(titleKey);
   // A substring test costs less than splitting every title into words.
   const candidates = books.filter((book) => normalizeWords(book.title).includes(firstWord));
   return selectBestMatch(
     candidates.filter(
-      (book) => getTitleKey(book.title) === titleKey && haveCompatibleAuthors(book, work),
+      (book) =>
+        areCompatibleTitles(getTitleKey(book.title), titleKey) && haveCompatibleAuthors(book, work),
     ),
   );
 }
 
-/** Returns a search by title, author or ISBN that ignores case, accents and punctuation. */
-export function createSnapshotSearch(
-  books: readonly SnapshotBook[],
-): (query: string) => readonly SnapshotBook[] {
-  // Built by the first search, so that opening a long list does not wait for it.
-  let searchTexts: string[] | undefined;
-
-  return (query) => {
-    const isbn13 = parseIsbn(query);
-    if (isbn13 !== null) return books.filter((book) => book.isbn13 === isbn13);
-    const terms = splitWords(query);
-    if (terms.length === 0) return books;
-    searchTexts ??= books.map((book) =>
-      splitWords([book.title, ...book.authors].join(' ')).join(' '),
-    );
-    return books.filter((_book, index) =>
-      terms.every((term) => searchTexts?.[index]?.includes(term)),
-    );
-  };
+/** Lists the books by the first author of `work`, those with the most similar title first. */
+export function listBooksByAuthor(books: readonly SnapshotBook[], work: Work): SnapshotBook[] {
+  const [authorKey] = work.authors.map(getAuthorKey);
+  const titleWords = new Set(listTitleWords(work.title));
+  const countCommonWords = ({ title }: Work): number =>
+    listTitleWords(title).filter((word) => titleWords.has(word)).length;
+  return books
+    .filter((book) => book.authors.some((author) => getAuthorKey(author) === authorKey))
+    .sort((first, second) => countCommonWords(second) - countCommonWords(first));
 }
 
 /** An owned copy takes precedence over a wishlist entry, so that nobody buys a duplicate. */
@@ -62,7 +55,15 @@ function selectBestMatch(matches: readonly SnapshotBook[]): SnapshotBook | undef
   return matches.find((book) => book.status === 'owned') ?? matches[0];
 }
 
+/** Gives `main title: subtitle`, without the series or imprint in parentheses. */
 function getTitleKey(title: string): string {
-  const words = splitWords(title.replace(SUBTITLE_PATTERN, ''));
-  return words.filter((word) => !IGNORED_TITLE_WORDS.has(word)).join(' ');
+  return title
+    .replace(PARENTHESES_PATTERN, '')
+    .split(SUBTITLE_SEPARATOR_PATTERN)
+    .map((part) => listTitleWords(part).join(' '))
+    .join(': ');
+}
+
+function listTitleWords(title: string): string[] {
+  return splitWords(title).filter((word) => !IGNORED_TITLE_WORDS.has(word));
 }

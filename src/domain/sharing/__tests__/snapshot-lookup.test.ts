@@ -1,7 +1,7 @@
 import { buildSnapshotBook } from '@test/builders/sharing';
 import { SALT_ROADS_ISBN } from '@test/sample-isbns';
 
-import { createSnapshotSearch, findOtherEdition, lookUpBarcode } from '../snapshot-lookup';
+import { findOtherEdition, listBooksByAuthor, lookUpBarcode } from '../snapshot-lookup';
 
 describe('lookUpBarcode', () => {
   it.each([
@@ -38,19 +38,34 @@ describe('findOtherEdition', () => {
   ])('does not match %s by %j', (title, authors) => {
     expect(findOtherEdition([book], { title, authors })).toBeUndefined();
   });
-});
 
-describe('createSnapshotSearch', () => {
-  const book = buildSnapshotBook({
-    title: 'The Professor’s House',
-    authors: ['Willa Cather', 'Zoë Marsh'],
-    isbn13: '9780306406157',
+  it('does not match a different subtitle', () => {
+    const ownedBook = buildSnapshotBook({ title: 'Batman: The Dark Knight Returns' });
+    const scannedBook = buildSnapshotBook({ title: 'Batman: Year One' });
+
+    expect(findOtherEdition([ownedBook], scannedBook)).toBeUndefined();
   });
 
-  it.each(['professors house', "PROFESSOR'S", 'zoe', 'cather hou', '0-306-40615-2'])(
-    'finds a book by %j',
-    (query) => {
-      expect(createSnapshotSearch([buildSnapshotBook(), book])(query)).toEqual([book]);
-    },
-  );
+  it('matches a subtitle after a different separator', () => {
+    const ownedBook = buildSnapshotBook({ title: 'Frankenstein; or, The Modern Prometheus' });
+    const scannedBook = buildSnapshotBook({ title: 'Frankenstein: The Modern Prometheus' });
+
+    expect(findOtherEdition([ownedBook], scannedBook)).toBe(ownedBook);
+  });
+});
+
+describe('listBooksByAuthor', () => {
+  const work = { title: 'Mistborn: The Final Empire', authors: ['Brandon Sanderson'] };
+
+  it('lists the most similar title first', () => {
+    const books = ['Elantris', 'The Final Empire'].map((title) =>
+      buildSnapshotBook({ title, authors: work.authors }),
+    );
+
+    expect(listBooksByAuthor(books, work)).toEqual([books[1], books[0]]);
+  });
+
+  it('omits an author with only the same first name', () => {
+    expect(listBooksByAuthor([buildSnapshotBook({ authors: ['Brandon Mull'] })], work)).toEqual([]);
+  });
 });

@@ -46,6 +46,27 @@ it.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expected);
 });
 
+it('warns offline that a wishlist book is owned in another edition', async () => {
+  const ownedEdition = buildSnapshotBook({ isbn13: OTHER_ISBN, status: 'owned' });
+  const { services } = await renderSharedShelf([buildSnapshotBook(), ownedEdition]);
+  await setOnline(services, false);
+
+  await scanAgainstShelf(services, SALT_ROADS_ISBN);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('They own another edition');
+});
+
+it("names the author's books when no title matches", async () => {
+  const books = ['Harbour', 'Tides: Salt Roads'].map((title) =>
+    buildSnapshotBook({ title, isbn13: null }),
+  );
+  const { services } = await renderSharedShelf(books);
+
+  await scanAgainstShelf(services, SALT_ROADS_ISBN);
+
+  expect(await screen.findByText(/has “Tides: Salt Roads” and 1 more/)).toBeOnTheScreen();
+});
+
 it('says that other editions were not checked while offline', async () => {
   const { services } = await renderSharedShelf([buildSnapshotBook({ isbn13: null })]);
   await setOnline(services, false);

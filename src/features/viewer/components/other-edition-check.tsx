@@ -5,18 +5,8 @@ import type { SnapshotBook } from '@/domain/sharing/snapshot';
 import { findOtherEdition } from '@/domain/sharing/snapshot-lookup';
 import { useCatalogueSearch } from '@/hooks/use-catalogue-search';
 
-import { MatchedBookCard } from './matched-book-card';
-
-const WARNINGS = {
-  owned: 'They own another edition',
-  wishlist: 'They wish for another edition',
-};
-
-/** A book without an ISBN can be the very edition that was scanned. */
-const WARNINGS_WITHOUT_ISBN = {
-  owned: 'They already own this title',
-  wishlist: 'This title is on their wishlist',
-};
+import { OtherEditionCard } from './other-edition-card';
+import { UnmatchedTitleNotice } from './unmatched-title-notice';
 
 interface OtherEditionCheckProps {
   books: readonly SnapshotBook[];
@@ -32,20 +22,8 @@ export function OtherEditionCheck({ books, isbn13 }: OtherEditionCheckProps): Re
     [books, scannedBook],
   );
 
-  if (otherEdition) {
-    const warnings = otherEdition.isbn13 === null ? WARNINGS_WITHOUT_ISBN : WARNINGS;
-    return <MatchedBookCard book={otherEdition} warning={warnings[otherEdition.status]} />;
-  }
-  if (scannedBook) {
-    return (
-      <Notice
-        icon="checkmark-circle"
-        tone="primary"
-        title="No other edition either"
-        message={`Nothing on their list matches “${scannedBook.title}”.`}
-      />
-    );
-  }
+  if (otherEdition) return <OtherEditionCard book={otherEdition} />;
+  if (scannedBook) return <UnmatchedTitleNotice books={books} scannedBook={scannedBook} />;
   if (lookup.isLoading) {
     return (
       <Notice

@@ -9,7 +9,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { Column } from '@/components/ui/stack';
 import { SPACING } from '@/constants/layout';
 import type { SnapshotBook } from '@/domain/sharing/snapshot';
-import { createSnapshotSearch } from '@/domain/sharing/snapshot-lookup';
+import { createSnapshotSearch } from '@/domain/sharing/snapshot-search';
 
 const FILTERS = [
   { value: 'all', label: 'All' },

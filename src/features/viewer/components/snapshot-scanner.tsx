@@ -11,6 +11,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 
 import { MatchedBookCard } from './matched-book-card';
 import { OtherEditionCheck } from './other-edition-check';
+import { WishlistMatchCard } from './wishlist-match-card';
 import { useCopyStatus } from '../hooks/use-copy-status';
 import { useSharedShelfTitle } from '../hooks/use-saved-shelves';
 import { announceScanResult, SCAN_HEADINGS } from '../scan-feedback';
@@ -53,7 +54,10 @@ export function SnapshotScanner({ code, copy, hasRefreshFailed }: SnapshotScanne
       ) : (
         <FoxHeading {...SCAN_HEADINGS[result.kind]} />
       )}
-      {result && 'book' in result && <MatchedBookCard book={result.book} />}
+      {result?.kind === 'owned' && <MatchedBookCard book={result.book} />}
+      {result?.kind === 'wishlist' && (
+        <WishlistMatchCard books={copy.books} wishlistBook={result.book} />
+      )}
       {result?.kind === 'notFound' && (
         <OtherEditionCheck books={copy.books} isbn13={result.isbn13} />
       )}
