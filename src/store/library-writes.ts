@@ -4,6 +4,7 @@
 import type { Book } from '@/domain/books/book';
 import type { LibraryRecords } from '@/domain/library-records';
 import { updateActivity } from '@/domain/reading/activity';
+import { changesSnapshot } from '@/domain/sharing/snapshot';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 
 import { indexBooksById, type LibraryState, selectBook } from './library-state';
@@ -39,6 +40,10 @@ export function writeCachedRecord<Key extends keyof LibraryRecords>(
 
 /** Inserts or replaces `books`. After a failed write, the state holds those written before it. */
 export function writeBooks(store: LibraryStore, books: readonly Book[]): void {
+  const previousState = store.getState();
+  markChangedShareLinks(store, (shelfIds) =>
+    books.some((book) => changesSnapshot(selectBook(previousState, book.id), book, shelfIds)),
+  );
   const writtenBooks: Book[] = [];
   try {
     for (const book of books) {
@@ -53,6 +58,10 @@ export function writeBooks(store: LibraryStore, books: readonly Book[]): void {
 /** After a failed removal, the state lacks only the books removed before it. */
 export function removeBooks(store: LibraryStore, bookIds: readonly string[]): void {
   if (bookIds.length === 0) return;
+  const previousState = store.getState();
+  markChangedShareLinks(store, (shelfIds) =>
+    bookIds.some((id) => changesSnapshot(selectBook(previousState, id), undefined, shelfIds)),
+  );
   store.beforeRemovalListeners.forEach((listener) => listener());
   const removedIds = new Set<string>();
   try {
@@ -63,6 +72,23 @@ export function removeBooks(store: LibraryStore, bookIds: readonly string[]): vo
   } finally {
     if (removedIds.size > 0) store.setState((state) => excludeBooks(state, removedIds));
   }
+}
+
+/**
+ * Increments the revision of each link whose snapshot is about to change. It precedes the book
+ * writes, so an interruption causes at most a redundant upload, and never a stale snapshot.
+ */
+function markChangedShareLinks(
+  store: LibraryStore,
+  isSnapshotChanged: (shelfIds: readonly string[]) => boolean,
+): void {
+  const { shareLinks } = store.getState();
+  const changedLinks = shareLinks.filter(({ shelfIds }) => isSnapshotChanged(shelfIds));
+  if (changedLinks.length === 0) return;
+  const nextLinks = shareLinks.map((link) =>
+    changedLinks.includes(link) ? { ...link, revision: link.revision + 1 } : link,
+  );
+  writeRecord(store, 'shareLinks', nextLinks);
 }
 
 function upsertBooks(state: LibraryState, nextBooks: readonly Book[]): Partial<LibraryState> {

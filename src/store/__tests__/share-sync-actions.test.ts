@@ -1,11 +1,12 @@
 import { hasPendingUpload } from '@/domain/sharing/share-link';
+import { StorageWriteError } from '@/services/storage/key-value-storage';
 import { buildBook, buildSession } from '@test/builders/book';
 import { createTestId } from '@test/builders/change-context';
 import { OWNER_EMAIL } from '@test/builders/sharing';
 import { createSharingPhone, fetchSnapshot } from '@test/sharing-fixtures';
 
 import { addBook, deleteBooks, updateBook } from '../actions/book-actions';
-import { markChangedShareLinks, markShareLinkRevoked } from '../actions/share-link-actions';
+import { markShareLinkRevoked } from '../actions/share-link-actions';
 import { fetchAccountShares, syncShareLinks } from '../actions/share-sync-actions';
 import { createLibraryStore, type LibraryStore } from '../library-store';
 
@@ -16,7 +17,6 @@ async function createSharingStore(books = [BOOK], shelfIds = ['all']) {
   const phone = await createSharingPhone(books, shelfIds);
   const { api, server, storage } = phone.services;
   const store = createLibraryStore(storage, createTestId);
-  store.subscribe((_state, previousState) => markChangedShareLinks(store, previousState));
   return {
     ...phone,
     server,
@@ -62,6 +62,23 @@ it('uploads the deletion of a book', async () => {
 
   expect(await fetchTitles()).toEqual(['Emma']);
 });
+
+it.each([
+  [0, false],
+  [1, true],
+])(
+  'stores no book change before its revision when storage fails after %d writes',
+  async (writeCount, expectedPending) => {
+    const { store, services } = await createSharingStore();
+    services.storage.failAfterWrites(writeCount);
+
+    expect(() => renameBook(store, 'Emma')).toThrow(StorageWriteError);
+
+    const { books, shareLinks } = createLibraryStore(services.storage, createTestId).getState();
+    expect(books).toEqual([BOOK]);
+    expect(shareLinks.map(hasPendingUpload)).toEqual([expectedPending]);
+  },
+);
 
 it('keeps a change that is made during an upload pending', async () => {
   const { store, client } = await createSharingStore();

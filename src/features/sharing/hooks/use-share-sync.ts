@@ -4,8 +4,7 @@ import { isOwnerSignedIn, isReadyToUpload } from '@/domain/sharing/share-link';
 import { useAccountSession } from '@/features/account';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOnForeground } from '@/hooks/use-on-foreground';
-import { useLibrary, useLibraryStore } from '@/providers/library-provider';
-import { markChangedShareLinks } from '@/store/actions/share-link-actions';
+import { useLibrary } from '@/providers/library-provider';
 
 import { useShareSyncRequest } from './use-share-sync-request';
 import { useIsLibraryComplete } from './use-upload-blocker';
@@ -16,7 +15,6 @@ const RETRY_INTERVAL_MS = 60_000;
 
 /** Keeps the server's snapshots equal to the shared shelves, and sends pending revocations. */
 export function useShareSync(): void {
-  const store = useLibraryStore();
   const session = useAccountSession();
   const isOnline = useIsOnline();
   const isComplete = useIsLibraryComplete();
@@ -30,11 +28,6 @@ export function useShareSync(): void {
     ),
   );
   const shouldSync = isOnline && hasChangesToSend;
-
-  useEffect(
-    () => store.subscribe((_state, previousState) => markChangedShareLinks(store, previousState)),
-    [store],
-  );
 
   // `shareLinks` is a dependency so that each new revision restarts the debounce.
   useEffect(() => {
