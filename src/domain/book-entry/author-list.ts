@@ -1,5 +1,7 @@
+import { NAME_SUFFIX_PATTERN } from '../text/name-suffix';
+
 // A comma before a name suffix, as in "Martin Luther King, Jr.", does not separate two authors.
-const COMMA_PATTERN = /[,，、،](?!\s*(?:jr|sr|ii|iii|iv|ph\.?d)\.?\s*(?:,|$))/i;
+const COMMA_PATTERN = new RegExp(`[,，、،](?!\\s*${NAME_SUFFIX_PATTERN.source}\\s*(?:,|$))`, 'i');
 
 /** Splits at semicolons when `text` has one, so that a name can contain a comma; else at commas. */
 export function parseAuthorList(text: string): string[] {

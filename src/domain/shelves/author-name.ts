@@ -1,5 +1,8 @@
+import { NAME_SUFFIX_PATTERN } from '../text/name-suffix';
+
 const SURNAME_PARTICLE_PATTERN = /^(al|bin|da|de|del|della|der|di|du|el|la|le|van|von)$/i;
-const SUFFIX_PATTERN = /,? (jr|sr|ii|iii|iv)\.?$/i;
+const SUFFIX_PATTERN = new RegExp(`,? ${NAME_SUFFIX_PATTERN.source}$`, 'i');
+const FINAL_PARENTHESES_PATTERN = / \([^()]*\)$/;
 
 /** "Ursula K. Le Guin" gives "Le Guin". */
 export function getSurname(author: string): string {
@@ -19,7 +22,10 @@ function abbreviateGivenName(name: string): string {
 }
 
 function splitName(author: string): { givenNames: string[]; surname: string } {
-  const words = author.replace(SUFFIX_PATTERN, '').split(' ');
+  const words = author
+    .replace(FINAL_PARENTHESES_PATTERN, '')
+    .replace(SUFFIX_PATTERN, '')
+    .split(' ');
   const surnameIndex = words.findIndex(
     (word, index) =>
       index === words.length - 1 || (index > 0 && SURNAME_PARTICLE_PATTERN.test(word)),

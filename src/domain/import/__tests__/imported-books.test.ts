@@ -64,6 +64,17 @@ describe('details', () => {
     });
   });
 
+  it.each([
+    ['Liu Cixin (刘慈欣)', ['Liu Cixin (刘慈欣)']],
+    ['E. M. Forster (Edward Morgan)', ['E. M. Forster (Edward Morgan)']],
+    ['Ken Liu (Translator)', []],
+    ['Ken Liu (editor/Foreword)', []],
+  ])('reads the author %s as %j', (name, expectedAuthors) => {
+    const { books } = importLibrary(`Title,Author\nEmma,${name}`);
+
+    expect(books[0]?.authors).toEqual(expectedAuthors);
+  });
+
   it('keeps a suffix with its author', () => {
     const { books } = importLibrary('Title,Authors\nStride,"Martin Luther King, Jr., C. Carson"');
 

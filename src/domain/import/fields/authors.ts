@@ -1,11 +1,22 @@
-const ROLE_PATTERN = /\([^()]+\)$/;
-const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|ph\.?d|m\.?d)\.?$/i;
+import { NAME_SUFFIX_PATTERN } from '../../text/name-suffix';
+import { splitWords } from '../../text/split-words';
+
+const SUFFIX_ONLY_PATTERN = new RegExp(`^${NAME_SUFFIX_PATTERN.source}$`, 'i');
+const FINAL_PARENTHESES_PATTERN = /\([^()]+\)$/;
+const ROLE_WORDS = new Set(
+  splitWords(`
+    adaptation adapted adapter afterword annotations annotator artist colorist colourist commentary
+    compiler contributor cover designer ed edited editor eds epilogue foreword illustrated
+    illustrations illustrator inker introduction letterer narrated narrator notes penciler penciller
+    performer photographer preface prologue reader reading trans translated translation translator
+  `),
+);
 
 /** Rejoins a suffix that a comma-separated list has split from its name: `King`, `Jr.`. */
 export function joinNameSuffixes(names: readonly string[]): string[] {
   const joinedNames: string[] = [];
   for (const name of names) {
-    const isSuffix = joinedNames.length > 0 && NAME_SUFFIX_PATTERN.test(name);
+    const isSuffix = joinedNames.length > 0 && SUFFIX_ONLY_PATTERN.test(name);
     joinedNames.push(isSuffix ? `${joinedNames.pop()}, ${name}` : name);
   }
   return joinedNames;
@@ -13,5 +24,11 @@ export function joinNameSuffixes(names: readonly string[]): string[] {
 
 /** False for a contributor such as `Name (Translator)`, and for Calibre's placeholder. */
 export function isAuthorName(name: string): boolean {
-  return name.toLowerCase() !== 'unknown' && !(name.endsWith(')') && ROLE_PATTERN.test(name));
+  return name.toLowerCase() !== 'unknown' && !(name.endsWith(')') && hasRole(name));
+}
+
+/** Parentheses can also hold another form of the name, as in `Liu Cixin (刘慈欣)`. */
+function hasRole(name: string): boolean {
+  const annotation = FINAL_PARENTHESES_PATTERN.exec(name)?.[0] ?? '';
+  return splitWords(annotation).some((word) => ROLE_WORDS.has(word));
 }

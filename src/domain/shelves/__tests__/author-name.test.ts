@@ -8,6 +8,8 @@ it.each([
   ['Kurt Vonnegut Jr.', 'K. Vonnegut'],
   ['Михаил Булгаков', 'М. Булгаков'],
   ['الطيب صالح', 'الطيب صالح'],
+  ['Gabor Maté, M.D.', 'G. Maté'],
+  ['Cixin Liu (刘慈欣)', 'C. Liu'],
   ['Homer', 'Homer'],
   ['', ''],
 ])('abbreviates "%s" as "%s"', (author, expected) => {
