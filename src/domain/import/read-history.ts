@@ -58,7 +58,10 @@ export function buildReads(
   const reads = ranges
     .filter((range) => range !== currentRange && range.endedOn !== null)
     .map((range) => createRead(range, range.outcome ?? earlierOutcome));
-  const undatedCount = (readCount ?? 0) - 1 - reads.length;
+  // Goodreads counts a read from its start. On a to-read row, only a finish date shows that the
+  // last counted read was completed.
+  const areAllReadsEnded = currentOutcome === null && Boolean(ranges[ranges.length - 1]?.endedOn);
+  const undatedCount = (readCount ?? 0) - reads.length - (areAllReadsEnded ? 0 : 1);
   for (let index = 0; index < undatedCount; index += 1) {
     reads.unshift(createRead(UNDATED_RANGE, 'finished'));
   }
