@@ -33,7 +33,14 @@ export const GOODREADS_COLUMNS = [
 ] as const;
 
 // These follow Goodreads' columns, which cannot hold their values.
-const EXTRA_COLUMNS = ['Series', 'Series Number', 'Genre', 'Moods', 'Foxleaf Reads'] as const;
+const EXTRA_COLUMNS = [
+  'Series',
+  'Series Number',
+  'Genre',
+  'Moods',
+  'Foxleaf Reads',
+  'Audiobook Minutes',
+] as const;
 const COLUMNS = [...GOODREADS_COLUMNS, ...EXTRA_COLUMNS];
 
 // Without it, Excel reads the file in the system's legacy encoding.
@@ -94,6 +101,7 @@ function buildRow(book: Book, seriesName: string, shelfNames: string[]): CsvRow 
     'Foxleaf Reads': book.readThroughs
       .map(({ startedOn, endedOn, outcome }) => [startedOn, endedOn, outcome].join('|'))
       .join(';'),
+    'Audiobook Minutes': book.durationMinutes,
   };
 }
 

@@ -20,6 +20,8 @@ export interface NameCount {
 export interface TableAnalysis {
   /** Rows that could mean TBR or wishlist. It is 0 when the file has a wishlist of its own. */
   toReadCount: number;
+  /** Rows that the file marks as owned. */
+  ownedCount: number;
   /** Most used first. */
   unknownShelves: NameCount[];
   /** Most used first. */
@@ -40,16 +42,15 @@ export function analyzeTable(table: ImportTable): TableAnalysis {
   const hasWishlist =
     mapping.isWishlisted !== undefined || statuses.some(({ status }) => status === 'wishlist');
   const toReadStatuses = statuses.filter(({ isToRead }) => isToRead);
-  // A column that marks no book as owned is one that the reader never used.
-  const hasOwnedBook = countCells(table, ['isOwned']).some(({ name }) => parseFlag(name) === true);
+  const ownedCount = sumRowCounts(
+    countCells(table, ['isOwned']).filter(({ name }) => parseFlag(name) === true),
+  );
   const { dateOrder, ambiguousDate } = analyzeDates(table);
   const tags = countTags(table, statuses);
 
   return {
-    toReadCount:
-      hasWishlist || format.isVerbatim
-        ? 0
-        : toReadStatuses.reduce((sum, { rowCount }) => sum + rowCount, 0),
+    toReadCount: hasWishlist || format.isVerbatim ? 0 : sumRowCounts(toReadStatuses),
+    ownedCount,
     unknownShelves: mergeCounts(
       statuses.filter(({ status }) => status === null).flatMap(listUnknownNames),
     ),
@@ -57,7 +58,8 @@ export function analyzeTable(table: ImportTable): TableAnalysis {
     ambiguousDate,
     defaultChoices: {
       toReadStatus: 'tbr',
-      ownership: hasOwnedBook || format.isVerbatim ? 'fromFile' : 'all',
+      // A column that marks no book as owned is one that the reader never used.
+      ownership: ownedCount > 0 || format.isVerbatim ? 'fromFile' : 'all',
       statusByUnknownShelf: new Map(),
       dateOrder,
       shelfLimit: format.isVerbatim ? tags.length : DEFAULT_SHELF_LIMIT,
@@ -94,6 +96,10 @@ function countTags(table: ImportTable, statuses: readonly CountedStatus[]): Name
   return mergeCounts([...tags, ...unknownShelves]).filter(
     ({ name }) => format.isVerbatim || !statusNames.has(name.toLowerCase()),
   );
+}
+
+function sumRowCounts(counts: readonly NameCount[]): number {
+  return counts.reduce((sum, { rowCount }) => sum + rowCount, 0);
 }
 
 function listUnknownNames({ unknownNames, rowCount }: CountedStatus): NameCount[] {

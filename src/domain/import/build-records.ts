@@ -54,6 +54,7 @@ export function buildImportRecords(
         source: 'import',
         owned: row.owned,
         format: row.format,
+        durationMinutes: row.durationMinutes,
         addedAt,
         readThroughs: row.reads.map(({ startedOn, endedOn, outcome }) => {
           return { id: context.createId(), startedOn, endedOn, outcome, startPage: 0 };

@@ -21,6 +21,7 @@ export const IMPORT_FIELDS = {
   readDates: { label: 'Dates of every read', aliases: ['Dates Read'] },
   readCount: { label: 'Times read', aliases: ['Read Count'] },
   format: { label: 'Format', aliases: ['Format', 'Book Format', 'Media', 'Binding'] },
+  durationMinutes: { label: 'Audiobook minutes', aliases: ['Audiobook Minutes'] },
   genre: { label: 'Genre', aliases: ['Genre', 'Genres'] },
   moods: { label: 'Moods', aliases: ['Moods'] },
   isOwned: { label: 'Owned', aliases: ['Owned Copies', 'Owned'] },

@@ -3,7 +3,7 @@ import { isAuthorName, joinNameSuffixes } from './fields/authors';
 import { convertHtmlToText } from './fields/html';
 import { parseCheckedIsbn, parseUncheckedIsbn } from './fields/isbn';
 import { removeRepeatedNames, splitList } from './fields/list';
-import { parseSeriesNumber } from './fields/numbers';
+import { parseMinutes, parseSeriesNumber } from './fields/numbers';
 import { type SeriesPosition, splitPosition, splitSeriesSuffix } from './fields/series';
 import type { StatusCell } from './fields/status';
 import { isCustomTag } from './fields/tags';
@@ -61,7 +61,8 @@ function readBookRow(
   const isbn13 =
     reader.readValue('isbn13', parseIsbnCell) ?? reader.readValue('fallbackIsbn', parseIsbnCell);
   const statusCell = context.parseStatusCell(reader.getText('status'));
-  const isMarkedOwned = reader.readValue('isOwned', context.parseFlag) === true;
+  const isMarkedOwned =
+    reader.readValue('isOwned', context.parseFlag) === true && context.choices.ownership !== 'none';
   const ranges = readDateRanges(reader);
   const status = readStatus(reader, statusCell, ranges, isMarkedOwned);
   return {
@@ -78,6 +79,7 @@ function readBookRow(
     pageCount: reader.readValue('pageCount', context.parsePageCount),
     rating: reader.readValue('rating', context.parseRating),
     format: reader.readValue('format', context.parseBookFormat) ?? 'print',
+    durationMinutes: reader.readValue('durationMinutes', parseMinutes),
     genre: splitList(reader.getText('genre'), ',', format)[0] ?? null,
     moods: removeRepeatedNames(splitList(reader.getText('moods'), ',', format)),
     addedOn: reader.readValue('addedDate', context.parseDate),

@@ -6,7 +6,7 @@ import type { LocalDate } from '../local-date';
 
 type BookDetails = Pick<
   Book,
-  'status' | 'owned' | 'pageCount' | 'rating' | 'format' | 'genre' | 'moods'
+  'status' | 'owned' | 'pageCount' | 'rating' | 'format' | 'durationMinutes' | 'genre' | 'moods'
 >;
 
 export interface ParsedBook extends BookIdentity, BookDetails {

@@ -23,6 +23,7 @@ function describeBooks({ books, series, shelves }: PortableLibrary) {
   return books.map((book) => ({
     details: [book.title, book.authors, book.isbn13, book.pageCount, book.genre, book.moods],
     state: [book.status, book.rating, book.owned, book.format, toLocalDate(new Date(book.addedAt))],
+    durationMinutes: book.durationMinutes,
     series: [series.find(({ id }) => id === book.seriesId)?.name, book.seriesNumber],
     shelves: book.shelfIds.map((shelfId) => shelves.find(({ id }) => id === shelfId)?.name),
     reads: book.readThroughs.map(({ startedOn, endedOn, outcome }) => [
@@ -65,6 +66,7 @@ it.each<[string, Partial<Book>]>([
     'commas and roles in its authors',
     { authors: ['King, Jr.', 'Lem, S.', 'A. Bell (Translator)'] },
   ],
+  ['an audiobook length', { format: 'audio', durationMinutes: 600 }],
   ['no copy owned', { owned: false }],
   [
     'an abandoned read after a finished one',

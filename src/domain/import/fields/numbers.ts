@@ -25,6 +25,12 @@ export function parsePageCount(cell: string): ParseResult<number> {
   return pageCount === 0 ? null : pageCount;
 }
 
+export function parseMinutes(cell: string): ParseResult<number> {
+  const minutes = parseDecimal(cell);
+  if (!Number.isInteger(minutes)) return new UnreadableValue("isn't a number of minutes");
+  return minutes === 0 ? null : minutes;
+}
+
 export function parseSeriesNumber(cell: string): ParseResult<number> {
   const value = parseDecimal(cell.replace(/^#\s?/, ''));
   return Number.isNaN(value) ? new UnreadableValue("isn't a number") : value;

@@ -89,6 +89,24 @@ describe('the preview', () => {
     expect(readLibrary().books).toMatchObject([expectedFields]);
   });
 
+  it('shows how many books the file marks as owned', async () => {
+    await renderPreview('Title,Owned Copies\nEmma,1\nKim,0');
+
+    expect(await screen.findByRole('radio', { name: 'As in the file (1 of 2)' })).toBeChecked();
+  });
+
+  it.each([
+    ['I own them', [true, true]],
+    ["I don't", [false, false]],
+  ])('overrides the ownership column with "%s"', async (answer, expectedValues) => {
+    const { readLibrary } = await renderPreview('Title,Owned Copies\nEmma,1\nKim,0');
+
+    await pressControl('radio', answer);
+    await runImport();
+
+    expect(readLibrary().books.map(({ owned }) => owned)).toEqual(expectedValues);
+  });
+
   it('maps an unknown shelf to a status', async () => {
     const { readLibrary } = await renderPreview('Title,Status\nEmma,gave-up');
 

@@ -8,6 +8,7 @@ import { STATUS_LABELS } from '@/domain/books/book-labels';
 import type { ImportChoices } from '@/domain/import/import-choices';
 import { formatCount } from '@/domain/text/format-number';
 
+import { OwnershipQuestion } from './ownership-question';
 import { Question } from './question';
 import { UnknownShelfQuestion } from './unknown-shelf-question';
 import type { ImportDraft } from '../hooks/use-import-draft';
@@ -22,16 +23,11 @@ const TO_READ_OPTIONS: ChipOption<ImportChoices['toReadStatus']>[] = [
   { value: 'wishlist', label: STATUS_LABELS.wishlist, icon: STATUS_ICONS.wishlist },
 ];
 
-const OWNERSHIP_OPTIONS: ChipOption<ImportChoices['ownership']>[] = [
-  { value: 'all', label: 'I own them' },
-  { value: 'none', label: "I don't" },
-];
-
 /** The controls for the `ImportChoices` that the file leaves ambiguous. */
 export function QuestionSection({ draft }: { draft: ImportDraft }): ReactNode {
-  const { analysis, choices, updateChoices } = draft;
+  const { table, analysis, choices, updateChoices } = draft;
   const { ambiguousDate, toReadCount, unknownShelves } = analysis;
-  const asksOwnership = choices.ownership !== 'fromFile';
+  const asksOwnership = !table.format.isVerbatim;
   const hasQuestions =
     asksOwnership || ambiguousDate !== null || toReadCount > 0 || unknownShelves.length > 0;
   if (!hasQuestions) return null;
@@ -67,20 +63,7 @@ export function QuestionSection({ draft }: { draft: ImportDraft }): ReactNode {
             />
           </Question>
         )}
-        {asksOwnership && (
-          <Question
-            title="Do you own these books?"
-            hint="On a shelf you share, gift givers see them as “Already owned”."
-          >
-            <ChipGroup
-              label="Ownership"
-              isSegmented
-              options={OWNERSHIP_OPTIONS}
-              value={choices.ownership}
-              onChange={(ownership) => updateChoices({ ownership })}
-            />
-          </Question>
-        )}
+        {asksOwnership && <OwnershipQuestion draft={draft} />}
         {unknownShelves.length > 0 && <UnknownShelfQuestion draft={draft} />}
       </ListCard>
     </Section>
