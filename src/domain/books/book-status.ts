@@ -42,10 +42,10 @@ export function startReading(book: Book, context: ChangeContext): Book {
   return moveToStatus(hasEnded ? moveToStatus(book, 'tbr', context) : book, 'reading', context);
 }
 
-/** Like `startReading`, but an abandoned read-through continues from its last position. */
+/** Like `startReading`, but a book with the status `dnf` continues from its last position. */
 export function resumeReading(book: Book, context: ChangeContext): Book {
   const readThrough = getLatestReadThrough(book);
-  if (readThrough?.outcome !== 'dnf') return startReading(book, context);
+  if (book.status !== 'dnf' || readThrough?.outcome !== 'dnf') return startReading(book, context);
   const reopened = updateReadThrough(book, readThrough.id, {
     outcome: 'inProgress',
     endedOn: null,
@@ -53,9 +53,15 @@ export function resumeReading(book: Book, context: ChangeContext): Book {
   return startReading(reopened, context);
 }
 
-/** Chains legal moves to `finished`. */
+/** True for a finished book that was moved to TBR and has not been started since. */
+export function isAwaitingReread(book: Book): boolean {
+  return book.status === 'tbr' && getLatestReadThrough(book)?.outcome === 'finished';
+}
+
+/** Chains legal moves to `finished`. A re-read that was never started adds no read-through. */
 export function finishReading(book: Book, context: ChangeContext): Book {
   if (book.status === 'finished') return book;
+  if (isAwaitingReread(book)) return { ...book, status: 'finished' };
   const finishedBook = moveToStatus(resumeReading(book, context), 'finished', context);
   const addedReadThrough = finishedBook.readThroughs[book.readThroughs.length];
   // The start date of a book that was never marked as being read is unknown.

@@ -28,9 +28,9 @@ export function listStatusActions(status: BookStatus): StatusAction[] {
 
 export function applyStatusAction(book: Book, action: StatusAction, context: ChangeContext): Book {
   switch (action) {
+    case 'reading':
     case 'readAgain':
       return startReading(book, context);
-    case 'reading':
     case 'resume':
       return resumeReading(book, context);
     case 'markFinished':

@@ -89,3 +89,36 @@ it('finishes a TBR book with one read-through', () => {
 
   expect(book.readThroughs).toMatchObject([{ outcome: 'finished', endedOn: TODAY }]);
 });
+
+describe('a finished book that was moved to TBR', () => {
+  const readThroughs = [buildReadThrough({ outcome: 'finished', endedOn: '2021-05-01' })];
+  const book = buildBook({ status: 'tbr', readThroughs });
+
+  it('returns to finished without another read-through', () => {
+    expect(finishReading(book, context)).toMatchObject({ status: 'finished', readThroughs });
+  });
+
+  it('gets a second finish after it is started', () => {
+    expect(finishReading(startReading(book, context), context).readThroughs).toMatchObject([
+      { endedOn: '2021-05-01' },
+      { endedOn: TODAY },
+    ]);
+  });
+});
+
+describe('an abandoned book that was moved to TBR', () => {
+  const abandonedRead = buildReadThrough({ outcome: 'dnf', endedOn: '2019-02-10' });
+  const sessions = [buildSession({ endPage: 70 })];
+  const book = buildBook({ status: 'tbr', readThroughs: [abandonedRead], sessions });
+
+  it('keeps the abandoned read-through when it is started', () => {
+    expect(resumeReading(book, context).readThroughs).toMatchObject([
+      abandonedRead,
+      { outcome: 'inProgress', startedOn: TODAY },
+    ]);
+  });
+
+  it('is at page 0', () => {
+    expect(calculateProgress(book).currentPage).toBe(0);
+  });
+});

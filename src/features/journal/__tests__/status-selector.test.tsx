@@ -72,6 +72,15 @@ it('leaves startedOn null when a TBR book is finished', async () => {
   expect(readBook()?.readThroughs).toMatchObject([{ outcome: 'finished', startedOn: null }]);
 });
 
+it('returns a finished book from TBR without adding a read', async () => {
+  const { readBook } = await renderJournal({ status: 'finished' });
+  await selectStatusAction('TBR');
+
+  await selectStatusAction('Mark finished');
+
+  expect(readBook()).toMatchObject({ status: 'finished', readThroughs: [{ outcome: 'finished' }] });
+});
+
 it('reports a failed write and keeps the status', async () => {
   const { services } = await renderJournal();
   services.storage.failAfterWrites(0);

@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import type { Book, BookStatus } from '@/domain/books/book';
 import { STATUS_LABELS } from '@/domain/books/book-labels';
+import { isAwaitingReread } from '@/domain/books/book-status';
 import { listStatusActions, type StatusAction } from '@/domain/books/status-actions';
 
 import { useStatusAction } from '../hooks/use-status-action';
@@ -39,7 +40,7 @@ export function StatusSelector({ book }: { book: Book }): ReactNode {
   const runStatusAction = useStatusAction(book.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const actions = listStatusActions(book.status).map((action) => ({
-    ...ACTION_ROWS[action],
+    ...getActionRow(book, action),
     onPress: () => runStatusAction(action),
   }));
 
@@ -66,6 +67,12 @@ export function StatusSelector({ book }: { book: Book }): ReactNode {
       )}
     </>
   );
+}
+
+function getActionRow(book: Book, action: StatusAction): ListRowProps {
+  return action === 'markFinished' && isAwaitingReread(book)
+    ? { ...ACTION_ROWS.markFinished, description: 'Put it back without adding a read' }
+    : ACTION_ROWS[action];
 }
 
 function buildStatusRow(status: BookStatus, description: string): ListRowProps {

@@ -1,9 +1,11 @@
+import { isAwaitingReread } from '@/domain/books/book-status';
 import { countRemainingPages, finishBook } from '@/domain/reading/finish-book';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibraryStore } from '@/providers/library-provider';
 import { updateBook } from '@/store/actions/book-actions';
 import { attemptWrite } from '@/store/attempt-write';
 import { selectBook } from '@/store/library-state';
+import { showUndoToast } from '@/store/show-undo-toast';
 
 import { useAnnounceChange } from './use-announce-change';
 
@@ -16,7 +18,12 @@ export function useFinishBook(): (bookId: string) => void {
   return (bookId) => {
     const book = selectBook(store.getState(), bookId);
     if (book === undefined || book.status === 'finished') return;
-    if (countRemainingPages(book) > 0) {
+    if (isAwaitingReread(book)) {
+      // No read is added, so there are no pages to log and no celebration.
+      attemptWrite(() =>
+        showUndoToast(store, updateBook(store, bookId, finishBook), 'Moved back to Finished'),
+      );
+    } else if (countRemainingPages(book) > 0) {
       navigation.navigate('FinishBook', { bookId });
     } else {
       attemptWrite(() =>
