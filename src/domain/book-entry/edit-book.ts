@@ -53,7 +53,8 @@ export function editBook(
   return { ...correctedBook, ...details, owned: owned && correctedBook.status !== 'wishlist' };
 }
 
-function correctStatus(
+/** Sets any status, outside the legal moves. A book with reading history is left unchanged. */
+export function correctStatus(
   book: Book,
   entry: Pick<BookFields, 'status' | 'finishedOn'>,
   context: ChangeContext,

@@ -1,3 +1,4 @@
+import { correctStatus, hasReadingHistory } from '../book-entry/edit-book';
 import type { Book, BookFormat, BookStatus } from '../books/book';
 import { getNextStatuses } from '../books/book-status';
 import { applyStatusAction } from '../books/status-actions';
@@ -14,6 +15,17 @@ export function createStatusEdit(status: BookStatus): BookEdit {
   return {
     canApply: (book) => getNextStatuses(book.status).includes(status),
     apply: (book, context) => applyStatusAction(book, status, context),
+  };
+}
+
+/** The Edit screen's correction, for books without reading history. A finish is undated. */
+export function createStatusCorrectionEdit(status: 'wishlist' | 'finished'): BookEdit {
+  return {
+    canApply: (book) => book.status !== status && !hasReadingHistory(book),
+    apply: (book, context) => ({
+      ...correctStatus(book, { status, finishedOn: null }, context),
+      owned: status !== 'wishlist' && (book.owned || book.status === 'wishlist'),
+    }),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   type BookEdit,
   createFormatEdit,
   createOwnershipEdit,
+  createStatusCorrectionEdit,
   createStatusEdit,
 } from '@/domain/shelves/book-edits';
 import { formatCount, formatNumber } from '@/domain/text/format-number';
@@ -31,6 +32,14 @@ const EDIT_GROUPS: EditGroup[] = [
       label: STATUS_LABELS[status],
       edit: createStatusEdit(status),
     })),
+  },
+  {
+    title: 'Correct the status',
+    outcomePrefix: 'set to',
+    options: [
+      { label: STATUS_LABELS.wishlist, edit: createStatusCorrectionEdit('wishlist') },
+      { label: 'Finished, no date', edit: createStatusCorrectionEdit('finished') },
+    ],
   },
   {
     title: 'Format',

@@ -5,7 +5,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { showInfoToast, showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
 import { type BulkChange, editBooks, undoBulkChange } from '@/store/actions/bulk-edit-actions';
-import { attemptWrite } from '@/store/attempt-write';
+import { attemptBulkWrite } from '@/store/attempt-write';
 
 /** `outcomeText` follows the book count in the toast, as in "3 books moved to TBR". */
 export type ApplyEdit = (edit: BookEdit, outcomeText: string) => void;
@@ -16,7 +16,7 @@ export function useBulkEdit(books: readonly Book[], onApplied: () => void): Appl
   const navigation = useRootNavigation();
 
   function undoChange(change: BulkChange): void {
-    attemptWrite(() => {
+    attemptBulkWrite(store, () => {
       if (undoBulkChange(store, change)) return;
       showInfoToast("That can't be undone now", { message: 'One of the books has changed since.' });
     });
@@ -24,7 +24,7 @@ export function useBulkEdit(books: readonly Book[], onApplied: () => void): Appl
 
   return (edit, outcomeText) => {
     const bookIds = books.map((book) => book.id);
-    attemptWrite(() => {
+    attemptBulkWrite(store, () => {
       const change = editBooks(store, bookIds, edit);
       showSuccessToast(`${formatCount(change.books.length, 'book')} ${outcomeText}`, {
         action: { label: 'Undo', onPress: () => undoChange(change) },
