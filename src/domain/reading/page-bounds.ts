@@ -1,9 +1,9 @@
 import { getCurrentReadThrough } from './progress';
-import type { Session } from './session';
+import { isMinutesOnly, type Session } from './session';
 import type { Book } from '../books/book';
 import type { LocalDate } from '../local-date';
 
-/** The neighbours of a session within its read-through, which limit its end page. */
+/** The nearest sessions with pages in a session's read-through, which limit its end page. */
 export interface PageBounds {
   startPage: number;
   previousSession: Session | undefined;
@@ -21,6 +21,7 @@ export function findPageBounds(book: Book, date: LocalDate, editedSession?: Sess
   let nextSession: Session | undefined;
   for (const [index, session] of book.sessions.entries()) {
     if (index === ownIndex || session.readThroughId !== readThrough?.id) continue;
+    if (isMinutesOnly(session)) continue;
     const isEarlier =
       session.startLocalDate === date ? index < ownIndex : session.startLocalDate < date;
     if (isEarlier) previousSession = session;

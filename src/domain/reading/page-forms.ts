@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import { listReadThroughSessions } from './read-throughs';
+import { isMinutesOnly, type Session } from './session';
 import { digitsSchema } from './session-form';
 import { findHighestLoggedPage } from '../book-entry/edit-book';
 import type { Book } from '../books/book';
@@ -16,7 +18,18 @@ export function createPageCountSchema(book: Book): z.ZodType<number, string> {
   );
 }
 
-/** For a read-through without sessions, where only the page count limits the start page. */
-export function createStartPageSchema(book: Book): z.ZodType<number, string> {
-  return pageSchema.refine((page) => !exceedsPageCount(book, page), describePageLimit(book));
+/** With `editedSession`, the page must precede the first logged position of its read-through. */
+export function createStartPageSchema(
+  book: Book,
+  editedSession?: Session,
+): z.ZodType<number, string> {
+  const sessions = editedSession ? listReadThroughSessions(book, editedSession.readThroughId) : [];
+  const firstEndPage = sessions.find((session) => !isMinutesOnly(session))?.endPage;
+  if (firstEndPage === undefined) {
+    return pageSchema.refine((page) => !exceedsPageCount(book, page), describePageLimit(book));
+  }
+  return pageSchema.refine(
+    (page) => page < firstEndPage,
+    `Enter a page before ${formatNumber(firstEndPage)}, the first you logged.`,
+  );
 }

@@ -1,9 +1,14 @@
-import type { ReadThrough } from './session';
+import type { ReadThrough, Session } from './session';
 import type { Book } from '../books/book';
 import type { LocalDate } from '../local-date';
 
 export function getLatestReadThrough(book: Book): ReadThrough | undefined {
   return book.readThroughs[book.readThroughs.length - 1];
+}
+
+/** Oldest first. */
+export function listReadThroughSessions(book: Book, readThroughId: string): Session[] {
+  return book.sessions.filter((session) => session.readThroughId === readThroughId);
 }
 
 export function hasFinishedReadThrough(book: Book): boolean {

@@ -1,6 +1,7 @@
-import { getCurrentReadThrough } from './progress';
-import { updateReadThrough } from './read-throughs';
-import type { ReadThrough, Session } from './session';
+import { findPageBounds } from './page-bounds';
+import { getCurrentReadThrough, listCurrentSessions } from './progress';
+import { listReadThroughSessions, updateReadThrough } from './read-throughs';
+import { isMinutesOnly, type ReadThrough, type Session } from './session';
 import { createSessionTimes, shortenSessionTimes } from './session-times';
 import type { Book } from '../books/book';
 import { resumeReading } from '../books/book-status';
@@ -29,13 +30,14 @@ export function addSession(book: Book, fields: SessionFields, context: ChangeCon
   return addSessionToReadThrough(startedBook, readThrough, fields);
 }
 
-/** Changes neither the status of `book` nor the outcome of `readThrough`. */
+/** `readThrough` is the current one. Its outcome and the status of `book` do not change. */
 export function addSessionToReadThrough(
   book: Book,
   readThrough: ReadThrough,
   fields: SessionFields,
 ): Book {
-  const session = { ...fields, readThroughId: readThrough.id, startPage: readThrough.startPage };
+  const { startPage } = findPageBounds(book, fields.startLocalDate);
+  const session = { ...fields, readThroughId: readThrough.id, startPage };
   return setSessions(extendStartDate(book, session), [...book.sessions, session]);
 }
 
@@ -51,11 +53,15 @@ export function editSession(
     date === session.startLocalDate
       ? shortenSessionTimes(session, minutes)
       : createSessionTimes(date, minutes, context.now);
-  const editedSession = { ...session, ...times, endPage, minutes };
-  return setSessions(
+  const { startPage } = findPageBounds(book, date, session);
+  const editedSession = { ...session, ...times, startPage, endPage, minutes };
+  const editedBook = setSessions(
     extendStartDate(book, editedSession),
     book.sessions.map((other) => (other === session ? editedSession : other)),
   );
+  return endsReadThrough(book, session)
+    ? updateEndDate(editedBook, session.readThroughId)
+    : editedBook;
 }
 
 export function deleteSession(book: Book, sessionId: string): Book {
@@ -67,6 +73,17 @@ export function deleteSession(book: Book, sessionId: string): Book {
 export function setStartPage(book: Book, startPage: number, context: ChangeContext): Book {
   const { startedBook, readThrough } = ensureReadThrough(book, context);
   return setSessions(updateReadThrough(startedBook, readThrough.id, { startPage }), book.sessions);
+}
+
+/** Like `setStartPage`, for a read-through that has sessions. The status does not change. */
+export function correctStartPage(book: Book, readThroughId: string, startPage: number): Book {
+  return setSessions(updateReadThrough(book, readThroughId, { startPage }), book.sessions);
+}
+
+/** Whether `editedSession`, or else a new session, is the first of its read-through. */
+export function isFirstSession(book: Book, editedSession: Session | undefined): boolean {
+  if (editedSession === undefined) return listCurrentSessions(book).length === 0;
+  return listReadThroughSessions(book, editedSession.readThroughId)[0]?.id === editedSession.id;
 }
 
 /** Lowers every position beyond `page` to it. A session left with no pages or minutes is removed. */
@@ -101,6 +118,19 @@ function extendStartDate(book: Book, { readThroughId, startLocalDate }: Session)
   return updateReadThrough(book, readThroughId, { startedOn: startLocalDate });
 }
 
+/** True for the last session of a read-through that ended on the same date. */
+function endsReadThrough(book: Book, session: Session): boolean {
+  const readThrough = book.readThroughs.find(({ id }) => id === session.readThroughId);
+  const lastSession = listReadThroughSessions(book, session.readThroughId).pop();
+  return session === lastSession && readThrough?.endedOn === session.endLocalDate;
+}
+
+/** Sets the read-through's `endedOn` to the end date of its last session. */
+function updateEndDate(book: Book, readThroughId: string): Book {
+  const endedOn = listReadThroughSessions(book, readThroughId).pop()?.endLocalDate ?? null;
+  return updateReadThrough(book, readThroughId, { endedOn });
+}
+
 /** Sorts `sessions` and recalculates their start pages. An unchanged one keeps its identity. */
 function setSessions(book: Book, sessions: readonly Session[]): Book {
   const pageByReadThroughId = new Map(
@@ -110,11 +140,12 @@ function setSessions(book: Book, sessions: readonly Session[]): Book {
     ...book,
     sessions: sortSessions(sessions).map((session) => {
       const startPage = pageByReadThroughId.get(session.readThroughId) ?? 0;
-      if (session.endPage < startPage) {
-        throw new RangeError(`endPage ${session.endPage} is below startPage ${startPage}`);
+      const endPage = isMinutesOnly(session) ? startPage : session.endPage;
+      if (endPage < startPage) {
+        throw new RangeError(`endPage ${endPage} is below startPage ${startPage}`);
       }
-      pageByReadThroughId.set(session.readThroughId, session.endPage);
-      return session.startPage === startPage ? session : { ...session, startPage };
+      pageByReadThroughId.set(session.readThroughId, endPage);
+      return session.startPage === startPage ? session : { ...session, startPage, endPage };
     }),
   };
 }

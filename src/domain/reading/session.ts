@@ -25,3 +25,8 @@ export const sessionSchema = z.object({
   endLocalDate: localDateSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** Such a session states no position of its own, so it follows the session before it. */
+export function isMinutesOnly({ startPage, endPage, minutes }: Session): boolean {
+  return minutes !== null && endPage === startPage;
+}

@@ -6,7 +6,7 @@ import { buildReadingBook } from '@test/builders/reading';
 import { addLocalDays } from '../../local-date';
 import { createPageCountSchema, createStartPageSchema } from '../page-forms';
 import { createSessionFormSchema, type SessionFormValues } from '../session-form';
-import { editSession } from '../session-log';
+import { editSession, logSession } from '../session-log';
 
 const book = buildReadingBook({ '2026-10-05': 100, '2026-10-07': 160 });
 const EMPTY_VALUES: SessionFormValues = {
@@ -110,3 +110,18 @@ it.each([
     expect(draft.endPage).toBe(expectedPage);
   },
 );
+
+it('accepts a higher page that is backdated before a minutes-only session', () => {
+  const entry = { endPage: 160, minutes: 10, date: TODAY };
+  const timedBook = logSession(book, entry, buildChangeContext());
+
+  expect(parseForm({ amount: '190', date: '2026-10-08' }, timedBook).success).toBe(true);
+});
+
+it('rejects a start page that reaches the end page of the first session', () => {
+  const schema = createStartPageSchema(book, book.sessions[0]);
+
+  expect(schema.safeParse('100').error?.issues[0]?.message).toBe(
+    'Enter a page before 100, the first you logged.',
+  );
+});

@@ -5,9 +5,11 @@ import { buildReadingBook } from '@test/builders/reading';
 import type { Book } from '../../books/book';
 import { startReading } from '../../books/book-status';
 import { buildActivity } from '../activity';
+import { finishBook } from '../finish-book';
 import { calculateProgress } from '../progress';
 import {
   correctCurrentPage,
+  correctStartPage,
   deleteSession,
   editSession,
   logSession,
@@ -128,6 +130,68 @@ describe('deleteSession', () => {
 
   it('moves the position back when the last session is deleted', () => {
     expect(calculateProgress(deleteSession(book, WEDNESDAY)).currentPage).toBe(100);
+  });
+});
+
+describe('a minutes-only session', () => {
+  const timedEntry = { endPage: 100, minutes: 10, date: WEDNESDAY };
+  const timedBook = logSession(buildReadingBook({ [MONDAY]: 100 }), timedEntry, context);
+
+  it('follows a session that is backdated before it', () => {
+    const loggedBook = logSession(timedBook, buildEntry(130, TUESDAY), context);
+
+    expect(listPageRanges(loggedBook)).toEqual(['0-100', '100-130', '130-130']);
+  });
+
+  it('gains no pages when the session before it is deleted', () => {
+    expect(listPageRanges(deleteSession(timedBook, MONDAY))).toEqual(['0-0']);
+  });
+
+  it('gains no pages when the session before it moves to a later date', () => {
+    const editedBook = editSession(timedBook, MONDAY, buildEntry(100), context);
+
+    expect(listPageRanges(editedBook)).toEqual(['0-0', '0-100']);
+  });
+
+  it('takes an end page from an edit', () => {
+    const entry = { ...timedEntry, endPage: 120 };
+
+    const editedBook = editSession(timedBook, timedBook.sessions[1].id, entry, context);
+
+    expect(listPageRanges(editedBook)).toEqual(['0-100', '100-120']);
+  });
+});
+
+describe('redating a session of a finished book', () => {
+  const finishedBook = finishBook(buildReadingBook({ [MONDAY]: 100, [WEDNESDAY]: 320 }), context);
+
+  it.each([TUESDAY, TODAY])('moves the finish date with the last session to %s', (date) => {
+    const editedBook = editSession(finishedBook, WEDNESDAY, buildEntry(320, date), context);
+
+    expect(editedBook.finishedAt).toBe(date);
+  });
+
+  it('keeps the finish date when an earlier session moves', () => {
+    const editedBook = editSession(finishedBook, MONDAY, buildEntry(100, TUESDAY), context);
+
+    expect(editedBook.finishedAt).toBe(WEDNESDAY);
+  });
+
+  it('keeps a finish date that differs from the date of the last session', () => {
+    const entry = buildEntry(160, TUESDAY);
+
+    const editedBook = editSession(finishBook(book, context), WEDNESDAY, entry, context);
+
+    expect(editedBook.finishedAt).toBe(TODAY);
+  });
+});
+
+it('corrects the start page of an abandoned read-through without resuming it', () => {
+  const abandonedBook = buildReadingBook({ [MONDAY]: 100 }, { status: 'dnf' });
+
+  expect(correctStartPage(abandonedBook, abandonedBook.readThroughs[0].id, 80)).toMatchObject({
+    status: 'dnf',
+    sessions: [{ startPage: 80, endPage: 100 }],
   });
 });
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildSession } from '@test/builders/book';
 import { buildReadingBook } from '@test/builders/reading';
 import { TABLET_LANDSCAPE_SIZE } from '@test/device-events';
 import { renderJournal } from '@test/journeys/journal';
@@ -216,6 +217,35 @@ describe('corrections', () => {
     await pressButton('Confirm');
 
     expect(readBook()).toMatchObject({ readThroughs: [{ startPage: 150 }], sessions: [] });
+  });
+
+  it('sets the start page while editing the first session', async () => {
+    await renderLogTab({ books });
+    await pressButton('Edit session: Salt Roads, p. 0–100');
+
+    await pressButton('I was already on page…');
+    await fillField('I was already on page', '80');
+    await pressButton('Confirm');
+    await pressButton('Save');
+
+    expect(screen.getByText('p. 80–100')).toBeOnTheScreen();
+  });
+
+  it('does not offer the start page for a later session', async () => {
+    await renderLogTab({ books });
+
+    await pressButton('Edit session: Salt Roads, p. 100–160');
+
+    expect(screen.queryByText('I was already on page…')).not.toBeOnTheScreen();
+  });
+
+  it('leaves the page empty when editing a minutes-only session', async () => {
+    const sessions = [buildSession({ endPage: 0, minutes: 10 })];
+    await renderLogTab({ books: [buildReadingBook({}, { sessions })] });
+
+    await pressButton(/^Edit session/);
+
+    expect(screen.getByLabelText('Page reached')).toHaveDisplayValue('');
   });
 
   it('edits a session from the history', async () => {

@@ -1,7 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
 import { createPageCountSchema, createStartPageSchema } from '@/domain/reading/page-forms';
-import { correctCurrentPage, deleteSession, setStartPage } from '@/domain/reading/session-log';
+import {
+  correctCurrentPage,
+  correctStartPage,
+  deleteSession,
+  setStartPage,
+} from '@/domain/reading/session-log';
 import { formatNumber } from '@/domain/text/format-number';
 import type { BookTransform } from '@/store/actions/book-actions';
 
@@ -17,6 +22,18 @@ export function SessionEditor(options: SessionEditorOptions): ReactNode {
 
   function savePageCount(pageCount: number): void {
     if (saveAndContinue((storedBook) => ({ ...storedBook, pageCount }))) setStep('session');
+  }
+
+  function saveStartPage(page: number): void {
+    if (editedSession === undefined) {
+      savePosition(setStartPage, page);
+      return;
+    }
+    const isSaved = saveAndContinue(
+      (storedBook) => correctStartPage(storedBook, editedSession.readThroughId, page),
+      `Counting from page ${formatNumber(page)}`,
+    );
+    if (isSaved) setStep('session');
   }
 
   function savePosition(setPosition: typeof setStartPage, page: number): void {
@@ -52,8 +69,8 @@ export function SessionEditor(options: SessionEditorOptions): ReactNode {
         <NumberForm
           label="I was already on page"
           hint="Earlier pages won't count towards your streak or page goals."
-          schema={createStartPageSchema(book)}
-          onSubmit={(page) => savePosition(setStartPage, page)}
+          schema={createStartPageSchema(book, editedSession)}
+          onSubmit={saveStartPage}
           onCancel={() => setStep('session')}
         />
       );

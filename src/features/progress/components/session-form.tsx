@@ -4,9 +4,9 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
 import type { Book } from '@/domain/books/book';
-import { listCurrentSessions } from '@/domain/reading/progress';
 import type { Session } from '@/domain/reading/session';
 import { createSessionDraft } from '@/domain/reading/session-form';
+import { isFirstSession } from '@/domain/reading/session-log';
 
 import { DraftError, type DraftErrorActions } from './draft-error';
 import { DraftSummary } from './draft-summary';
@@ -45,7 +45,6 @@ export function SessionForm({
   const draftProps = { book, draft, editedSession };
   const errorMessage = (errors.amount ?? errors.minutes)?.message;
   const isAudiobook = book.format === 'audio';
-  const isFirstSession = editedSession === undefined && listCurrentSessions(book).length === 0;
 
   return (
     <>
@@ -78,7 +77,7 @@ export function SessionForm({
       <SessionDetailFields control={control} hasMinutesField={!isAudiobook} onSubmit={onSubmit} />
       <Column gap="xs">
         <Button label="Save" onPress={onSubmit} />
-        {isFirstSession && !isAudiobook && (
+        {isFirstSession(book, editedSession) && !isAudiobook && (
           <Button
             label="I was already on page…"
             variant="text"

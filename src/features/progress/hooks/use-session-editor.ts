@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import type { Book } from '@/domain/books/book';
 import type { LocalDate } from '@/domain/local-date';
-import type { Session } from '@/domain/reading/session';
+import { isMinutesOnly, type Session } from '@/domain/reading/session';
 import {
   createSessionFormSchema,
   type SessionDraft,
@@ -62,7 +62,7 @@ export function useSessionEditor(options: SessionEditorOptions): SessionEditorAp
     reValidateMode: 'onSubmit',
     defaultValues: {
       unit: 'currentPage',
-      amount: editedSession ? String(editedSession.endPage) : '',
+      amount: editedSession && !isMinutesOnly(editedSession) ? String(editedSession.endPage) : '',
       minutes: initialMinutes === 0 ? '' : String(initialMinutes),
       date: initialDate,
     },
