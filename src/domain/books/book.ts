@@ -67,5 +67,7 @@ export const bookSchema = z.object({
   quoteCards: z.array(quoteCardSchema),
   notes: z.array(noteSchema),
   loans: z.array(loanSchema),
+  /** The `sourceHash` of each imported quote or note that was deleted or moved to another book. */
+  removedClippingHashes: z.array(z.int()).optional(),
 });
 export type Book = z.infer<typeof bookSchema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Book, Note } from './book';
 import { createPageFieldSchema } from './page-field';
+import { recordRemovedClipping } from './removed-clippings';
 import type { ChangeContext } from '../change-context';
 import { formatNumber } from '../text/format-number';
 
@@ -34,5 +35,9 @@ export function updateNote(book: Book, noteId: string, fields: NoteFields): Book
 }
 
 export function deleteNote(book: Book, noteId: string): Book {
-  return { ...book, notes: book.notes.filter((note) => note.id !== noteId) };
+  const sourceHash = book.notes.find((note) => note.id === noteId)?.sourceHash;
+  return {
+    ...recordRemovedClipping(book, sourceHash),
+    notes: book.notes.filter((note) => note.id !== noteId),
+  };
 }

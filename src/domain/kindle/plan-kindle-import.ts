@@ -62,9 +62,10 @@ function groupByBook(clippings: readonly Clipping[], books: readonly Book[]): Cl
 }
 
 function selectNewClippings({ kindleBook, libraryBook, clippings }: ClippingGroup): BookClippings {
-  const { quotes = [], notes = [] } = libraryBook ?? {};
+  const { quotes = [], notes = [], removedClippingHashes = [] } = libraryBook ?? {};
   const knownTexts = new Set([...quotes.map(({ text }) => text), ...notes.map(({ body }) => body)]);
-  const importedHashes = new Set([...quotes, ...notes].map(({ sourceHash }) => sourceHash));
+  const savedHashes = [...quotes, ...notes].map(({ sourceHash }) => sourceHash);
+  const importedHashes = new Set([...savedHashes, ...removedClippingHashes]);
   const addition: BookClippings = { kindleBook, libraryBook, quotes: [], notes: [] };
   for (const clipping of clippings) {
     if (knownTexts.has(clipping.text) || importedHashes.has(hashText(clipping.text))) continue;

@@ -1,5 +1,6 @@
 import type { Quote } from './quote';
 import type { Book } from '../books/book';
+import { recordRemovedClipping } from '../books/removed-clippings';
 import type { ChangeContext } from '../change-context';
 
 export type QuoteFields = Pick<Quote, 'text' | 'page' | 'fromPhoto'>;
@@ -18,8 +19,9 @@ export function updateQuote(book: Book, quoteId: string, fields: QuoteFields): B
 
 /** Also deletes the quote's cards. */
 export function deleteQuote(book: Book, quoteId: string): Book {
+  const sourceHash = book.quotes.find((quote) => quote.id === quoteId)?.sourceHash;
   return {
-    ...book,
+    ...recordRemovedClipping(book, sourceHash),
     quotes: book.quotes.filter((quote) => quote.id !== quoteId),
     quoteCards: book.quoteCards.filter((card) => card.quoteId !== quoteId),
   };

@@ -11,7 +11,7 @@ export function describeAdditions(quoteCount: number, noteCount: number): string
 
 export function describeSkippedEntries(parsed: ParsedClippings, plan: KindleImportPlan): string {
   const counts = formatNonZeroCounts([
-    [plan.duplicateCount, 'already saved', 'already saved'],
+    [plan.duplicateCount, 'already saved or removed', 'already saved or removed'],
     [plan.supersededCount, 'replaced highlight'],
     [parsed.bookmarkCount, 'bookmark'],
     [parsed.unreadableCount, 'entry without text', 'entries without text'],

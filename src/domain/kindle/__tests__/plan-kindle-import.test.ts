@@ -3,8 +3,8 @@ import { buildChangeContext } from '@test/builders/change-context';
 import { buildClippingsFile } from '@test/builders/clippings';
 
 import type { Book } from '../../books/book';
-import { updateNote } from '../../books/notes';
-import { updateQuote } from '../../quotes/quote-edits';
+import { deleteNote, updateNote } from '../../books/notes';
+import { deleteQuote, updateQuote } from '../../quotes/quote-edits';
 import { applyClippings } from '../apply-clippings';
 import { parseClippings } from '../parse-clippings';
 import { planKindleImport } from '../plan-kindle-import';
@@ -110,6 +110,18 @@ describe('a second import', () => {
     const editedBook = updateNote(book, book.notes[0].id, { body: 'No!', page: null });
 
     expect(planImport(fileText, [editedBook]).additions).toEqual([]);
+  });
+
+  it('adds nothing after a quote was deleted', () => {
+    const [book] = importBooks(fileText);
+
+    expect(planImport(fileText, [deleteQuote(book, book.quotes[0].id)]).additions).toEqual([]);
+  });
+
+  it('adds nothing after a note was deleted', () => {
+    const [book] = importBooks(fileText);
+
+    expect(planImport(fileText, [deleteNote(book, book.notes[0].id)]).additions).toEqual([]);
   });
 
   it('adds nothing after the book was renamed', () => {

@@ -58,6 +58,15 @@ it('creates books as owned when the reader says so', async () => {
   expect(readLibrary().books).toMatchObject([{ owned: true }]);
 });
 
+it('shows the badge that the import earns', async () => {
+  await previewFile();
+  await pressControl('radio', 'Finished, no date');
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('Badge earned')).toBeOnTheScreen();
+});
+
 it('finds nothing new in a second import', async () => {
   await previewFile();
   await pressButton('Import');

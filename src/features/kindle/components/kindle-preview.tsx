@@ -18,7 +18,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useSaveOnce } from '@/hooks/use-save-once';
 import { showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
-import { importKindleClippings } from '@/store/actions/quote-actions';
+import { importKindleClippings } from '@/store/actions/kindle-actions';
 
 import { BookClippingsCard } from './book-clippings-card';
 import { describeAdditions, describeSkippedEntries } from '../clipping-counts';
@@ -51,9 +51,10 @@ export function KindlePreview({ parsed, onPickFile }: KindlePreviewProps): React
   const skippedText = describeSkippedEntries(parsed, plan);
 
   function importClippings(): void {
-    importKindleClippings(store, parsed.clippings, choices);
+    const badgeCodes = importKindleClippings(store, parsed.clippings, choices);
     showSuccessToast(`Added ${describeAdditions(plan.quoteCount, plan.noteCount)}`);
     navigation.popTo('Tabs', { screen: 'Quotes' });
+    if (badgeCodes.length > 0) navigation.navigate('Celebration', { badgeCodes });
   }
 
   if (plan.additions.length === 0) {
