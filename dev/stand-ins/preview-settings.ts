@@ -26,6 +26,8 @@ export interface PreviewSettings {
   'preview.recognizedText': string;
   /** Read at page load. `memory` holds a library beyond the localStorage quota, until a reload. */
   'preview.storage': 'memory';
+  /** `failure` rejects each text recognition, and `noResponse` never answers. */
+  'preview.textRecognition': 'failure' | 'noResponse';
 }
 
 export function getPreviewSetting<Key extends keyof PreviewSettings>(
