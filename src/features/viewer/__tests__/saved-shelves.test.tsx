@@ -12,7 +12,7 @@ const TWO_HOURS_MS = 2 * 60 * 60_000;
 
 // The share gets its `updatedAt` before `renderApp` sets the clock.
 beforeEach(() => {
-  jest.setSystemTime(NOW);
+  jest.useFakeTimers({ now: NOW });
 });
 
 async function openSavedShelf() {
