@@ -12,6 +12,7 @@ from foxleaf.extensions import init_extensions
 from foxleaf.json_provider import StrictJsonProvider
 from foxleaf.media import routes as media_routes
 from foxleaf.openapi import configure_openapi
+from foxleaf.read_pool import init_read_pool
 from foxleaf.request_body import SizeLimitedRequest
 from foxleaf.response_headers import add_privacy_headers
 from foxleaf.shares import page as share_page
@@ -39,6 +40,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     app.request_class = SizeLimitedRequest
 
     init_extensions(app, settings)
+    init_read_pool(app)
     init_celery(app, settings)
     init_socketio(app, settings)
     register_error_handlers(app)

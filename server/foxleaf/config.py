@@ -12,7 +12,7 @@ DEFAULT_MAX_BODY_BYTES = 64 * 1024
 # The app gives up after 10 s, so a dependency must fail sooner for the 503 to reach it.
 DATABASE_TIMEOUT_SECONDS = 4
 REDIS_TIMEOUT_SECONDS = 1
-AUTOCOMMIT_BIND = "autocommit"
+READ_POOL_BIND = "read_pool"
 ENGINE_OPTIONS = {
     "pool_timeout": DATABASE_TIMEOUT_SECONDS,
     "connect_args": {
@@ -104,7 +104,7 @@ def build_flask_config(settings: Settings) -> dict[str, object]:
         # pool_pre_ping replaces the connections that a PostgreSQL restart closed.
         "SQLALCHEMY_ENGINE_OPTIONS": {**ENGINE_OPTIONS, "pool_pre_ping": True},
         "SQLALCHEMY_BINDS": {
-            AUTOCOMMIT_BIND: {
+            READ_POOL_BIND: {
                 **ENGINE_OPTIONS,
                 "url": settings.database_url,
                 "isolation_level": "AUTOCOMMIT",

@@ -3,11 +3,11 @@
 from typing import NamedTuple, NoReturn
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.exc import OperationalError
 
-from foxleaf.config import AUTOCOMMIT_BIND, get_settings
+from foxleaf.config import get_settings
 from foxleaf.errors import ApiError
-from foxleaf.extensions import db, limiter
+from foxleaf.extensions import limiter
+from foxleaf.read_pool import fetch_rows
 from foxleaf.shares.codes import parse_share_code
 from foxleaf.shares.models import Share
 
@@ -23,21 +23,9 @@ class StoredSnapshot(NamedTuple):
     snapshot_gzip: bytes
 
 
-def select_snapshot(code: str) -> StoredSnapshot | None:
-    # One round trip. `db.session` would add three: a ping, BEGIN and ROLLBACK.
-    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
-        row = connection.execute(SNAPSHOT_QUERY, {"code": code}).first()
-    return StoredSnapshot(*row) if row else None
-
-
 def find_snapshot(code: str) -> StoredSnapshot | None:
-    try:
-        return select_snapshot(code)
-    except OperationalError as error:
-        if not error.connection_invalidated:
-            raise
-        # PostgreSQL closed the pooled connections, and SQLAlchemy has now discarded all of them.
-        return select_snapshot(code)
+    rows = fetch_rows(SNAPSHOT_QUERY, {"code": code})
+    return StoredSnapshot(*rows[0]) if rows else None
 
 
 def get_unknown_code_limit() -> str:

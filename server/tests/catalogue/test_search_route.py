@@ -1,6 +1,9 @@
 import pytest
+from sqlalchemy import text
 
+from foxleaf.extensions import db
 from tests.catalogue.builders import build_work
+from tests.support.api import SEARCH_PATH, get_error
 
 PREFERRED_ISBN = "9780441013593"
 OTHER_ISBN = "9780441172719"
@@ -83,3 +86,11 @@ def test_builds_the_cover_url(
     import_works(DUNE | fields)
 
     assert search_books(q="dune")[0]["coverUrl"] == expected_url
+
+
+def test_gives_503_at_the_statement_timeout(app, client):
+    with app.app_context(), db.engine.begin() as connection:
+        connection.execute(text("LOCK TABLE catalogue_works"))
+        response = client.get(SEARCH_PATH)
+
+    assert get_error(response) == (503, "service_unavailable")

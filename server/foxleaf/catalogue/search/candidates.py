@@ -5,10 +5,13 @@ from typing import Any, NamedTuple
 
 from sqlalchemy import (
     ColumnElement,
+    CompoundSelect,
+    Executable,
     Integer,
     Select,
     Text,
     bindparam,
+    case,
     cast,
     func,
     literal,
@@ -21,7 +24,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from foxleaf.catalogue.models import TIERS, Edition, Work
-from foxleaf.extensions import db
+from foxleaf.read_pool import fetch_rows
 
 EXACT_TITLE_LIMIT = 20
 
@@ -53,13 +56,13 @@ def _match_optional_filter() -> ColumnElement[bool]:
     return or_(has_no_filter, _match_terms("filter_query"))
 
 
-def _select_by_terms() -> Select[*tuple[Any, ...]]:
-    """Read the tiers in order. PostgreSQL skips the remaining ones once the limit is reached."""
+def _select_by_terms(tier_count: ColumnElement[int]) -> Select[*tuple[Any, ...]]:
+    """Read `tier_count` tiers in order. PostgreSQL skips the rest once the limit is reached."""
     tier_selects = (
         select(*_COLUMNS)
         # A partial index is chosen only for a literal, not for a bound parameter.
         .where(Work.popularity_tier == literal_column(str(tier)), _match_terms("term_query"))
-        .where(literal(tier) < bindparam("tier_count", type_=Integer))
+        .where(literal(tier) < tier_count)
         # Ordering by popularity_rank alone would let the planner scan the primary key instead.
         .order_by(Work.popularity.desc(), Work.popularity_rank)
         .limit(bindparam("limit"))
@@ -87,6 +90,15 @@ def _select_by_title_keys() -> Select[*tuple[Any, ...]]:
     )
 
 
+def _select_by_terms_or_title() -> CompoundSelect[*tuple[Any, ...]]:
+    exact_titles = select(_select_by_title_keys().cte("exact_titles"))
+    tier_count = case(
+        (exact_titles.exists(), bindparam("tier_count_if_title_found", type_=Integer)),
+        else_=len(TIERS),
+    )
+    return union_all(_select_by_terms(tier_count), exact_titles)
+
+
 def _select_by_isbn() -> Select[*tuple[Any, ...]]:
     edition_columns: dict[str, ColumnElement[Any]] = {
         "isbn13": Edition.isbn13.expression,
@@ -99,21 +111,31 @@ def _select_by_isbn() -> Select[*tuple[Any, ...]]:
     )
 
 
-_SELECT_BY_TERMS = _select_by_terms()
-_SELECT_BY_TITLE_KEYS = _select_by_title_keys()
+_SELECT_BY_TERMS = _select_by_terms(literal(len(TIERS)))
+_SELECT_BY_TERMS_OR_TITLE = _select_by_terms_or_title()
 _SELECT_BY_ISBN = _select_by_isbn()
 
 
-def fetch_by_terms(term_query: str, limit: int, tier_count: int = len(TIERS)) -> list[Candidate]:
+def fetch_by_terms(term_query: str, limit: int) -> list[Candidate]:
     """Return the `limit` best-known works that match the tsquery `term_query`."""
-    return _fetch_candidates(
-        _SELECT_BY_TERMS, term_query=term_query, limit=limit, tier_count=tier_count
-    )
+    return _fetch_candidates(_SELECT_BY_TERMS, term_query=term_query, limit=limit)
 
 
-def fetch_by_title_keys(title_keys: Sequence[str], filter_query: str | None) -> list[Candidate]:
+def fetch_by_terms_or_title(
+    term_query: str,
+    title_keys: Sequence[str],
+    filter_query: str | None,
+    limit: int,
+    tier_count_if_title_found: int,
+) -> list[Candidate]:
+    """Return the `limit` best-known matches of `term_query`, then the works with `title_keys`."""
     return _fetch_candidates(
-        _SELECT_BY_TITLE_KEYS, title_keys=title_keys, filter_query=filter_query
+        _SELECT_BY_TERMS_OR_TITLE,
+        term_query=f"({term_query}) & {filter_query}" if filter_query else term_query,
+        title_keys=title_keys,
+        filter_query=filter_query,
+        limit=limit,
+        tier_count_if_title_found=tier_count_if_title_found,
     )
 
 
@@ -122,5 +144,5 @@ def fetch_by_isbn(isbn13: str, filter_query: str | None) -> list[Candidate]:
     return _fetch_candidates(_SELECT_BY_ISBN, isbn13=isbn13, filter_query=filter_query)
 
 
-def _fetch_candidates(statement: Select[*tuple[Any, ...]], **parameters: object) -> list[Candidate]:
-    return [Candidate(*row) for row in db.session.connection().execute(statement, parameters).all()]
+def _fetch_candidates(statement: Executable, **parameters: object) -> list[Candidate]:
+    return [Candidate(*row) for row in fetch_rows(statement, parameters)]

@@ -4,8 +4,6 @@ import math
 from collections.abc import Iterable, Iterator
 from itertools import islice
 
-from sqlalchemy import func, select
-
 from foxleaf.catalogue.isbn import parse_isbn13
 from foxleaf.catalogue.schemas import DEFAULT_LIMIT, MAX_LIMIT, BookSearchQuery
 from foxleaf.catalogue.search.candidates import Candidate, fetch_by_isbn, fetch_by_terms
@@ -13,22 +11,9 @@ from foxleaf.catalogue.search.term_query import build_all_terms_query
 from foxleaf.catalogue.search.text_search import search_text
 from foxleaf.catalogue.terms import build_field_terms
 from foxleaf.catalogue.text import join_key, join_title_key, split_words
-from foxleaf.extensions import db
-
-_TRANSACTION_SETTINGS = {
-    "statement_timeout": "3s",
-    # A parallel plan would read the popularity tiers out of order.
-    "max_parallel_workers_per_gather": "0",
-    # The estimated cost includes tiers that are never read, and would trigger compilation.
-    "jit": "off",
-}
-_APPLY_TRANSACTION_SETTINGS = select(
-    *(func.set_config(name, value, True) for name, value in _TRANSACTION_SETTINGS.items())
-)
 
 
 def find_works(query: BookSearchQuery) -> list[Candidate]:
-    db.session.execute(_APPLY_TRANSACTION_SETTINGS)
     filter_query = _build_filter_query(query)
     if isbn13 := query.isbn or parse_isbn13(query.q or ""):
         return fetch_by_isbn(isbn13, filter_query)

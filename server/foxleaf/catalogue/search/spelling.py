@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from foxleaf.catalogue.models import Word, build_deletions_expression
 from foxleaf.catalogue.search.term_query import select_required_words
 from foxleaf.catalogue.text import MAX_DICTIONARY_WORD_LENGTH
-from foxleaf.extensions import db
+from foxleaf.read_pool import fetch_rows
 
 MIN_CORRECTED_WORD_LENGTH = 2
 
@@ -75,8 +75,8 @@ def _list_splits(word: str) -> list[tuple[str, str]]:
 
 def _fetch_similar_words(words: Sequence[str]) -> dict[str, int]:
     parts = [part for word in words for split in _list_splits(word) for part in split]
-    rows = db.session.connection().execute(_SELECT_SIMILAR_WORDS, {"words": words, "parts": parts})
-    return dict(rows.all())
+    rows = fetch_rows(_SELECT_SIMILAR_WORDS, {"words": words, "parts": parts})
+    return {row.word: row.best_rank for row in rows}
 
 
 def _rank_replacements(word: str, rank_by_word: Mapping[str, int]) -> list[str]:

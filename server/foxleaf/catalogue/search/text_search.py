@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from foxleaf.catalogue.models import TIERS
-from foxleaf.catalogue.search.candidates import Candidate, fetch_by_terms, fetch_by_title_keys
+from foxleaf.catalogue.search.candidates import Candidate, fetch_by_terms_or_title
 from foxleaf.catalogue.search.ranking import calculate_score
 from foxleaf.catalogue.search.spelling import (
     Corrections,
@@ -47,14 +47,15 @@ def _fetch_works(
     words: Sequence[str], corrections: Corrections, filter_query: str | None, limit: int
 ) -> list[Candidate]:
     """Return the best-known matches and, however little known, the works with that title."""
-    term_query = build_text_query(words, corrections)
-    if filter_query:
-        term_query = f"({term_query}) & {filter_query}"
     queries = list_corrected_queries(words, corrections) or [list(words)]
-    exact_titles = fetch_by_title_keys(list(set(map(join_title_key, queries))), filter_query)
-    # Little-known partial matches of corrected words are slow to find, and rank below a title.
-    tier_count = WELL_KNOWN_TIER_COUNT if corrections and exact_titles else len(TIERS)
-    return fetch_by_terms(term_query, max(limit, MIN_CANDIDATE_COUNT), tier_count) + exact_titles
+    return fetch_by_terms_or_title(
+        term_query=build_text_query(words, corrections),
+        title_keys=list(set(map(join_title_key, queries))),
+        filter_query=filter_query,
+        limit=max(limit, MIN_CANDIDATE_COUNT),
+        # Little-known partial matches of corrected words are slow to find, and rank below a title.
+        tier_count_if_title_found=WELL_KNOWN_TIER_COUNT if corrections else len(TIERS),
+    )
 
 
 def _match_corrected(words: Sequence[str], corrections: Corrections, work: Candidate) -> Match:
