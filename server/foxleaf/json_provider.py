@@ -3,6 +3,8 @@
 from flask.json.provider import DefaultJSONProvider
 from pydantic_core import from_json
 
+from foxleaf.garbage_collection import pause_garbage_collection
+
 
 class StrictJsonProvider(DefaultJSONProvider):
     """Raises ValueError, which Flask answers with 400, for deep nesting and lone surrogates.
@@ -11,4 +13,5 @@ class StrictJsonProvider(DefaultJSONProvider):
     """
 
     def loads(self, s: str | bytes, **kwargs: object) -> object:
-        return from_json(s, allow_inf_nan=False)
+        with pause_garbage_collection():
+            return from_json(s, allow_inf_nan=False)

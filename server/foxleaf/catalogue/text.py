@@ -13,20 +13,19 @@ MAX_DICTIONARY_WORD_LENGTH = 30
 ARTICLES = frozenset({"a", "an", "the"})
 
 # Apostrophes join a word; the letters are those that NFKD does not decompose.
-_REPLACEMENTS = str.maketrans(
-    {
-        "&": " and ",
-        "æ": "ae",
-        "œ": "oe",
-        "ø": "o",
-        "ł": "l",
-        "đ": "d",
-        "ð": "d",
-        "þ": "th",
-        "ı": "i",
-    }
-    | dict.fromkeys("'’‘ʼʻʹ`", "")
-)
+_REPLACEMENTS = {
+    "&": " and ",
+    "æ": "ae",
+    "œ": "oe",
+    "ø": "o",
+    "ł": "l",
+    "đ": "d",
+    "ð": "d",
+    "þ": "th",
+    "ı": "i",
+} | dict.fromkeys("'’‘ʼʻʹ`", "")
+# Several times faster than str.translate on text with nothing to replace.
+_REPLACED_CHARACTER_PATTERN = re.compile(f"[{''.join(_REPLACEMENTS)}]")
 _MARK_AND_FORMAT_CATEGORIES = frozenset({"Mn", "Mc", "Me", "Cf"})
 
 # Thai, Lao, Myanmar, Khmer, kana and Han are written without spaces: each letter is a word.
@@ -34,15 +33,20 @@ _UNSPACED = r"\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff"
 _WORD_PATTERN = re.compile(rf"[^\W\d_{_UNSPACED}]+|\d+|[^\W_]")
 
 
-def split_words(text: str) -> list[str]:
-    """Return lower-case, accent-free words. Digits are a word of their own: "catch", "22"."""
+def normalize_text(text: str) -> str:
+    """Return `text` in lower case, without accents or apostrophes."""
     if not text.isascii():
         text = "".join(
             character
             for character in unicodedata.normalize("NFKD", text)
             if unicodedata.category(character) not in _MARK_AND_FORMAT_CATEGORIES
         )
-    words = _WORD_PATTERN.findall(text.casefold().translate(_REPLACEMENTS))
+    return _REPLACED_CHARACTER_PATTERN.sub(lambda match: _REPLACEMENTS[match[0]], text.casefold())
+
+
+def split_words(text: str) -> list[str]:
+    """Return the normalised words of `text`. Digits are a word of their own: "catch", "22"."""
+    words = _WORD_PATTERN.findall(normalize_text(text))
     return [word[:MAX_WORD_LENGTH] for word in words]
 
 

@@ -6,7 +6,7 @@ from collections import Counter
 from dataclasses import dataclass
 
 from foxleaf.catalogue.isbn import parse_isbn13
-from foxleaf.catalogue.text import ARTICLES, split_words
+from foxleaf.catalogue.text import ARTICLES, normalize_text, split_words
 from foxleaf.shares.schemas import BookStatus, SharedBook
 
 PAGE_SIZE = 60
@@ -34,10 +34,16 @@ def search_by_words(books: list[SharedBook], query: str) -> list[SharedBook]:
     patterns = [re.compile(r"\b" + " ?".join(word)) for word in required_words]
     if not patterns:
         return [book for book in books if query in book.title]
+    # Splitting is the slow step, so it is skipped for a book that lacks the longest word.
+    longest_word = max(required_words, key=len)
+    prefilter = re.compile(r"[\W_]*".join(longest_word))
 
     def is_match(book: SharedBook) -> bool:
-        text = " ".join(split_words(" ".join([book.title, *book.authors])))
-        return all(pattern.search(text) for pattern in patterns)
+        text = " ".join([book.title, *book.authors])
+        if not prefilter.search(normalize_text(text)):
+            return False
+        spaced_words = " ".join(split_words(text))
+        return all(pattern.search(spaced_words) for pattern in patterns)
 
     return [book for book in books if is_match(book)]
 

@@ -3,8 +3,9 @@
 from datetime import datetime
 from typing import Annotated, Literal
 
-from pydantic import Field, RootModel
+from pydantic import Field, RootModel, ValidatorFunctionWrapHandler, field_validator
 
+from foxleaf.garbage_collection import pause_garbage_collection
 from foxleaf.schemas import ApiModel, RequestModel
 from foxleaf.shares.codes import CODE_PATTERN
 
@@ -34,6 +35,12 @@ class CreateShareRequest(RequestModel):
 
 class UpdateShareRequest(RequestModel):
     books: list[SharedBook] = Field(max_length=MAX_BOOK_COUNT, fail_fast=True)
+
+    @field_validator("books", mode="wrap")
+    @classmethod
+    def validate_books(cls, value: object, handler: ValidatorFunctionWrapHandler) -> object:
+        with pause_garbage_collection():
+            return handler(value)
 
 
 class CreatedShare(ApiModel):

@@ -4,6 +4,7 @@ import gzip
 import secrets
 from datetime import UTC, datetime
 
+from foxleaf.garbage_collection import pause_garbage_collection
 from foxleaf.shares.models import Share
 from foxleaf.shares.schemas import SharedBook, SharedSnapshot
 
@@ -19,4 +20,5 @@ def set_snapshot(share: Share, books: list[SharedBook]) -> None:
 
 
 def decode_snapshot(snapshot_gzip: bytes) -> SharedSnapshot:
-    return SharedSnapshot.model_validate_json(gzip.decompress(snapshot_gzip))
+    with pause_garbage_collection():
+        return SharedSnapshot.model_validate_json(gzip.decompress(snapshot_gzip))

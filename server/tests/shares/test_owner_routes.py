@@ -1,3 +1,4 @@
+import gc
 import re
 
 import pytest
@@ -110,6 +111,12 @@ def test_rejected_update_keeps_the_snapshot(client, owner, share_path):
     owner.put(share_path, json={"books": [build_book(title="Emma"), build_book(progress=12)]})
 
     assert client.get(share_path).json["books"] == [build_book()]
+
+
+def test_rejected_update_leaves_garbage_collection_enabled(owner, share_path):
+    owner.put(share_path, json={"books": [build_book(rating=5)]})
+
+    assert gc.isenabled()
 
 
 def test_update_reports_only_the_first_invalid_book(owner, share_path):

@@ -54,6 +54,7 @@ def test_filters_by_status(client, share_code):
         ("the", "The Hobbit"),
         ("978-0-14-144114-6", "Jane Eyre"),
         ("0141441143", "Jane Eyre"),
+        ("村上", "ノルウェイの森"),
         ("森", "ノルウェイの森"),
     ],
 )
@@ -63,7 +64,7 @@ def test_searches_by_title_author_or_isbn(client, share_code, query, expected_ti
     assert list_titles(response) == [expected_title]
 
 
-@pytest.mark.parametrize("query", ["Emma", "(*", "\0"])
+@pytest.mark.parametrize("query", ["Emma", "obbit", "hobbit eyre", "(*", "\0"])
 def test_reports_a_search_without_matches(client, share_code, query):
     assert "Not found" in client.get(f"/s/{share_code}", query_string={"q": query}).text
 
