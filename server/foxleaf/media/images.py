@@ -9,6 +9,8 @@ from foxleaf.errors import ApiError
 
 MAX_PIXEL_COUNT = 20_000_000
 JPEG_QUALITY = 90
+# Encodes faster than the default level 6, for a file about a tenth larger.
+PNG_COMPRESSION_LEVEL = 3
 ACCEPTED_FORMATS = ("PNG", "JPEG")
 
 
@@ -43,11 +45,13 @@ def decode_image(content: bytes) -> Image.Image:
 def reencode_image(content: bytes) -> EncodedImage:
     """Return the upright pixels of `content` in the same format, without any metadata."""
     source = decode_image(content)
-    image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+    mode = "RGBA" if source.has_transparency_data else "RGB"
+    # convert() copies every pixel even when the mode is unchanged.
+    image = source if source.mode == mode else source.convert(mode)
     image.info.clear()
     output = BytesIO()
     if source.format == "PNG":
-        image.save(output, "PNG")
+        image.save(output, "PNG", compress_level=PNG_COMPRESSION_LEVEL)
         return EncodedImage(output.getvalue(), "png", *image.size)
     image.save(output, "JPEG", quality=JPEG_QUALITY)
     return EncodedImage(output.getvalue(), "jpg", *image.size)

@@ -63,6 +63,9 @@ def test_url_is_random_and_ignores_the_uploaded_file_name(owner):
         pytest.param(build_image("JPEG", comment=PRIVATE_TEXT), id="JPEG comment"),
         pytest.param(build_image("JPEG", xmp=PRIVATE_TEXT.encode()), id="XMP"),
         pytest.param(build_image("PNG", pnginfo=build_png_text(PRIVATE_TEXT)), id="PNG text"),
+        pytest.param(
+            build_image("PNG", exif=build_exif(ExifTags.Base.Artist, PRIVATE_TEXT)), id="PNG Exif"
+        ),
         pytest.param(build_image("PNG") + PRIVATE_TEXT.encode(), id="trailing bytes"),
     ],
 )
@@ -71,6 +74,21 @@ def test_drops_metadata(upload_and_download, content):
 
     assert response.status_code == 200
     assert PRIVATE_TEXT.encode() not in response.data
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "JPEG"])
+def test_drops_the_icc_profile(upload_and_download, image_format):
+    response = upload_and_download(build_image(image_format, icc_profile=PRIVATE_TEXT.encode()))
+
+    assert "icc_profile" not in Image.open(BytesIO(response.data)).info
+
+
+def test_keeps_only_the_first_frame_of_an_animated_png(upload_and_download):
+    second_frame = Image.new("RGB", (40, 20), "red")
+
+    response = upload_and_download(build_image(size=(40, 20), append_images=[second_frame]))
+
+    assert Image.open(BytesIO(response.data)).n_frames == 1
 
 
 def test_applies_the_exif_orientation(upload_and_download):
