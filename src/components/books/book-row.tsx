@@ -3,22 +3,23 @@ import type { ReactNode } from 'react';
 import { formatAuthors } from '@/domain/books/book-labels';
 
 import { BookCover } from './book-cover';
-import { Column, Row } from '../ui/stack';
+import type { ListRowProps } from '../ui/list-row';
+import { RowContent } from '../ui/row-content';
+import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 
-interface BookRowProps {
+export interface BookRowProps extends Pick<ListRowProps, 'accessory' | 'trailing'> {
   book: { title: string; authors: readonly string[]; coverUri?: string | null };
   /** A third line, below the authors. */
   detail?: string;
-  trailing?: ReactNode;
 }
 
 /** A small cover with the title and authors. Wrap it in a card or a Touchable. */
-export function BookRow({ book, detail, trailing }: BookRowProps): ReactNode {
+export function BookRow({ book, detail, accessory, trailing }: BookRowProps): ReactNode {
   return (
     <Row gap="md">
       <BookCover book={book} width={44} />
-      <Column isFlexible>
+      <RowContent accessory={accessory}>
         <Text variant="bookTitle" numberOfLines={2}>
           {book.title}
         </Text>
@@ -30,7 +31,7 @@ export function BookRow({ book, detail, trailing }: BookRowProps): ReactNode {
             {detail}
           </Text>
         )}
-      </Column>
+      </RowContent>
       {trailing}
     </Row>
   );

@@ -31,7 +31,7 @@ export function LibraryBookCard({ book, detail }: { book: Book; detail: string }
       <BookRow
         book={book}
         detail={detail}
-        trailing={<Tag label={statusLabel} tone={STATUS_TONES[book.status]} />}
+        accessory={<Tag label={statusLabel} tone={STATUS_TONES[book.status]} />}
       />
     </TouchableCard>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { Fox, type FoxPose } from './fox';
 import { Column, Row } from '../ui/stack';
@@ -16,12 +17,16 @@ export interface FoxHeadingProps {
   message: string;
 }
 
-/** The fox beside a heading, for a screen that shares its height with the keyboard or the camera. */
+/**
+ * The fox beside a heading, for a screen that shares its height with the keyboard or the camera.
+ * Large text takes the whole width.
+ */
 export function FoxHeading({ pose, title, titleColor, message }: FoxHeadingProps): ReactNode {
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md">
-      <Fox pose={pose} size={Math.min(MAX_ILLUSTRATION_SIZE, height / 8)} />
+      {!isLargeText && <Fox pose={pose} size={Math.min(MAX_ILLUSTRATION_SIZE, height / 8)} />}
       <Column isFlexible>
         <Text role="heading" variant="headline" color={titleColor}>
           {title}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RADII, SPACING } from '@/constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { Icon, type IconName } from '../ui/icon';
@@ -18,7 +19,7 @@ export function ScannerCaption({ icon, text }: ScannerCaptionProps): ReactNode {
   return (
     <Row gap="sm" style={styles.caption}>
       <Icon name={icon} size={17} />
-      <Text variant="label" style={styles.text}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
         {text}
       </Text>
     </Row>

@@ -78,6 +78,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

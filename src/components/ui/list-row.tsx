@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { BUTTON_HEIGHT, SPACING } from '@/constants/layout';
 
-import { Icon, type IconName } from './icon';
+import { Chevron } from './chevron';
+import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
-import { Column, Row } from './stack';
+import { RowContent } from './row-content';
+import { Row } from './stack';
 import { Text } from './text';
 import type { Tone } from './tone';
 import { Touchable } from './touchable';
@@ -15,14 +17,24 @@ export interface ListRowProps {
   description?: string;
   icon?: IconName;
   tone?: Tone;
+  /** A tag or a labelled button, which moves below the text when that is large. */
+  accessory?: ReactNode;
+  /** An icon-sized element. */
   trailing?: ReactNode;
 }
 
-export function ListRow({ title, description, icon, tone, trailing }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  accessory,
+  trailing,
+}: ListRowProps): ReactNode {
   return (
     <Row gap="md" style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Column isFlexible>
+      <RowContent accessory={accessory}>
         <Text variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
           {title}
         </Text>
@@ -31,7 +43,7 @@ export function ListRow({ title, description, icon, tone, trailing }: ListRowPro
             {description}
           </Text>
         )}
-      </Column>
+      </RowContent>
       {trailing}
     </Row>
   );
@@ -43,14 +55,13 @@ interface TouchableRowProps extends ListRowProps {
 
 /** A row that is one control. `trailing` defaults to a chevron and must not be a control. */
 export function TouchableRow({ onPress, ...rowProps }: TouchableRowProps): ReactNode {
-  const chevron = <Icon name="chevron-forward" size={18} color="textMuted" />;
   return (
     <Touchable
       aria-label={rowProps.title}
       accessibilityHint={rowProps.description}
       onPress={onPress}
     >
-      <ListRow trailing={chevron} {...rowProps} />
+      <ListRow trailing={<Chevron />} {...rowProps} />
     </Touchable>
   );
 }

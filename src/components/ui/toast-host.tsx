@@ -11,7 +11,8 @@ import { createThemedStyles } from '@/providers/theme-context';
 
 import { Button } from './button';
 import { Icon } from './icon';
-import { Column, Row } from './stack';
+import { RowContent } from './row-content';
+import { Row } from './stack';
 import { Text } from './text';
 
 // Clears the tab bar or a screen's footer.
@@ -64,7 +65,11 @@ function ToastCard({ kind, params }: { kind: ToastKind; params: ToastParams }): 
   return (
     <Row gap="md" style={styles.toast}>
       <Icon {...TOAST_ICONS[kind]} size={26} />
-      <Column isFlexible>
+      <RowContent
+        accessory={
+          action && <Button label={action.label} variant="tonal" isCompact onPress={handleAction} />
+        }
+      >
         <Text variant="bodyStrong" numberOfLines={3}>
           {params.text1}
         </Text>
@@ -73,8 +78,7 @@ function ToastCard({ kind, params }: { kind: ToastKind; params: ToastParams }): 
             {message}
           </Text>
         )}
-      </Column>
-      {action && <Button label={action.label} variant="tonal" isCompact onPress={handleAction} />}
+      </RowContent>
     </Row>
   );
 }

@@ -22,7 +22,7 @@ export function ShelfLinkRow({ share }: { share: ShareSummary }): ReactNode {
       tone={localLink ? 'primary' : 'accent'}
       title={codeText}
       description={`${formatCount(share.bookCount, 'book')} · ${describeOrigin(localLink)}`}
-      trailing={
+      accessory={
         <Button
           label="Stop"
           accessibilityLabel={`Stop sharing ${codeText}`}

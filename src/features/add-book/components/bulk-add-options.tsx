@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { formatCount } from '@/domain/text/format-number';
@@ -34,9 +34,7 @@ export function BulkAddOptions({ shelfId }: { shelfId: string | undefined }): Re
         icon="albums"
         title="Photograph a shelf"
         description="Add books by their spines"
-        trailing={
-          canCreatePro ? <Icon name="chevron-forward" size={18} color="textMuted" /> : <ProTag />
-        }
+        trailing={canCreatePro ? <Chevron /> : <ProTag />}
         onPress={() =>
           requirePro('shelfPhoto', () => navigation.navigate('ShelfPhoto', { shelfId }))
         }

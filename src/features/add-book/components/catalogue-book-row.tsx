@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { BookRow } from '@/components/books/book-row';
+import { BookRow, type BookRowProps } from '@/components/books/book-row';
 import { formatSeriesPosition } from '@/domain/series/series';
 import { formatCount } from '@/domain/text/format-number';
 import type { CatalogueBook } from '@/lib/api/api-types';
 
-interface CatalogueBookRowProps {
+interface CatalogueBookRowProps extends Pick<BookRowProps, 'accessory' | 'trailing'> {
   book: CatalogueBook;
-  trailing: ReactNode;
 }
 
-export function CatalogueBookRow({ book, trailing }: CatalogueBookRowProps): ReactNode {
+export function CatalogueBookRow({ book, ...rowProps }: CatalogueBookRowProps): ReactNode {
   return (
     <BookRow
       book={{ ...book, coverUri: book.coverUrl }}
       detail={describeBook(book)}
-      trailing={trailing}
+      {...rowProps}
     />
   );
 }

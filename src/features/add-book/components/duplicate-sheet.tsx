@@ -25,7 +25,7 @@ export function DuplicateSheet({
   return (
     <Sheet title="Already in your library" onClose={onClose}>
       <Card>
-        <BookRow book={book} trailing={<Tag label={STATUS_LABELS[book.status]} />} />
+        <BookRow book={book} accessory={<Tag label={STATUS_LABELS[book.status]} />} />
       </Card>
       <Column gap="sm">
         <Button label="Open the one I have" icon="book-outline" onPress={onOpenExisting} />

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/ui/list-card';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { countContents, type LibraryContents } from '@/domain/backup/count-contents';
 import type { Book } from '@/domain/books/book';
 import { formatNumber } from '@/domain/text/format-number';
@@ -30,12 +31,12 @@ export function ContentsComparison({
   return (
     <ListCard>
       <Row aria-hidden justify="flex-end" style={styles.row}>
-        <Text variant="overline" color="textMuted" align="right" style={styles.cell}>
+        <Cell variant="overline" color="textMuted" align="right">
           Now
-        </Text>
-        <Text variant="overline" color="primary" align="right" style={styles.cell}>
+        </Cell>
+        <Cell variant="overline" color="primary" align="right">
           Backup
-        </Text>
+        </Cell>
       </Row>
       {ROWS.map(({ label, key }) => (
         <Row
@@ -45,19 +46,21 @@ export function ContentsComparison({
           aria-label={`${label}: ${current[key]} now, ${backup[key]} in the backup`}
           style={styles.row}
         >
-          <Text variant="bodyStrong" style={styles.cell}>
-            {label}
-          </Text>
-          <Text color="textMuted" align="right" style={styles.cell}>
+          <Cell variant="bodyStrong">{label}</Cell>
+          <Cell color="textMuted" align="right">
             {formatNumber(current[key])}
-          </Text>
-          <Text variant="heading" color="primary" align="right" style={styles.cell}>
+          </Cell>
+          <Cell variant="heading" color="primary" align="right">
             {formatNumber(backup[key])}
-          </Text>
+          </Cell>
         </Row>
       ))}
     </ListCard>
   );
+}
+
+function Cell(textProps: ComponentProps<typeof Text>): ReactNode {
+  return <Text {...textProps} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.cell} />;
 }
 
 const styles = StyleSheet.create({

@@ -43,7 +43,7 @@ export function LocalBackupSection({
               key={backup.fileName}
               title={time}
               description={`${formatCount(backup.bookCount, 'book')} · ${KIND_LABELS[backup.kind]}`}
-              trailing={
+              accessory={
                 <Button
                   label="Restore"
                   accessibilityLabel={`Restore ${time}, ${KIND_LABELS[backup.kind]}`}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { TouchableCard } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { type Goal, listActiveGoals } from '@/domain/goals/goal';
@@ -56,7 +56,7 @@ export function GoalCards({ goals, activity, today }: GoalCardsProps): ReactNode
               progress={progress}
               title={title}
               description={description}
-              trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
+              trailing={<Chevron />}
             />
           </TouchableCard>
         );

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
+import { RowContent } from '@/components/ui/row-content';
+import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/domain/text/format-number';
@@ -24,21 +25,24 @@ export function FileCard({ pickedTable, draft, onPickFile }: FileCardProps): Rea
     <Card>
       <Row gap="md">
         <IconTile icon="document-text" />
-        <Column isFlexible>
+        <RowContent
+          accessory={
+            <Button
+              label="Change"
+              accessibilityLabel="Change file"
+              variant="tonal"
+              isCompact
+              onPress={onPickFile}
+            />
+          }
+        >
           <Text role="heading" variant="heading">
             {format.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {formatCount(rows.length, 'row')} · {pickedTable.fileName}
           </Text>
-        </Column>
-        <Button
-          label="Change"
-          accessibilityLabel="Change file"
-          variant="tonal"
-          isCompact
-          onPress={onPickFile}
-        />
+        </RowContent>
       </Row>
       {isHeaderUncertain && (
         <SwitchRow

@@ -36,7 +36,7 @@ export function SampleSection({ table, choices }: SampleSectionProps): ReactNode
               key={row.rowNumber}
               book={row}
               detail={describeStatus(row, today)}
-              trailing={
+              accessory={
                 row.rating !== null && <Tag icon="star" label={String(row.rating)} tone="accent" />
               }
             />

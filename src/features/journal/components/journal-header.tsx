@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BookCover } from '@/components/books/book-cover';
 import { BookTitle } from '@/components/books/book-title';
@@ -22,7 +23,7 @@ export function JournalHeader({ book }: { book: Book }): ReactNode {
       <BookCover book={book} width={COVER_WIDTH} />
       <Column align="flex-start" isFlexible>
         <SeriesLink book={book} />
-        <Column gap="xs">
+        <Column gap="xs" style={styles.titles}>
           <BookTitle title={book.title} />
           <Text variant="caption" color="textMuted" numberOfLines={3}>
             {book.genre === null ? authors : `${authors} · ${book.genre}`}
@@ -38,3 +39,7 @@ export function JournalHeader({ book }: { book: Book }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { alignSelf: 'stretch' },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -52,7 +52,7 @@ export function MetadataSection({ book }: { book: Book }): ReactNode {
           trailing={
             <>
               <ProTag />
-              <Icon name="chevron-forward" size={18} color="textMuted" />
+              <Chevron />
             </>
           }
           onPress={() => navigation.navigate('SimilarBooks', { bookId: book.id })}

@@ -20,7 +20,9 @@ export function BookClippingsCard({
       <BookRow
         book={libraryBook ?? kindleBook}
         detail={describeAdditions(quotes.length, notes.length)}
-        trailing={libraryBook ? <Tag label="In library" /> : <Tag label="New book" tone="accent" />}
+        accessory={
+          libraryBook ? <Tag label="In library" /> : <Tag label="New book" tone="accent" />
+        }
       />
       {firstQuote && (
         <Text variant="quote" color="textMuted" numberOfLines={2}>

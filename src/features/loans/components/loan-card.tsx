@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { BookRow } from '@/components/books/book-row';
 import { Card } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/chevron';
 import { Divider } from '@/components/ui/divider';
-import { Icon } from '@/components/ui/icon';
+import { RowContent } from '@/components/ui/row-content';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -22,22 +23,20 @@ export function LoanCard({ book, loan, today }: BookLoan & { today: LocalDate })
         aria-label={book.title}
         onPress={() => navigation.navigate('BookJournal', { bookId: book.id })}
       >
-        <BookRow
-          book={book}
-          trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-        />
+        <BookRow book={book} trailing={<Chevron />} />
       </Touchable>
       <Divider />
       <Row gap="md">
-        <Column accessible isFlexible>
-          <Text variant="bodyStrong" color={isOpen ? 'accent' : 'text'}>
-            {isOpen ? 'With' : 'Returned by'} {loan.borrower}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatLoanPeriod(loan, today)}
-          </Text>
-        </Column>
-        {isOpen && <ReturnedButton book={book} />}
+        <RowContent accessory={isOpen && <ReturnedButton book={book} />}>
+          <Column accessible>
+            <Text variant="bodyStrong" color={isOpen ? 'accent' : 'text'}>
+              {isOpen ? 'With' : 'Returned by'} {loan.borrower}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {formatLoanPeriod(loan, today)}
+            </Text>
+          </Column>
+        </RowContent>
       </Row>
     </Card>
   );

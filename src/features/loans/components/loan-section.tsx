@@ -4,7 +4,8 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListCard } from '@/components/ui/list-card';
 import { ListRow, TouchableRow } from '@/components/ui/list-row';
-import { Column, Row } from '@/components/ui/stack';
+import { RowContent } from '@/components/ui/row-content';
+import { Row } from '@/components/ui/stack';
 import type { Book } from '@/domain/books/book';
 import {
   deleteLoan,
@@ -44,7 +45,7 @@ export function LoanSection({ book }: { book: Book }): ReactNode {
         />
       ) : (
         <Row gap="sm">
-          <Column isFlexible>
+          <RowContent accessory={<ReturnedButton book={book} />}>
             <TouchableRow
               icon="people"
               tone="accent"
@@ -53,8 +54,7 @@ export function LoanSection({ book }: { book: Book }): ReactNode {
               trailing={null}
               onPress={showLoanForm}
             />
-          </Column>
-          <ReturnedButton book={book} />
+          </RowContent>
         </Row>
       )}
       {listReturnedLoans([book]).map(({ loan }) => (

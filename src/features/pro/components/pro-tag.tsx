@@ -8,5 +8,5 @@ import { useProGate } from '../hooks/use-pro-gate';
 /** Marks a control that needs Pro. A reader with Pro does not see it. */
 export function ProTag({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { canCreatePro } = useProGate();
-  return canCreatePro ? null : <Tag label="Pro" tone="accent" style={style} />;
+  return canCreatePro ? null : <Tag label="Pro" tone="accent" isOverlay style={style} />;
 }

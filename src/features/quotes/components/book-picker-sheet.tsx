@@ -65,7 +65,7 @@ function BookPicker({ books, onSelect }: BookPickerProps): ReactNode {
         <Touchable key={book.id} aria-label={book.title} onPress={() => onSelect(book)}>
           <BookRow
             book={book}
-            trailing={
+            accessory={
               book.quotes.length > 0 && <Tag label={formatCount(book.quotes.length, 'quote')} />
             }
           />

@@ -2,31 +2,31 @@ import type { ReactNode } from 'react';
 
 import { BookCover } from '@/components/books/book-cover';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Column, Row } from '@/components/ui/stack';
+import { RowContent } from '@/components/ui/row-content';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { NextVolume } from '@/domain/series/next-volume';
 
 interface NextVolumeRowProps {
   nextVolume: NextVolume | undefined;
-  trailing?: ReactNode;
+  accessory?: ReactNode;
 }
 
-export function NextVolumeRow({ nextVolume, trailing }: NextVolumeRowProps): ReactNode {
+export function NextVolumeRow({ nextVolume, accessory }: NextVolumeRowProps): ReactNode {
   const { overline, title } = describeNextVolume(nextVolume);
   return (
     <Row gap="md">
       {nextVolume === undefined && <IconTile icon="checkmark-done" />}
       {nextVolume?.book === null && <IconTile icon="help" tone="accent" />}
       {nextVolume?.book && <BookCover book={nextVolume.book} width={32} />}
-      <Column isFlexible>
+      <RowContent accessory={accessory}>
         <Text variant="overline" color="primary">
           {overline}
         </Text>
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-      </Column>
-      {trailing}
+      </RowContent>
     </Row>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/card';
+import { Chevron } from '@/components/ui/chevron';
 import { Divider } from '@/components/ui/divider';
-import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -31,14 +31,14 @@ export function SeriesCard({ series, seriesBooks }: SeriesProps): ReactNode {
           </Text>
           <SeriesProgress series={series} seriesBooks={seriesBooks} />
         </Column>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
+        <Chevron />
       </Row>
       {series.followed && (
         <>
           <Divider />
           <NextVolumeRow
             nextVolume={findNextVolume(series, seriesBooks)}
-            trailing={<Tag label="Following" />}
+            accessory={<Tag label="Following" />}
           />
         </>
       )}

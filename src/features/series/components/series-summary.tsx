@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -30,7 +31,7 @@ export function SeriesSummary({ series, seriesBooks }: SeriesProps): ReactNode {
       <Row gap="lg">
         <CoverStack series={series} seriesBooks={seriesBooks} coverWidth={100} />
         <Column gap="md" align="flex-start" isFlexible>
-          <Column gap="xs">
+          <Column gap="xs" style={styles.titles}>
             <Text role="heading" variant="bookTitleLarge" numberOfLines={4}>
               {series.name}
             </Text>
@@ -51,7 +52,7 @@ export function SeriesSummary({ series, seriesBooks }: SeriesProps): ReactNode {
         <SeriesProgress series={series} seriesBooks={seriesBooks} />
         <NextVolumeRow
           nextVolume={nextVolume}
-          trailing={
+          accessory={
             nextVolume?.book?.status === 'tbr' && <StartVolumeButton book={nextVolume.book} />
           }
         />
@@ -59,3 +60,7 @@ export function SeriesSummary({ series, seriesBooks }: SeriesProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  titles: { alignSelf: 'stretch' },
+});

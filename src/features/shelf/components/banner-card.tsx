@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
+import { Chevron } from '@/components/ui/chevron';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 
 interface BannerCardProps extends Omit<ListRowProps, 'trailing'> {
@@ -17,10 +17,7 @@ export function BannerCard({ onPress, ...rowProps }: BannerCardProps): ReactNode
       onPress={onPress}
       style={styles.card}
     >
-      <ListRow
-        {...rowProps}
-        trailing={<Icon name="chevron-forward" size={18} color="textMuted" />}
-      />
+      <ListRow {...rowProps} trailing={<Chevron />} />
     </TouchableCard>
   );
 }

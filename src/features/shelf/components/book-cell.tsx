@@ -60,7 +60,7 @@ export const BookCell = memo(function BookCell({
       {(isSelected ?? isHighlighted) && <View style={styles.outline} />}
       <BookCover book={book} width={width} />
       <View style={styles.marks}>
-        {loan && <Tag label="Lent" icon="people" tone="accent" style={styles.lentTag} />}
+        {loan && <Tag label="Lent" icon="people" tone="accent" isOverlay style={styles.lentTag} />}
         {fraction !== null && (
           <View style={styles.progressTrack}>
             <View style={[styles.progressFill, { width: `${fraction * 100}%` }]} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { Book } from '@/domain/books/book';
 import { formatNumber } from '@/domain/text/format-number';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -23,7 +24,7 @@ export function SelectionHeader({ selection, visibleBooks }: SelectionHeaderProp
   return (
     <ModeHeader closeLabel="Stop selecting" onClose={selection.endSelection}>
       <Column isFlexible>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BookCover } from '@/components/books/book-cover';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { RowContent } from '@/components/ui/row-content';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -41,15 +42,14 @@ export function SuggestionCard({ book, detail, additions }: SuggestionCardProps)
           {book.title}
         </Text>
         <Row gap="sm" style={styles.footer}>
-          <Column isFlexible>
+          <RowContent accessory={action}>
             <Text variant="caption" color="textMuted" numberOfLines={1}>
               {formatAuthors(book.authors)}
             </Text>
             <Text variant="label" color="primary">
               {detail}
             </Text>
-          </Column>
-          {action}
+          </RowContent>
         </Row>
       </Column>
     </Card>

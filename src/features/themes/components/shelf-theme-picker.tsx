@@ -7,6 +7,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { SHELF_THEME_IDS, type ShelfThemeId } from '@/constants/shelf-themes';
 import { DEFAULT_SHELF_THEME_ID, type Shelf } from '@/domain/shelves/shelf';
 import { useProGate } from '@/features/pro';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLibraryStore } from '@/providers/library-provider';
 import { updateShelf } from '@/store/actions/shelf-actions';
 import { attemptWrite } from '@/store/attempt-write';
@@ -54,6 +55,7 @@ export function ShelfThemePicker({ shelf }: { shelf: Shelf }): ReactNode {
 function useCardWidth(): number {
   const insets = useSafeAreaInsets();
   const rowWidth = useWindowDimensions().width - insets.left - insets.right - 2 * SPACING.gutter;
-  const columnCount = rowWidth > MAX_CONTENT_WIDTH ? 4 : 2;
+  const phoneColumnCount = useIsLargeText() ? 1 : 2;
+  const columnCount = rowWidth > MAX_CONTENT_WIDTH ? 2 * phoneColumnCount : phoneColumnCount;
   return Math.floor((rowWidth - (columnCount - 1) * SPACING.md) / columnCount);
 }

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import type { BookFieldProps } from '../../hooks/use-book-form';
@@ -87,7 +88,12 @@ function CoverPreview({ title, coverUri, photoUri }: CoverPreviewProps): ReactNo
   return (
     <View style={styles.placeholder}>
       <Icon name="book-outline" size={30} color="primary" />
-      <Text variant="label" color="primary" align="center">
+      <Text
+        variant="label"
+        color="primary"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         Add cover
       </Text>
     </View>

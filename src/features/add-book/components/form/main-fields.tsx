@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { hasWrongCheckDigit, MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { COVER_FIELD_WIDTH, CoverField } from './cover-field';
 import type { BookFieldProps } from '../../hooks/use-book-form';
@@ -17,11 +18,12 @@ interface MainFieldsProps extends BookFieldProps {
 
 export function MainFields({ control, shouldFocusTitle }: MainFieldsProps): ReactNode {
   const isbnText = useWatch({ control, name: 'isbn13' });
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="md">
-      <Row gap="lg" align="flex-start">
+      <Row gap="lg" align="flex-start" isWrapping={isLargeText}>
         <CoverField control={control} />
-        <Column gap="md" isFlexible>
+        <Column gap="md" isFlexible style={isLargeText && styles.fullWidth}>
           <FormTextField
             control={control}
             name="title"
@@ -41,8 +43,8 @@ export function MainFields({ control, shouldFocusTitle }: MainFieldsProps): Reac
           />
         </Column>
       </Row>
-      <Row gap="lg" align="flex-start">
-        <Column style={styles.pageCount}>
+      <Row gap="lg" align="flex-start" isWrapping={isLargeText}>
+        <Column style={[styles.pageCount, isLargeText && styles.fullWidth]}>
           <FormTextField
             control={control}
             name="pageCount"
@@ -51,13 +53,9 @@ export function MainFields({ control, shouldFocusTitle }: MainFieldsProps): Reac
             maxLength={5}
           />
         </Column>
-        <FormTextField
-          control={control}
-          name="isbn13"
-          label="ISBN"
-          {...ISBN_INPUT_PROPS}
-          isFlexible
-        />
+        <Column isFlexible style={isLargeText && styles.fullWidth}>
+          <FormTextField control={control} name="isbn13" label="ISBN" {...ISBN_INPUT_PROPS} />
+        </Column>
       </Row>
       {hasWrongCheckDigit(isbnText) && (
         <Tag
@@ -72,4 +70,5 @@ export function MainFields({ control, shouldFocusTitle }: MainFieldsProps): Reac
 
 const styles = StyleSheet.create({
   pageCount: { width: COVER_FIELD_WIDTH },
+  fullWidth: { minWidth: '100%' },
 });

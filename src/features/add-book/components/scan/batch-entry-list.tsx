@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Fox } from '@/components/fox/fox';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { BookAddition } from '@/store/actions/book-actions';
 
 import { BatchEntryRow } from './batch-entry-row';
@@ -17,17 +18,24 @@ interface BatchEntryListProps {
 }
 
 export function BatchEntryList({ entries, onUndo }: BatchEntryListProps): ReactNode {
+  const isLargeText = useIsLargeText();
   if (entries.length === 0) {
     return (
-      <Row gap="md" isFlexible>
-        <Fox pose="searching" size={104} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">Ready when you are</Text>
-          <Text variant="caption" color="textMuted">
-            Each book is saved the moment you scan it, even without a signal.
-          </Text>
-        </Column>
-      </Row>
+      <ScrollView
+        alwaysBounceVertical={false}
+        tabIndex={0}
+        contentContainerStyle={styles.emptyContent}
+      >
+        <Row gap="md">
+          {!isLargeText && <Fox pose="searching" size={104} />}
+          <Column isFlexible>
+            <Text variant="bodyStrong">Ready when you are</Text>
+            <Text variant="caption" color="textMuted">
+              Each book is saved the moment you scan it, even without a signal.
+            </Text>
+          </Column>
+        </Row>
+      </ScrollView>
     );
   }
   return (
@@ -51,5 +59,6 @@ function RowSeparator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1, justifyContent: 'center' },
   separator: { height: SPACING.md },
 });

@@ -46,7 +46,7 @@ export function BatchEntryRow({ entry, onUndo }: BatchEntryRowProps): ReactNode 
       return entry.book.status === 'wishlist' ? (
         <BookRow book={entry.book} detail="Still on your wishlist" />
       ) : (
-        <BookRow book={entry.book} trailing={<InLibraryTag />} />
+        <BookRow book={entry.book} accessory={<InLibraryTag />} />
       );
     default:
       return (
@@ -55,7 +55,7 @@ export function BatchEntryRow({ entry, onUndo }: BatchEntryRowProps): ReactNode 
           tone="neutral"
           title={entry.isbn13}
           description={PENDING_REASONS[entry.kind]}
-          trailing={<Tag label="Saved for later" tone="neutral" />}
+          accessory={<Tag label="Saved for later" tone="neutral" />}
         />
       );
   }

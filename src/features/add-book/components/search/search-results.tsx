@@ -34,13 +34,8 @@ export function SearchResults({ books, onSelect }: SearchResultsProps): ReactNod
           >
             <CatalogueBookRow
               book={book}
-              trailing={
-                isInLibrary ? (
-                  <InLibraryTag />
-                ) : (
-                  <Icon name="add-circle" size={28} color="primary" />
-                )
-              }
+              accessory={isInLibrary && <InLibraryTag />}
+              trailing={!isInLibrary && <Icon name="add-circle" size={28} color="primary" />}
             />
           </TouchableCard>
         );

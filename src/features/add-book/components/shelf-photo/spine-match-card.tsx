@@ -53,7 +53,7 @@ export function SpineMatchCard({
   return (
     <Card>
       {match.isInLibrary ? (
-        <CatalogueBookRow book={book} trailing={<InLibraryTag />} />
+        <CatalogueBookRow book={book} accessory={<InLibraryTag />} />
       ) : (
         <Touchable
           role="checkbox"
@@ -99,7 +99,7 @@ function UnmatchedCard({ title, reason, onEnterManually }: UnmatchedCardProps): 
       <ListRow
         title={title}
         description={reason}
-        trailing={
+        accessory={
           <Button
             label="Add details"
             accessibilityLabel={`Add details for ${title}`}

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/list-card';
+import { RowContent } from '@/components/ui/row-content';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SplitColumns } from '@/components/ui/split-columns';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADII } from '@/constants/layout';
 import { removeRepeatedTitles } from '@/domain/book-entry/spine-titles';
@@ -55,21 +56,24 @@ export function SpineTitleEditor({
         style={[styles.photo, isTwoPane && styles.largePhoto]}
       />
       <Row gap="md">
-        <Column isFlexible>
+        <RowContent
+          accessory={
+            <Button
+              label="Retake"
+              icon="camera-outline"
+              variant="outlined"
+              isCompact
+              onPress={onRetake}
+            />
+          }
+        >
           <Text role="heading" variant="heading">
             {formatCount(titles.length, 'title')} found
           </Text>
           <Text variant="caption" color="textMuted">
             Fix any slips, and untick whatever isn’t a title.
           </Text>
-        </Column>
-        <Button
-          label="Retake"
-          icon="camera-outline"
-          variant="outlined"
-          isCompact
-          onPress={onRetake}
-        />
+        </RowContent>
       </Row>
     </>
   );
