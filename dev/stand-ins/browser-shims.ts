@@ -1,16 +1,31 @@
-import { Appearance, TextInput } from 'react-native';
+import { Appearance, Dimensions, TextInput } from 'react-native';
+
+import { getPreviewSetting } from './preview-settings';
 
 /**
  * A covered screen keeps its layout on a phone, but has `display: none` in a browser, where
  * FlashList then measures each row as 0 pixels high and mounts all of them.
  */
-function keepCoveredScreensLaidOut(): void {
+const COVERED_SCREEN_RULE = `[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}`;
+
+/** react-native-web's Switch ignores `focusable={false}`, and adds an input to its row. */
+const SWITCH_INPUT_RULE = `[role='switch'] input { display: none; }`;
+
+function addStyleRules(): void {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync(`[aria-hidden='true'][style*='display: none'] {
-    display: flex !important;
-    visibility: hidden;
-  }`);
+  styleSheet.insertRule(COVERED_SCREEN_RULE);
+  styleSheet.insertRule(SWITCH_INPUT_RULE);
   document.adoptedStyleSheets = [styleSheet];
+}
+
+/** react-native-web always reports a `fontScale` of 1. */
+function applyFontScaleSetting(): void {
+  const fontScale = Number(getPreviewSetting('preview.fontScale') ?? 1);
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
 }
 
 /** A browser scrolls a clipping container to reveal a focused field, which displaces a sheet. */
@@ -22,7 +37,8 @@ function resetClippedScroll({ target }: Event): void {
 
 /** Adds the React Native behaviour that the app relies on and react-native-web lacks. */
 export function installBrowserShims(): void {
-  keepCoveredScreensLaidOut();
+  addStyleRules();
+  applyFontScaleSetting();
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
   Appearance.setColorScheme = (colorScheme) => {
     document.documentElement.style.colorScheme =

@@ -15,6 +15,9 @@ export function createBrowserTextRecognizer(): TextRecognizer {
   return {
     recognizeLines() {
       const text = getPreviewSetting('preview.recognizedText') ?? SAMPLE_PAGE;
+      const outcome = getPreviewSetting('preview.textRecognition');
+      if (outcome === 'noResponse') return new Promise(() => undefined);
+      if (outcome === 'failure') return Promise.reject(new Error('Simulated recognition failure'));
       return Promise.resolve(text.split('\n').filter((line) => line !== ''));
     },
   };

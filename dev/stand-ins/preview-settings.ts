@@ -16,6 +16,8 @@ export interface PreviewSettings {
   /** For the scanner and for taking photos. Default: `granted`. */
   'preview.cameraPermission': PermissionStatus;
   'preview.devMenu': 'hidden';
+  /** Read at page load. It selects the layouts for that text size, and scales no text. */
+  'preview.fontScale': `${number}`;
   /** The number of generated books to add to `preview.library`. Default: 0. */
   'preview.generatedBookCount': `${number}`;
   /** Loaded when storage is empty: a `LibrarySeed` as JSON. */

@@ -6,14 +6,13 @@ import {
   enterShareCode,
   openSharedShelves,
   openShareShelf,
-  scanBarcode,
   shareWholeLibrary,
   signInByMail,
   stopSharing,
 } from '../support/sharing-journeys';
 import { openJournal } from '../support/shelf-journeys';
 import { expect, test } from '../support/test';
-import { pressButton } from '../support/user-actions';
+import { pressButton, scanBarcode } from '../support/user-actions';
 
 const ISBN = '9780000000017';
 const LIBRARY = {

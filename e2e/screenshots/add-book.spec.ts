@@ -3,11 +3,18 @@ import type { Page } from '@playwright/test';
 import type { PreviewSettings } from '@dev/stand-ins/preview-settings';
 
 import { captureScreen } from '../support/capture-screen';
+import { setPreviewSetting } from '../support/device-conditions';
 import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
 import { openJournal, selectShelf } from '../support/shelf-journeys';
 import { chooseSpinePhoto, SPINE_LINES } from '../support/spine-photo';
 import { expect, test } from '../support/test';
-import { fillField, pressButton, pressControl, selectTab } from '../support/user-actions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  scanBarcode,
+  selectTab,
+} from '../support/user-actions';
 
 const SEARCH_URL_PATTERN = '**/books/search*';
 
@@ -15,11 +22,6 @@ async function openAddBook(page: Page, settings?: Partial<PreviewSettings>) {
   await launchApp(page, { library: SAMPLE_LIBRARY, settings });
   await selectShelf(page, 'TBR');
   await pressButton(page, 'Add book');
-}
-
-async function scanBarcode(page: Page, text: string) {
-  await fillField(page, 'Simulated barcode', text);
-  await page.keyboard.press('Enter');
 }
 
 async function captureAfterText(page: Page, text: string, name: string) {
@@ -90,7 +92,7 @@ test('single scan', async ({ page, context }) => {
   await openAddBook(page, { 'preview.cameraPermission': 'undetermined' });
   await selectTab(page, 'Scan');
   await captureScreen(page, 'add-book-scan-permission');
-  await pressButton(page, 'Turn on the camera');
+  await pressButton(page, 'Continue');
   await captureScreen(page, 'add-book-scan');
   await pressButton(page, 'Turn torch on');
   await scanBarcode(page, '0012345678905');
@@ -103,6 +105,21 @@ test('single scan', async ({ page, context }) => {
   await context.setOffline(false);
   await scanBarcode(page, '9791090636071');
   await captureAfterText(page, 'Not in the catalogue', 'add-book-scan-missing');
+});
+
+test('scan with an unreachable server', async ({ page }) => {
+  await openAddBook(page);
+  await selectTab(page, 'Scan');
+  await page.route(SEARCH_URL_PATTERN, () => {});
+  await scanBarcode(page, '9780441172696');
+  await captureScreen(page, 'add-book-scan-loading');
+  await captureAfterText(page, 'Add it manually', 'add-book-scan-unreachable');
+});
+
+test('unavailable camera', async ({ page }) => {
+  await openAddBook(page, { 'preview.camera': 'unavailable' });
+  await selectTab(page, 'Scan');
+  await captureAfterText(page, 'Try again', 'add-book-scan-camera-failed');
 });
 
 test('blocked camera', async ({ page }) => {
@@ -168,4 +185,27 @@ test('shelf photo without text', async ({ page }) => {
   await pressButton(page, 'Photograph a shelf');
   await chooseSpinePhoto(page);
   await captureAfterText(page, 'No titles found', 'add-book-photo-no-text');
+});
+
+test('shelf photo with failing recognition', async ({ page }) => {
+  await openAddBook(page, { 'preview.billing': 'owned', 'preview.textRecognition': 'failure' });
+  await pressButton(page, 'Photograph a shelf');
+  await chooseSpinePhoto(page);
+  await captureAfterText(page, "That photo couldn't be read", 'add-book-photo-failed');
+  await setPreviewSetting(page, 'preview.textRecognition', 'noResponse');
+  await chooseSpinePhoto(page);
+  await captureScreen(page, 'add-book-photo-loading');
+});
+
+test('shelf photo with an unreachable server', async ({ page }) => {
+  await openAddBook(page, {
+    'preview.billing': 'owned',
+    'preview.recognizedText': SPINE_LINES.slice(0, 3).join('\n'),
+  });
+  await pressButton(page, 'Photograph a shelf');
+  await chooseSpinePhoto(page);
+  await page.route(SEARCH_URL_PATTERN, () => {});
+  await pressButton(page, 'Add 3 titles');
+  await captureScreen(page, 'add-book-photo-searching');
+  await captureAfterText(page, "Some titles couldn't be searched", 'add-book-photo-unreachable');
 });

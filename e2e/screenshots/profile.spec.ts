@@ -1,4 +1,5 @@
-import { NOW } from '@test/builders/change-context';
+import { GRACE_PERIOD_DAYS } from '@/domain/pro/entitlement';
+import { buildEntitlement } from '@test/builders/entitlement';
 
 import { captureScreen } from '../support/capture-screen';
 import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
@@ -25,18 +26,29 @@ test('paywall', async ({ page }) => {
 });
 
 test('paywall in the grace period', async ({ page }) => {
-  const timestamp = NOW.toISOString();
-  const entitlement = {
-    pro: true,
-    purchasedAt: timestamp,
-    lastVerified: timestamp,
-    lastFailure: null,
-  };
-  await launchApp(page, { library: { entitlement } });
+  await launchApp(page, { library: { entitlement: buildEntitlement() } });
   await selectTab(page, 'Profile');
   await pressButton(page, 'Foxleaf Pro');
   await captureScreen(page, 'paywall-grace-period');
 });
+
+test('paywall after the grace period', async ({ page }) => {
+  await launchApp(page, { library: { entitlement: buildEntitlement(GRACE_PERIOD_DAYS + 1) } });
+  await selectTab(page, 'Profile');
+  await captureScreen(page, 'profile-pro-expired');
+  await pressButton(page, 'Foxleaf Pro');
+  await captureScreen(page, 'paywall-expired');
+});
+
+for (const outcome of ['cancelled', 'offline', 'unavailable'] as const) {
+  test(`paywall with the outcome ${outcome}`, async ({ page }) => {
+    await launchApp(page, { settings: { 'preview.billing': outcome } });
+    await selectTab(page, 'Profile');
+    await pressButton(page, 'Foxleaf Pro');
+    await pressButton(page, /^Unlock Pro/);
+    await captureScreen(page, `paywall-${outcome}`);
+  });
+}
 
 test('paywall from a feature, with a pending purchase', async ({ page }) => {
   await launchApp(page, { library: SAMPLE_LIBRARY, settings: { 'preview.billing': 'pending' } });

@@ -5,10 +5,9 @@ import { buildBook, buildQuote } from '@test/builders/book';
 import { captureScreen } from '../support/capture-screen';
 import { launchApp } from '../support/launch-app';
 import { test } from '../support/test';
-import { fillField, pressButton, pressControl, selectTab } from '../support/user-actions';
+import { pressButton, pressControl, selectTab } from '../support/user-actions';
 
 const TEMPLATE_NAMES = ['Paper', 'Tide', 'Ink', 'Dusk', 'Fern', 'Archive', 'Jacket', 'Poster'];
-const SHAPE_NAMES = ['Square', 'Story', 'Portrait'];
 const QUOTE_TEXT =
   'I am no bird; and no net ensnares me: I am a free human being with an independent will.';
 const TEXTS_BY_NAME = {
@@ -31,36 +30,54 @@ async function openCardEditor(page: Page, text: string, settings = {}) {
   await pressButton(page, 'Make a card');
 }
 
-test('every template in every shape, and the gallery', async ({ page }) => {
-  test.slow();
-  await openCardEditor(page, QUOTE_TEXT, { 'preview.billing': 'owned' });
-  for (const templateName of TEMPLATE_NAMES) {
+async function captureShape(page: Page, shapeName: string, templateName: string) {
+  await pressControl(page, 'radio', shapeName);
+  await captureScreen(page, `card-${shapeName}-${templateName}`.toLowerCase());
+}
+
+async function saveCard(page: Page, templateName: string) {
+  await pressControl(page, 'radio', templateName);
+  await pressButton(page, 'Save');
+}
+
+for (const templateName of TEMPLATE_NAMES) {
+  test(`the ${templateName} template`, async ({ page }) => {
+    await openCardEditor(page, QUOTE_TEXT, { 'preview.billing': 'owned' });
     await pressControl(page, 'radio', templateName);
-    for (const shapeName of SHAPE_NAMES) {
-      await pressControl(page, 'radio', shapeName);
-      await captureScreen(page, `card-${shapeName}-${templateName}`.toLowerCase());
-    }
-    await pressButton(page, 'Save');
-  }
+    await captureShape(page, 'Square', templateName);
+    await captureShape(page, 'Story', templateName);
+    await captureShape(page, 'Portrait', templateName);
+  });
+}
+
+for (const [name, text] of Object.entries(TEXTS_BY_NAME)) {
+  test(`the text ${name}`, async ({ page }) => {
+    await openCardEditor(page, text);
+    await captureScreen(page, `card-text-${name}`);
+  });
+}
+
+test('a text that needs an excerpt', async ({ page }) => {
+  await openCardEditor(page, `${QUOTE_TEXT} `.repeat(23).slice(0, 2000));
+  await captureScreen(page, 'card-too-long');
+  await pressButton(page, 'Choose an excerpt');
+  await captureScreen(page, 'card-excerpt');
+});
+
+test('the gallery', async ({ page }) => {
+  await openCardEditor(page, QUOTE_TEXT, { 'preview.billing': 'owned' });
+  await saveCard(page, 'Paper');
+  await saveCard(page, 'Tide');
+  await saveCard(page, 'Dusk');
+  await saveCard(page, 'Fern');
   await pressButton(page, 'Close');
   await pressButton(page, 'Saved cards');
   await captureScreen(page, 'card-gallery');
 });
 
-test('texts of every length and script', async ({ page }) => {
-  await openCardEditor(page, `${QUOTE_TEXT} `.repeat(23).slice(0, 2000));
-  await captureScreen(page, 'card-too-long');
-  await pressButton(page, 'Choose an excerpt');
-  await captureScreen(page, 'card-excerpt');
-  await pressButton(page, 'Use this');
-  for (const [name, text] of Object.entries(TEXTS_BY_NAME)) {
-    await pressButton(page, 'Excerpt');
-    await fillField(page, 'Text on the card', text);
-    await pressButton(page, 'Use this');
-    await captureScreen(page, `card-text-${name}`);
-  }
+test('the empty gallery', async ({ page }) => {
+  await openCardEditor(page, QUOTE_TEXT);
   await pressButton(page, 'Close');
-  await pressButton(page, 'Discard');
   await pressButton(page, 'Saved cards');
   await captureScreen(page, 'card-gallery-empty');
 });

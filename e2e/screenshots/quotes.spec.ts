@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildClippingsFile } from '@test/builders/clippings';
 
 import { captureScreen } from '../support/capture-screen';
+import { setPreviewSetting } from '../support/device-conditions';
 import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
 import { test } from '../support/test';
 import {
@@ -56,6 +57,26 @@ test('quote from a photo', async ({ page }) => {
   await pressControl(page, 'checkbox', /^I went/);
   await pressControl(page, 'checkbox', /^liberately/);
   await captureScreen(page, 'quotes-photo-lines');
+});
+
+test('quote from an unreadable photo', async ({ page }) => {
+  await launchApp(page, {
+    library: SAMPLE_LIBRARY,
+    settings: { 'preview.billing': 'owned', 'preview.recognizedText': '' },
+  });
+  await selectTab(page, 'Quotes');
+  await pressButton(page, 'Add quote');
+  await pressButton(page, 'From a photo');
+  await chooseFile(page, 'Choose a photo', PHOTO_PATH);
+  await page.getByRole('button', { name: 'Take a photo' }).waitFor();
+  await captureScreen(page, 'quotes-photo-no-text');
+  await setPreviewSetting(page, 'preview.textRecognition', 'failure');
+  await chooseFile(page, 'Choose a photo', PHOTO_PATH);
+  await page.getByText("That photo couldn't be read").waitFor();
+  await captureScreen(page, 'quotes-photo-failed');
+  await setPreviewSetting(page, 'preview.textRecognition', 'noResponse');
+  await chooseFile(page, 'Choose a photo', PHOTO_PATH);
+  await captureScreen(page, 'quotes-photo-loading');
 });
 
 test('Kindle import', async ({ page }) => {

@@ -5,7 +5,7 @@ import { captureScreen } from '../support/capture-screen';
 import { launchApp, SAMPLE_LIBRARY } from '../support/launch-app';
 import { selectShelf } from '../support/shelf-journeys';
 import { expect, test } from '../support/test';
-import { fillField, pressButton, pressControl } from '../support/user-actions';
+import { dismissSheet, fillField, pressButton, pressControl } from '../support/user-actions';
 
 test('empty library', async ({ page }) => {
   await launchApp(page);
@@ -85,7 +85,7 @@ test('selection', async ({ page }) => {
   await captureScreen(page, 'shelf-selection');
   await pressButton(page, 'Change');
   await captureScreen(page, 'shelf-selection-change');
-  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 4, y: 4 } });
+  await dismissSheet(page);
   await pressButton(page, 'Shelve');
   await captureScreen(page, 'shelf-selection-shelve');
 });

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { buildBook } from '@test/builders/book';
 
 import { captureScreen } from '../support/capture-screen';
@@ -5,12 +7,11 @@ import { launchApp } from '../support/launch-app';
 import {
   enterShareCode,
   openSharedShelves,
-  scanBarcode,
   shareWholeLibrary,
   stopSharing,
 } from '../support/sharing-journeys';
 import { expect, test } from '../support/test';
-import { fillField, pressButton } from '../support/user-actions';
+import { fillField, pressButton, scanBarcode } from '../support/user-actions';
 
 const BARCODES = {
   wishlist: '9780141439686',
@@ -35,6 +36,12 @@ const BOOKS = [
     authors: ['Frederick Douglass'],
   }),
 ];
+
+async function captureScan(page: Page, name: keyof typeof BARCODES) {
+  await scanBarcode(page, BARCODES[name]);
+  await expect(page.getByText('Checking other editions…')).toBeHidden();
+  await captureScreen(page, `viewer-scan-${name}`);
+}
 
 test('opening a shelf', async ({ page }) => {
   await launchApp(page);
@@ -64,11 +71,11 @@ test('using a shelf', async ({ page, secondDevicePage: ownerPage }) => {
 
   await pressButton(page, 'Scan');
   await captureScreen(page, 'viewer-scan');
-  for (const [name, barcode] of Object.entries(BARCODES)) {
-    await scanBarcode(page, barcode);
-    await expect(page.getByText('Checking other editions…')).toBeHidden();
-    await captureScreen(page, `viewer-scan-${name}`);
-  }
+  await captureScan(page, 'wishlist');
+  await captureScan(page, 'owned');
+  await captureScan(page, 'other-edition');
+  await captureScan(page, 'not-found');
+  await captureScan(page, 'not-a-book');
   await page.context().setOffline(true);
   await page.clock.fastForward('02:00:00');
   await scanBarcode(page, '9780306406157');

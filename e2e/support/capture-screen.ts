@@ -5,7 +5,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { REPOSITORY_ROOT } from '@test/backend/flask-backend';
 
 import { findSeriousViolations, findSmallControls } from './accessibility-checks';
-import { enlargeText, LARGE_TEXT_PROJECT_NAME } from './large-text';
+import { enlargeText, isLargeTextProject } from './large-text';
 import { waitForIdleDom } from './wait-for-idle-dom';
 
 /** Writes screenshots/<project>/<name>.png. In the phone projects it also checks accessibility. */
@@ -18,7 +18,7 @@ export async function captureScreen(page: Page, name: string) {
   );
   // `animations: 'disabled'` finishes CSS animations, but not those that JavaScript drives.
   await waitForIdleDom(page);
-  if (projectName === LARGE_TEXT_PROJECT_NAME) {
+  if (isLargeTextProject()) {
     await enlargeText(page);
     await waitForIdleDom(page);
   }

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { LibrarySeed } from '@dev/sample-library/library-seed';
 import { createSampleLibrary } from '@dev/sample-library/sample-library';
 import type { PreviewSettings } from '@dev/stand-ins/preview-settings';
 import { NOW } from '@test/builders/change-context';
+
+import { isLargeTextProject } from './large-text';
 
 export const SAMPLE_LIBRARY = createSampleLibrary(NOW);
 
@@ -28,7 +31,12 @@ export async function launchApp(
         if (localStorage.getItem(key) === null) localStorage.setItem(key, value);
       }
     },
-    { 'preview.devMenu': 'hidden', 'preview.library': JSON.stringify(library), ...settings },
+    {
+      'preview.devMenu': 'hidden',
+      'preview.fontScale': `${isLargeTextProject() ? MAX_FONT_SCALE : 1}`,
+      'preview.library': JSON.stringify(library),
+      ...settings,
+    },
   );
   await page.goto(path);
 }

@@ -51,8 +51,3 @@ export async function enterShareCode(page: Page, code: string) {
   await fillField(page, 'Share code or link', code);
   await pressButton(page, 'Open shelf');
 }
-
-export async function scanBarcode(page: Page, barcode: string) {
-  await fillField(page, 'Simulated barcode', barcode);
-  await page.keyboard.press('Enter');
-}

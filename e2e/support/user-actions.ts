@@ -34,3 +34,12 @@ export async function chooseFile(
   await pressButton(page, buttonName);
   await (await fileChooser).setFiles(file);
 }
+
+export async function scanBarcode(page: Page, barcode: string) {
+  await fillField(page, 'Simulated barcode', barcode);
+  await page.keyboard.press('Enter');
+}
+
+export async function dismissSheet(page: Page) {
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 4, y: 4 } });
+}
