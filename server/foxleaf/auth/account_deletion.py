@@ -16,7 +16,7 @@ from foxleaf.shares.service import list_shares
 def delete_account_data(account_id: UUID) -> None:
     lock_account(account_id)
     share_codes = [share.code for share in list_shares(account_id)]
-    # Files go first: after a failure the rows remain, so a retry finds every remaining file.
+    # Files are deleted first: after a failure the rows remain, so a retry finds the other files.
     for upload in list_uploads(account_id):
         delete_file(upload.file_name)
 

@@ -52,7 +52,7 @@ def delete_upload(account_id: UUID, upload_id: UUID) -> None:
     upload = db.session.get(Upload, upload_id, with_for_update=True)
     if upload is None or upload.account_id != account_id:
         raise ApiError(404, "media_not_found", "The account has no image with this ID.")
-    # The file goes first: after a failure the row remains, so the owner can retry.
+    # The file is deleted first: after a failure the row remains, so the owner can retry.
     delete_file(upload.file_name)
     db.session.delete(upload)
     db.session.commit()

@@ -1,5 +1,7 @@
 """Image files in MEDIA_DIRECTORY."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from flask import current_app
@@ -13,17 +15,23 @@ def get_file_path(file_name: str) -> Path:
     return get_settings().media_directory / secure_filename(file_name)
 
 
-def write_file(file_name: str, content: bytes) -> None:
-    path = get_file_path(file_name)
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
     try:
-        path.parent.mkdir(parents=True, exist_ok=True)
-        path.write_bytes(content)
+        yield
     except OSError as error:
-        current_app.logger.error("Cannot write to MEDIA_DIRECTORY: %s", error.strerror)
+        # str(error) would include the file name, which is the secret part of a public URL.
+        current_app.logger.error("Cannot modify MEDIA_DIRECTORY: %s", error.strerror)
         raise ApiError(503, "service_unavailable", "Image storage is unavailable.") from error
 
 
-def delete_file(file_name: str) -> None:
+def write_file(file_name: str, content: bytes) -> None:
     path = get_file_path(file_name)
-    if path.exists():
-        path.unlink()
+    with translate_storage_errors():
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.write_bytes(content)
+
+
+def delete_file(file_name: str) -> None:
+    with translate_storage_errors():
+        get_file_path(file_name).unlink(missing_ok=True)

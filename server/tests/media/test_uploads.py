@@ -1,5 +1,6 @@
 import re
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from PIL import ExifTags, Image
@@ -162,6 +163,17 @@ def test_deletion_removes_the_image(client, owner):
 
     assert client.get(item["url"]).status_code == 404
     assert owner.get("/media").json == []
+
+
+@pytest.mark.parametrize("path", ["/media/{id}", "/account"])
+def test_failed_file_deletion_gives_503_and_keeps_the_image_listed(owner, path):
+    item = upload_image(owner, build_image()).json
+
+    with patch("pathlib.Path.unlink", side_effect=PermissionError):
+        response = owner.delete(path.format(id=item["id"]))
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert owner.get("/media").json == [item]
 
 
 def test_another_account_cannot_delete_an_image(client, owner, other_user):
