@@ -2,9 +2,10 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 
 from flask import current_app
-from flask_mail import Connection, Message
+from flask_mail import Connection
 
 from foxleaf.config import MailSecurity, Settings, get_settings
 
@@ -41,7 +42,14 @@ class VerifiedConnection(Connection):
             host.login(settings.mail_username, settings.mail_password.get_secret_value())
         return host
 
+    def __exit__(self, *_exception: object) -> None:
+        if self.host is None:
+            return
+        # A failed QUIT does not undo delivery, so it must not cause a retry.
+        with closing(self.host), suppress(OSError):
+            self.host.quit()
 
-def send_mail(message: Message) -> None:
-    with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(message)
+
+def create_smtp_connection() -> VerifiedConnection:
+    """Return a context manager that connects and logs in on entry."""
+    return VerifiedConnection(current_app.extensions["mail"])

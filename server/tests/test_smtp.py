@@ -8,7 +8,7 @@ from aiosmtpd.smtp import AuthResult
 from flask_mail import Message
 from pydantic import SecretStr
 
-from foxleaf.smtp import get_mail_security, send_mail
+from foxleaf.smtp import create_smtp_connection, get_mail_security
 from tests.support.api import EMAIL
 from tests.support.smtp_sink import run_smtp_sink
 
@@ -30,7 +30,8 @@ def deliver_message(app, override_settings):
     def send_to_sink(security, **sink_options):
         with run_smtp_sink(**sink_options) as sink, app.app_context():
             override_settings(mail_port=sink.port, mail_security=security)
-            send_mail(Message("Subject", [EMAIL], "Body"))
+            with create_smtp_connection() as connection:
+                connection.send(Message("Subject", [EMAIL], "Body"))
         return sink.messages
 
     return send_to_sink

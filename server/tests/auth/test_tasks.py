@@ -7,7 +7,7 @@ from foxleaf.auth.models import AuthSession, SignInCode
 from foxleaf.auth.sign_in_codes import record_code_request
 from foxleaf.auth.tasks import delete_expired_rows, send_sign_in_code
 from foxleaf.extensions import db
-from tests.support.api import EMAIL
+from tests.support.api import EMAIL, request_code
 
 
 @pytest.fixture(autouse=True)
@@ -33,6 +33,25 @@ def test_superseded_request_sends_no_mail(smtp_sink):
     send_sign_in_code(str(superseded_id))
 
     assert smtp_sink.messages == []
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_message_count"), [("450 Try again later", 1), ("550 No such user", 0)]
+)
+def test_retries_only_a_temporary_recipient_error(client, smtp_sink, reply, expected_message_count):
+    smtp_sink.recipient_errors = [reply]
+
+    request_code(client)
+
+    assert len(smtp_sink.messages) == expected_message_count
+
+
+def test_disconnection_after_delivery_sends_no_second_code(client, smtp_sink):
+    smtp_sink.disconnects_on_quit = True
+
+    request_code(client)
+
+    assert len(smtp_sink.messages) == 1
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_row_count"), [(19, 1), (21, 0)])

@@ -1,3 +1,4 @@
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -41,3 +42,10 @@ class Deployment:
 
     def read_log(self):
         return self.log_path.read_text()
+
+    @contextmanager
+    def wait_for_log_entry(self, text):
+        """On exit, wait until `text` has been logged since entry."""
+        start_index = len(self.read_log())
+        yield
+        wait_until(lambda: text in self.read_log()[start_index:])

@@ -12,6 +12,20 @@ class SmtpSink(Message):
         super().__init__()
         self.port = find_free_port()
         self.messages = []
+        # Replies to the next RCPT commands. Once they are used up, every recipient is accepted.
+        self.recipient_errors = []
+        self.disconnects_on_quit = False
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if self.recipient_errors:
+            return self.recipient_errors.pop(0)
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
+    async def handle_QUIT(self, server, _session, _envelope):  # noqa: N802
+        if self.disconnects_on_quit:
+            server.transport.abort()
+        return "221 Bye"
 
     def handle_message(self, message):
         self.messages.append(message)

@@ -6,6 +6,7 @@ import pytest
 from socketio import Client
 from sqlalchemy import make_url
 
+from benchmarks.environment import UNREACHABLE_RATE_LIMIT
 from benchmarks.processes import run_gunicorn, run_module
 from benchmarks.sample_data import create_auth_headers
 from foxleaf.extensions import db
@@ -56,6 +57,8 @@ def module_deployment(session_app, environment, tmp_path_factory):
             "REDIS_URL": build_proxy_url(environment["REDIS_URL"], redis),
             "MAIL_PORT": str(smtp.port),
             "TRUSTED_PROXY_COUNT": "1",
+            # After a Redis outage the counts are in memory, where no fixture resets them.
+            "RATE_LIMIT_CODE_PER_EMAIL": UNREACHABLE_RATE_LIMIT,
             "RATE_LIMIT_UNKNOWN_SHARE_PER_IP": "1 per hour",
             "RATE_LIMIT_SEARCH_PER_IP": f"{MAX_SEARCHES_PER_HOUR} per hour",
         }
@@ -77,6 +80,7 @@ def module_deployment(session_app, environment, tmp_path_factory):
 @pytest.fixture
 def deployment(module_deployment, app):
     """The running server. It shares its database and Redis keys with the `app` fixture."""
+    module_deployment.smtp_sink.messages.clear()
     return module_deployment
 
 

@@ -1,5 +1,6 @@
 import pytest
 
+from benchmarks.processes import wait_until
 from tests.support.api import UNKNOWN_SHARE_CODE, create_share
 
 UNKNOWN_SHARE_PATH = f"/shares/{UNKNOWN_SHARE_CODE}"
@@ -70,3 +71,32 @@ def test_limit_uses_the_address_that_the_trusted_proxy_appended(
     )
 
     assert get_next_event(received_events) == ("connect_error", expected_error)
+
+
+def test_refuses_a_connection_during_a_postgresql_outage(deployment, connect_viewer, share_code):
+    with deployment.postgresql.simulate_outage():
+        event = get_next_event(connect_viewer({"code": share_code}))
+
+    assert event == ("connect_error", "service_unavailable")
+
+
+def test_notifies_a_viewer_of_the_same_process_during_a_redis_outage(
+    deployment, auth_headers, share_code, received_events
+):
+    with deployment.redis.simulate_outage():
+        deployment.send_request("DELETE", f"/shares/{share_code}", headers=auth_headers)
+
+    assert get_next_event(received_events) == ("share_revoked", {"code": share_code})
+
+
+def test_events_of_another_process_resume_after_a_redis_outage(
+    deployment, owner, share_code, received_events
+):
+    def is_update_delivered():
+        owner.put(f"/shares/{share_code}", json={"books": []})
+        return not received_events.empty()
+
+    deployment.redis.simulate_restart()
+    wait_until(is_update_delivered)
+
+    assert get_next_event(received_events) == ("share_updated", {"code": share_code})
