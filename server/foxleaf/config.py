@@ -9,7 +9,7 @@ from pydantic import AfterValidator, BeforeValidator, Field, SecretStr, Validati
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
-# The app gives up after 10 s, so a dependency must fail sooner for the 503 to reach it.
+# The app's timeout is 10 s, so a dependency must fail sooner for the 503 to reach it.
 DATABASE_TIMEOUT_SECONDS = 4
 REDIS_TIMEOUT_SECONDS = 1
 READ_POOL_BIND = "read_pool"
@@ -98,7 +98,6 @@ def get_settings() -> Settings:
 def build_flask_config(settings: Settings) -> dict[str, object]:
     return {
         "SETTINGS": settings,
-        "COVER_URL_TEMPLATE": settings.cover_url_template,
         "MAX_CONTENT_LENGTH": DEFAULT_MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         # pool_pre_ping replaces the connections that a PostgreSQL restart closed.

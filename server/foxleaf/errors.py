@@ -13,6 +13,8 @@ from foxleaf.extensions import limiter
 from foxleaf.schemas import ApiModel
 
 MAX_DETAIL_COUNT = 20
+# TimeoutError means that no pooled connection became free within pool_timeout.
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
 DEFAULT_ERROR_CODES = {
     400: "bad_request",
     404: "not_found",
@@ -73,8 +75,12 @@ def render_error(error: HTTPError) -> Response:
     return response
 
 
-def handle_database_outage(error: Exception) -> Response:
+def log_database_outage(error: Exception) -> None:
     current_app.logger.error("PostgreSQL is unavailable: %s", error)
+
+
+def handle_database_outage(error: Exception) -> Response:
+    log_database_outage(error)
     return render_error(ApiError(503, "service_unavailable", "The database is unavailable."))
 
 
@@ -88,5 +94,5 @@ def handle_rate_limit(_error: RateLimitExceeded) -> Response:
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(render_error)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
-    app.register_error_handler(sqlalchemy.exc.OperationalError, handle_database_outage)
-    app.register_error_handler(sqlalchemy.exc.TimeoutError, handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, handle_database_outage)

@@ -1,6 +1,5 @@
 """Socket.IO events that tell open viewers of a change. Each share code is a room."""
 
-import sqlalchemy.exc
 from flask import Flask, current_app
 from flask_limiter import RateLimitExceeded
 from flask_socketio import SocketIO, join_room
@@ -9,7 +8,7 @@ from socketio import RedisManager
 from socketio.exceptions import ConnectionRefusedError
 
 from foxleaf.config import REDIS_TIMEOUT_OPTIONS, Settings
-from foxleaf.errors import ApiError
+from foxleaf.errors import DATABASE_OUTAGE_ERRORS, ApiError, log_database_outage
 from foxleaf.shares.lookup import get_stored_snapshot
 
 # A client sends only its handshake and heartbeats.
@@ -25,7 +24,8 @@ def subscribe_viewer(auth: object = None) -> None:
         raise ConnectionRefusedError(error.code) from error
     except RateLimitExceeded as error:
         raise ConnectionRefusedError("rate_limited") from error
-    except (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError) as error:
+    except DATABASE_OUTAGE_ERRORS as error:
+        log_database_outage(error)
         raise ConnectionRefusedError("service_unavailable") from error
 
 

@@ -2,12 +2,11 @@
 
 import zlib
 
-import sqlalchemy.exc
-from flask import Blueprint, Response, current_app, render_template, request
+from flask import Blueprint, Response, render_template, request
 from flask_limiter import RateLimitExceeded
 
 from foxleaf.catalogue.text import ARTICLES
-from foxleaf.errors import ApiError
+from foxleaf.errors import DATABASE_OUTAGE_ERRORS, ApiError, log_database_outage
 from foxleaf.shares.lookup import get_stored_snapshot
 from foxleaf.shares.page_listing import MAX_QUERY_LENGTH, build_listing
 from foxleaf.shares.snapshots import decode_snapshot
@@ -66,11 +65,13 @@ def show_rate_limited(_error: RateLimitExceeded) -> tuple[str, int]:
     return render_template("share/rate_limited.html"), 429
 
 
-@blueprint.errorhandler(sqlalchemy.exc.OperationalError)
-@blueprint.errorhandler(sqlalchemy.exc.TimeoutError)
 def show_unavailable(error: Exception) -> tuple[str, int]:
-    current_app.logger.error("PostgreSQL is unavailable: %s", error)
+    log_database_outage(error)
     return render_template("share/unavailable.html"), 503
+
+
+for error_class in DATABASE_OUTAGE_ERRORS:
+    blueprint.register_error_handler(error_class, show_unavailable)
 
 
 @blueprint.after_request
