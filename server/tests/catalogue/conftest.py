@@ -5,10 +5,10 @@ from tests.catalogue.builders import encode_works
 
 @pytest.fixture
 def run_command(app):
-    def run(*arguments):
+    def invoke_command(*arguments):
         return app.test_cli_runner().invoke(args=["catalogue", *map(str, arguments)])
 
-    return run
+    return invoke_command
 
 
 @pytest.fixture
@@ -31,17 +31,17 @@ def import_works(import_bytes):
 
 @pytest.fixture
 def search_books(client):
-    def search(**parameters):
+    def get_books(**parameters):
         response = client.get("/books/search", query_string=parameters)
         assert response.status_code == 200, response.text
         return response.json
 
-    return search
+    return get_books
 
 
 @pytest.fixture
 def search_titles(search_books):
-    def search(**parameters):
+    def get_titles(**parameters):
         return [book["title"] for book in search_books(**parameters)]
 
-    return search
+    return get_titles

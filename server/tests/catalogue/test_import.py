@@ -21,7 +21,7 @@ NEW_LINE = encode_works(NEW_WORK)
 def call_during_import(app):
     """Return the result of `callback`, called while an import of NEW_WORK is in progress."""
 
-    def call(callback):
+    def run_callback(callback):
         results = []
 
         def generate_records():
@@ -34,7 +34,7 @@ def call_during_import(app):
             replace_catalogue(generate_records())
         return results[0]
 
-    return call
+    return run_callback
 
 
 def raise_keyboard_interrupt():

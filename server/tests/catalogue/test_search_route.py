@@ -80,9 +80,9 @@ def test_rejects_invalid_parameters(client, parameters):
     ],
 )
 def test_builds_the_cover_url(
-    app, monkeypatch, import_works, search_books, template, fields, expected_url
+    override_settings, import_works, search_books, template, fields, expected_url
 ):
-    monkeypatch.setattr(app.config["SETTINGS"], "cover_url_template", template)
+    override_settings(cover_url_template=template)
     import_works(DUNE | fields)
 
     assert search_books(q="dune")[0]["coverUrl"] == expected_url

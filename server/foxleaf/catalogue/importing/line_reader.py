@@ -26,7 +26,7 @@ class SkippedLines:
     count: int = 0
     examples: list[str] = field(default_factory=list)
 
-    def add(self, path: Path, line_number: int, error: ValueError) -> None:
+    def record_error(self, path: Path, line_number: int, error: ValueError) -> None:
         self.count += 1
         if len(self.examples) < MAX_EXAMPLE_COUNT:
             self.examples.append(f"{path.name}:{line_number}: {_describe_error(error)}")
@@ -43,7 +43,7 @@ def read_records(
                 raise ValueError(f"line exceeds {MAX_LINE_BYTES} bytes")
             record = parse_line(line.removeprefix(BOM_UTF8))
         except ValueError as error:
-            skipped_lines.add(path, line_number, error)
+            skipped_lines.record_error(path, line_number, error)
         else:
             has_record = True
             yield record
