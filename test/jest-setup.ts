@@ -13,6 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
 
+// Many tests cause a failure on purpose, and its warning would fill the output.
+jest.mock('@/lib/report-error');
+
 // jest-expo has no mock of this package's native module.
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }));
 

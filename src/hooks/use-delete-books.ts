@@ -1,12 +1,11 @@
 import type { Book } from '@/domain/books/book';
 import { getMainTitle } from '@/domain/books/book-labels';
-import { listCoverPaths } from '@/domain/books/cover-path';
 import { formatCount } from '@/domain/text/format-number';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 import { useConfirmation } from '@/providers/confirmation-context';
 import { useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
-import type { Files } from '@/services/files/files';
+import { deleteCoverFiles } from '@/services/files/delete-cover-files';
 import { deleteBooks } from '@/store/actions/book-actions';
 import { attemptWrite } from '@/store/attempt-write';
 
@@ -30,7 +29,12 @@ export function useDeleteBooks(): RequestDeletion {
     // After a failed write some of the books remain, and keep their covers.
     const { bookIndexById } = store.getState();
     const deletedBooks = books.filter((book) => !bookIndexById.has(book.id));
-    deleteCoverFiles(files, deletedBooks);
+    const coverUris = deletedBooks.map((book) => book.coverUri);
+    if (!deleteCoverFiles(files, coverUris)) {
+      showErrorToast("A cover photo couldn't be removed", {
+        message: 'The book is deleted, but its photo is still on this phone.',
+      });
+    }
   }
 
   return (books, onDeleted) => {
@@ -43,14 +47,4 @@ export function useDeleteBooks(): RequestDeletion {
       onConfirm: () => deleteConfirmedBooks(books, onDeleted),
     });
   };
-}
-
-function deleteCoverFiles(files: Files, books: readonly Book[]): void {
-  try {
-    listCoverPaths(books).forEach((coverPath) => files.delete(coverPath));
-  } catch {
-    showErrorToast("A cover photo couldn't be removed", {
-      message: 'The book is deleted, but its photo is still on this phone.',
-    });
-  }
 }

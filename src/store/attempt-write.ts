@@ -1,5 +1,6 @@
 import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import { formatCount } from '@/domain/text/format-number';
+import { reportError } from '@/lib/report-error';
 import { showErrorToast } from '@/lib/toast';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 
@@ -12,7 +13,12 @@ const FAILURE_TITLE = "That didn't save";
  * write, such as navigation, at the end of `write`. Returns whether it succeeded.
  */
 export function attemptWrite(write: () => void): boolean {
-  return runWrite(write, () => FAILURE_TITLE);
+  return runWrite(write, () => FAILURE_TITLE).isSaved;
+}
+
+/** Like `attemptWrite`, but returns the result of `write`, or undefined after a failure. */
+export function attemptWriteWithResult<Result>(write: () => Result): Result | undefined {
+  return runWrite(write, () => FAILURE_TITLE).result;
 }
 
 /** Like `attemptWrite`, for an edit of several books, some of which can be saved before a failure. */
@@ -22,16 +28,19 @@ export function attemptBulkWrite(store: LibraryStore, write: () => void): boolea
     const { books } = store.getState();
     const changedCount = books.filter((book, index) => book !== previousBooks[index]).length;
     return changedCount === 0 ? FAILURE_TITLE : `Only ${formatCount(changedCount, 'book')} changed`;
-  });
+  }).isSaved;
 }
 
-function runWrite(write: () => void, getFailureTitle: () => string): boolean {
+function runWrite<Result>(
+  write: () => Result,
+  getFailureTitle: () => string,
+): { isSaved: boolean; result?: Result } {
   try {
-    write();
-    return true;
+    return { isSaved: true, result: write() };
   } catch (error) {
     if (!(error instanceof StorageWriteError)) throw error;
+    reportError(error);
     showErrorToast(getFailureTitle(), { message: LOW_SPACE_ADVICE });
-    return false;
+    return { isSaved: false };
   }
 }

@@ -5,6 +5,7 @@ import type { Book } from '@/domain/books/book';
 import type { LibraryRecords } from '@/domain/library-records';
 import { updateActivity } from '@/domain/reading/activity';
 import { changesSnapshot } from '@/domain/sharing/snapshot';
+import { reportError } from '@/lib/report-error';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 
 import { indexBooksById, type LibraryState, selectBook } from './library-state';
@@ -22,10 +23,10 @@ export function writeRecord<Key extends keyof LibraryRecords>(
 }
 
 /**
- * For a value that the reader did not enter and that the app can obtain again. When the write
- * fails, the state changes in memory only.
+ * For a value whose loss at the next launch is harmless. When the write fails, the state changes in
+ * memory only, and the reader sees no error.
  */
-export function writeCachedRecord<Key extends keyof LibraryRecords>(
+export function writeRecordBestEffort<Key extends keyof LibraryRecords>(
   store: LibraryStore,
   key: Key,
   value: LibraryRecords[Key],
@@ -34,6 +35,7 @@ export function writeCachedRecord<Key extends keyof LibraryRecords>(
     writeRecord(store, key, value);
   } catch (error) {
     if (!(error instanceof StorageWriteError)) throw error;
+    reportError(error);
     store.setState({ [key]: value });
   }
 }

@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 
-import { LOW_SPACE_ADVICE } from '@/constants/storage-texts';
 import { findInvalidBook } from '@/domain/backup/backup';
 import { MAX_ARCHIVE_MEGABYTES } from '@/domain/backup/backup-archive';
 import { BackupError, type BackupErrorCode } from '@/domain/backup/backup-error';
@@ -42,7 +41,9 @@ export function describeOpenError(error: Error): ErrorText {
 }
 
 export function describeSaveError(error: Error, books: readonly Book[]): string {
-  if (!(error instanceof BackupError)) return LOW_SPACE_ADVICE;
+  if (!(error instanceof BackupError)) {
+    return 'Try again. If it keeps failing, check that your phone has free space.';
+  }
   if (error.code === 'tooLarge') {
     return `With its cover photos, your library is over ${MAX_ARCHIVE_MEGABYTES} MB. Remove some photos.`;
   }

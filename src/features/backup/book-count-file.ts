@@ -1,5 +1,6 @@
 // MMKV drops damaged keys without an error. A count kept outside it reveals the loss at launch.
 
+import { reportError } from '@/lib/report-error';
 import type { Files } from '@/services/files/files';
 import type { LibraryStore } from '@/store/library-store';
 
@@ -31,7 +32,7 @@ export function trackBookCount(
   function writeCount(bookCount: number): void {
     // A failed write leaves a lower count or none. Neither affects the library or reports a
     // false loss, and the next change or launch writes again.
-    files.writeText(BOOK_COUNT_PATH, String(bookCount + missingBookCount)).catch(() => undefined);
+    files.writeText(BOOK_COUNT_PATH, String(bookCount + missingBookCount)).catch(reportError);
   }
 
   // File deletion is synchronous, so a kill during a removal cannot leave the higher count.

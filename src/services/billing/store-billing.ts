@@ -1,3 +1,5 @@
+import { reportError } from '@/lib/report-error';
+
 import type { Billing, EntitlementResult, PurchaseResult } from './billing';
 import type { StoreBillingModule, StorePurchase } from '../../../modules/store-billing';
 import { hasErrorCode } from '../has-error-code';
@@ -14,7 +16,7 @@ export function createStoreBilling(store: StoreBillingModule, network: Network):
     if (hasErrorCode(error, 'ERR_STORE_OFFLINE') || !network.isOnline()) {
       return { status: 'offline' };
     }
-    console.warn('Store request failed', error);
+    reportError(error);
     return { status: 'unavailable' };
   }
 
@@ -26,9 +28,7 @@ export function createStoreBilling(store: StoreBillingModule, network: Network):
   // Google Play refunds a purchase that is unacknowledged after three days. A failure leaves the
   // purchase owned, and the next query retries.
   function acknowledgePurchase(token: string): void {
-    store
-      .acknowledgePurchase?.(token)
-      .catch((error: unknown) => console.warn('Purchase acknowledgement failed', error));
+    store.acknowledgePurchase?.(token).catch(reportError);
   }
 
   function processPurchase(purchase: StorePurchase): EntitlementResult {

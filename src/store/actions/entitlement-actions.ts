@@ -2,12 +2,12 @@ import { applyVerification, type Verification } from '@/domain/pro/entitlement';
 import type { EntitlementResult } from '@/services/billing/billing';
 
 import type { LibraryStore } from '../library-store';
-import { writeCachedRecord } from '../library-writes';
+import { writeRecordBestEffort } from '../library-writes';
 
 export function recordEntitlementResult(store: LibraryStore, result: EntitlementResult): void {
   const { entitlement } = store.getState();
   const nextEntitlement = applyVerification(entitlement, toVerification(result), new Date());
-  if (nextEntitlement !== entitlement) writeCachedRecord(store, 'entitlement', nextEntitlement);
+  if (nextEntitlement !== entitlement) writeRecordBestEffort(store, 'entitlement', nextEntitlement);
 }
 
 function toVerification(result: EntitlementResult): Verification {

@@ -2,7 +2,7 @@ import { appendGoal, applyGoalFields, type Goal, type GoalFields } from '@/domai
 import { toLocalDate } from '@/domain/local-date';
 
 import type { LibraryStore } from '../library-store';
-import { writeCachedRecord, writeRecord } from '../library-writes';
+import { writeRecordBestEffort, writeRecord } from '../library-writes';
 
 export function addGoal(store: LibraryStore, fields: GoalFields, replacedGoalId?: string): void {
   const context = store.createChangeContext();
@@ -23,7 +23,7 @@ export function deleteGoal(store: LibraryStore, goalId: string): void {
 /** Never throws, so the celebration also closes on a full disk. */
 export function markGoalCelebrated(store: LibraryStore, goalId: string): void {
   const goals = mapGoal(store, goalId, (goal) => ({ ...goal, celebratedTarget: goal.target }));
-  writeCachedRecord(store, 'goals', goals);
+  writeRecordBestEffort(store, 'goals', goals);
 }
 
 function mapGoal(store: LibraryStore, goalId: string, transformGoal: (goal: Goal) => Goal): Goal[] {

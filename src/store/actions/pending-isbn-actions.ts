@@ -2,7 +2,7 @@ import type { Destination } from '@/domain/book-entry/book-fields';
 import type { PendingIsbn } from '@/domain/books/pending-isbn';
 
 import type { LibraryStore } from '../library-store';
-import { writeCachedRecord, writeRecord } from '../library-writes';
+import { writeRecordBestEffort, writeRecord } from '../library-writes';
 
 export function addPendingIsbn(
   store: LibraryStore,
@@ -30,7 +30,7 @@ export function removePendingIsbn(store: LibraryStore, isbn13: string): void {
 export function clearCompletedIsbn(store: LibraryStore, isbn13: string | null): void {
   const otherEntries = listOtherEntries(store, isbn13);
   if (otherEntries.length === store.getState().pendingIsbns.length) return;
-  writeCachedRecord(store, 'pendingIsbns', otherEntries);
+  writeRecordBestEffort(store, 'pendingIsbns', otherEntries);
 }
 
 function listOtherEntries(store: LibraryStore, isbn13: string | null): PendingIsbn[] {

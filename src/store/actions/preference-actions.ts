@@ -1,7 +1,7 @@
 import type { Preferences } from '@/domain/preferences';
 
 import type { LibraryStore } from '../library-store';
-import { writeCachedRecord, writeRecord } from '../library-writes';
+import { writeRecordBestEffort, writeRecord } from '../library-writes';
 
 export function updatePreferences(store: LibraryStore, changes: Partial<Preferences>): void {
   writeRecord(store, 'preferences', { ...store.getState().preferences, ...changes });
@@ -12,5 +12,5 @@ export function saveNavigationState(
   store: LibraryStore,
   changes: Partial<Pick<Preferences, 'lastTab' | 'selectedShelfId'>>,
 ): void {
-  writeCachedRecord(store, 'preferences', { ...store.getState().preferences, ...changes });
+  writeRecordBestEffort(store, 'preferences', { ...store.getState().preferences, ...changes });
 }

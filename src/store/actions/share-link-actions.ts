@@ -2,7 +2,7 @@ import type { ShareLink } from '@/domain/sharing/share-link';
 
 import type { LibraryState } from '../library-state';
 import type { LibraryStore } from '../library-store';
-import { writeCachedRecord, writeRecord } from '../library-writes';
+import { writeRecordBestEffort, writeRecord } from '../library-writes';
 
 type NewShareLink = Pick<ShareLink, 'code' | 'url' | 'ownerEmail' | 'shelfIds'>;
 
@@ -30,7 +30,7 @@ export function recordShareUpload(
   code: string,
   upload: Pick<ShareLink, 'uploadedRevision' | 'uploadedBookCount'>,
 ): void {
-  writeCachedRecord(store, 'shareLinks', applyChanges(store.getState(), code, upload));
+  writeRecordBestEffort(store, 'shareLinks', applyChanges(store.getState(), code, upload));
 }
 
 /** For links that no longer exist on the server. */
@@ -40,7 +40,7 @@ export function removeShareLinks(
 ): void {
   const { shareLinks } = store.getState();
   if (!shareLinks.some(shouldRemove)) return;
-  writeCachedRecord(
+  writeRecordBestEffort(
     store,
     'shareLinks',
     shareLinks.filter((link) => !shouldRemove(link)),

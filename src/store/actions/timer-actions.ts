@@ -6,7 +6,7 @@ import { logTimerSession } from '@/domain/reading/timer-session';
 import { type BookChange, updateBook } from './book-actions';
 import { selectBook } from '../library-state';
 import type { LibraryStore } from '../library-store';
-import { writeCachedRecord, writeRecord } from '../library-writes';
+import { writeRecordBestEffort, writeRecord } from '../library-writes';
 
 /** Moves the book to Reading first, if it is not there. */
 export function startTimer(store: LibraryStore, bookId: string): void {
@@ -43,7 +43,7 @@ export function saveTimerSession(
 
 /** For a timer with nothing left to save. After a failed write, the next launch clears it again. */
 export function clearObsoleteTimer(store: LibraryStore): void {
-  writeCachedRecord(store, 'timer', null);
+  writeRecordBestEffort(store, 'timer', null);
 }
 
 /** Restores `timer` after its session is undone, unless another has started since. */

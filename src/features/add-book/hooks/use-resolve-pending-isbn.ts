@@ -1,7 +1,7 @@
 import { getPendingDestination, type PendingIsbn } from '@/domain/books/pending-isbn';
 import { useLibraryStore } from '@/providers/library-provider';
 import { addDraftUnlessDuplicate, type DraftOutcome } from '@/store/actions/book-entry-actions';
-import { attemptWrite } from '@/store/attempt-write';
+import { attemptWriteWithResult } from '@/store/attempt-write';
 
 import { type LookupFailure, useIsbnLookup } from './use-isbn-lookup';
 
@@ -16,10 +16,9 @@ export function useResolvePendingIsbn(): (pendingIsbn: PendingIsbn) => Promise<P
     const result = await lookUpIsbn(pendingIsbn.isbn13);
     if (result.kind !== 'found') return result;
     const destination = getPendingDestination(pendingIsbn, store.getState().shelves);
-    let outcome: PendingIsbnOutcome = { kind: 'writeFailed' };
-    attemptWrite(() => {
-      outcome = addDraftUnlessDuplicate(store, result.draft, destination);
-    });
-    return outcome;
+    const outcome = attemptWriteWithResult(() =>
+      addDraftUnlessDuplicate(store, result.draft, destination),
+    );
+    return outcome ?? { kind: 'writeFailed' };
   };
 }

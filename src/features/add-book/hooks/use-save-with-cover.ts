@@ -1,10 +1,10 @@
 import type { BookFields } from '@/domain/book-entry/book-fields';
 import type { BookFormOutput } from '@/domain/book-entry/book-form';
-import { getCoverPath } from '@/domain/books/cover-path';
 import { useSaveOnce } from '@/hooks/use-save-once';
+import { reportError } from '@/lib/report-error';
 import { showErrorToast } from '@/lib/toast';
 import { useServices } from '@/providers/services-context';
-import type { Files } from '@/services/files/files';
+import { deleteCoverFiles } from '@/services/files/delete-cover-files';
 
 type SaveWithCover = (output: BookFormOutput, write: (fields: BookFields) => void) => Promise<void>;
 
@@ -17,12 +17,11 @@ export function useSaveWithCover(previousCoverUri: string | null = null): SaveWi
   const saveOnce = useSaveOnce();
 
   function writeBook(fields: BookFields, write: (fields: BookFields) => void): void {
-    let unusedCoverUri = fields.coverUri;
-    saveOnce(() => {
-      write(fields);
-      unusedCoverUri = previousCoverUri;
-    });
-    if (fields.coverUri !== previousCoverUri) deleteCoverFile(files, unusedCoverUri);
+    const isSaved = saveOnce(() => write(fields));
+    if (fields.coverUri === previousCoverUri) return;
+    const unusedCoverUri = isSaved ? previousCoverUri : fields.coverUri;
+    const isDeleted = deleteCoverFiles(files, [unusedCoverUri]);
+    if (!isDeleted) showErrorToast("An unused cover photo couldn't be removed");
   }
 
   return async ({ coverPhotoUri, ...fields }, write) => {
@@ -33,7 +32,8 @@ export function useSaveWithCover(previousCoverUri: string | null = null): SaveWi
     const coverPath = `covers/${createId()}.jpg`;
     try {
       await files.copyFromUri(coverPhotoUri, coverPath);
-    } catch {
+    } catch (error) {
+      reportError(error);
       showErrorToast("The cover didn't save", {
         message: 'Your phone may be out of space. Free some up, or remove the cover.',
       });
@@ -41,14 +41,4 @@ export function useSaveWithCover(previousCoverUri: string | null = null): SaveWi
     }
     writeBook({ ...fields, coverUri: coverPath }, write);
   };
-}
-
-function deleteCoverFile(files: Files, coverUri: string | null): void {
-  const coverPath = getCoverPath(coverUri);
-  if (coverPath === null) return;
-  try {
-    files.delete(coverPath);
-  } catch {
-    showErrorToast("An unused cover photo couldn't be removed");
-  }
 }

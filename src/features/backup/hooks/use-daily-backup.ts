@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { getBackupDate } from '@/domain/backup/local-backup';
 import type { Book } from '@/domain/books/book';
 import { useToday } from '@/hooks/use-today';
+import { reportError } from '@/lib/report-error';
 import { showErrorToast } from '@/lib/toast';
 import { useLibrary, useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
@@ -34,10 +35,12 @@ export function useDailyBackup(isEnabled: boolean): void {
         backedUpBooks.current = library.books;
         return queryClient.invalidateQueries({ queryKey: LOCAL_BACKUPS_KEY });
       },
-      (error: Error) =>
+      (error: Error) => {
+        reportError(error);
         showErrorToast("Today's automatic backup didn't save", {
           message: describeSaveError(error, library.books),
-        }),
+        });
+      },
     );
   });
 

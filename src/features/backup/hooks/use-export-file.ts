@@ -7,7 +7,7 @@ import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 import { useConfirmation } from '@/providers/confirmation-context';
 import { useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
-import { writeCachedRecord } from '@/store/library-writes';
+import { writeRecordBestEffort } from '@/store/library-writes';
 
 import { describeSaveError } from '../backup-texts';
 import { createArchive } from '../create-archive';
@@ -33,7 +33,7 @@ export function useExportArchive(): FileExport {
       message: "It's only a backup once it's off this phone.",
       confirmLabel: 'I saved it',
       cancelLabel: 'Not yet',
-      onConfirm: () => writeCachedRecord(store, 'lastExportedAt', new Date().toISOString()),
+      onConfirm: () => writeRecordBestEffort(store, 'lastExportedAt', new Date().toISOString()),
     });
   });
 }

@@ -4,6 +4,7 @@ import { listReminderInstants } from '@/domain/reading/reminder-schedule';
 import { isReadingDay } from '@/domain/reading/streak';
 import { usePermission } from '@/hooks/use-permission';
 import { useToday } from '@/hooks/use-today';
+import { reportError } from '@/lib/report-error';
 import { showErrorToast } from '@/lib/toast';
 import { useLibrary } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
@@ -21,16 +22,17 @@ export function useReminderSync(): void {
   // `today` is a dependency so that each new day extends the schedule.
   useEffect(() => {
     if (reminderTime === null) {
-      notifications.clearReminders().catch(showSyncError);
+      notifications.clearReminders().catch(handleSyncError);
     } else if (isPermitted) {
       const instants = listReminderInstants(reminderTime, hasReadToday, new Date());
       const reminders = instants.map((date) => ({ date, ...REMINDER_CONTENT }));
-      notifications.replaceReminders(reminders).catch(showSyncError);
+      notifications.replaceReminders(reminders).catch(handleSyncError);
     }
   }, [hasReadToday, isPermitted, notifications, reminderTime, today]);
 }
 
-function showSyncError(): void {
+function handleSyncError(error: unknown): void {
+  reportError(error);
   showErrorToast("Your reminder didn't update", {
     message: 'Foxleaf will try again the next time it starts.',
   });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { calculateElapsedMs } from '@/domain/reading/timer';
 import { useProGate } from '@/features/pro';
+import { reportError } from '@/lib/report-error';
 import { showErrorToast } from '@/lib/toast';
 import { useServices } from '@/providers/services-context';
 
@@ -20,10 +21,11 @@ export function useLiveActivitySync(): void {
       timer === undefined || title === undefined
         ? liveActivity.end()
         : liveActivity.show(title, calculateElapsedMs(timer, new Date()), timer.running);
-    request.catch(() =>
+    request.catch((error: unknown) => {
+      reportError(error);
       showErrorToast("The lock screen didn't update", {
         message: 'The timer in Foxleaf is still right.',
-      }),
-    );
+      });
+    });
   }, [liveActivity, timer, title]);
 }

@@ -22,10 +22,6 @@ function setUpBilling() {
   return { store, network, subscription, emitChange, billing: createStoreBilling(store, network) };
 }
 
-beforeEach(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
-
 describe('getEntitlement', () => {
   it.each([
     [PURCHASE, OWNED],
