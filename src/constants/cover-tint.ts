@@ -11,9 +11,3 @@ export const COVER_TINTS: Record<ColorScheme, CoverTint> = {
   light: { overlay: ['rgba(244, 246, 251, 0.79)', COLORS.light.background], link: '#115e59' },
   dark: { overlay: ['rgba(11, 18, 32, 0.74)', COLORS.dark.background], link: '#5eead4' },
 };
-
-/** Stronger versions of the cover backgrounds that are too pale to show through the overlay. */
-export const TINTS_BY_PALE_BACKGROUND: Partial<Record<string, string>> = {
-  '#f0dfbb': '#d99a2b',
-  '#cfe3ec': '#3b8fb8',
-};

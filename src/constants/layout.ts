@@ -1,7 +1,9 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 
 export const RADII = {
+  thumbnail: 4,
   tag: 10,
+  coverSelection: 12,
   chip: 14,
   iconButton: 16,
   button: 18,

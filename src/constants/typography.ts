@@ -25,12 +25,20 @@ export const TEXT_VARIANTS = {
     letterSpacing: 1.3,
     textTransform: 'uppercase',
   },
+  shareCode: { fontFamily: FONT_FAMILIES.bold, fontSize: 28, lineHeight: 42, letterSpacing: 3 },
   bookTitleLarge: { fontFamily: FONT_FAMILIES.serif, fontSize: 26, lineHeight: 32 },
   bookTitle: { fontFamily: FONT_FAMILIES.serif, fontSize: 18, lineHeight: 24 },
   quote: { fontFamily: FONT_FAMILIES.serifItalic, fontSize: 18, lineHeight: 27 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Text inputs have no `lineHeight`, which misplaces their text on iOS. */
+export const INPUT_TEXT_STYLES = {
+  search: { fontFamily: FONT_FAMILIES.medium, fontSize: 16 },
+  shareCode: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 20, letterSpacing: 2 },
+  signInCode: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, letterSpacing: 8 },
+} as const;
 
 /** The system's text size scales text up to this factor. */
 export const MAX_FONT_SCALE = 2;

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COVER_TINTS, TINTS_BY_PALE_BACKGROUND } from '@/constants/cover-tint';
+import { COVER_TINTS } from '@/constants/cover-tint';
 import type { Book } from '@/domain/books/book';
 import { getCoverDesign } from '@/domain/books/cover-design';
 import { useCoverImageUri } from '@/hooks/use-cover-image-uri';
@@ -15,8 +15,8 @@ const BLUR_RADIUS = 40;
 export function CoverBackdrop({ book }: { book: Pick<Book, 'title' | 'coverUri'> }): ReactNode {
   const imageUri = useCoverImageUri(book.coverUri);
   const { overlay } = COVER_TINTS[useColorScheme()];
-  const { background } = getCoverDesign(book.title);
-  const backgroundColor = TINTS_BY_PALE_BACKGROUND[background] ?? background;
+  const { background, tint } = getCoverDesign(book.title);
+  const backgroundColor = tint ?? background;
   return (
     <View aria-hidden style={[styles.backdrop, { backgroundColor }]}>
       {imageUri !== null && (

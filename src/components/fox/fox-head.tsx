@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { FOX_COLORS } from './fox-colors';
+import { FOX_COLORS } from '@/constants/fox-colors';
+
 import { Mirrored, Stroke } from './svg-shapes';
 
 const { cheek, fur, furDark, furLight, innerEar, tongue, white } = FOX_COLORS;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { FOX_COLORS } from './fox-colors';
+import { FOX_COLORS } from '@/constants/fox-colors';
+
 import { FoxHead } from './fox-head';
 import { Mirrored, Stroke } from './svg-shapes';
 

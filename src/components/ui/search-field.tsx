@@ -3,7 +3,7 @@ import { type ReactNode, use, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { BORDER_WIDTH, BUTTON_HEIGHT, RADII, SPACING } from '@/constants/layout';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '@/constants/typography';
+import { INPUT_TEXT_STYLES, MAX_FONT_SCALE } from '@/constants/typography';
 import { useInputThemeProps } from '@/hooks/use-input-theme-props';
 import { createThemedStyles } from '@/providers/theme-context';
 
@@ -81,8 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: BUTTON_HEIGHT - 2 * BORDER_WIDTH,
     color: colors.text,
-    fontFamily: FONT_FAMILIES.medium,
-    fontSize: 16,
+    ...INPUT_TEXT_STYLES.search,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

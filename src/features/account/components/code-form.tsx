@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Row } from '@/components/ui/stack';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { INPUT_TEXT_STYLES } from '@/constants/typography';
 import { signInCodeFormSchema } from '@/domain/sharing/sign-in-forms';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { hasApiErrorCode } from '@/lib/api/api-error';
@@ -79,5 +79,5 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  code: { fontFamily: FONT_FAMILIES.bold, fontSize: 24, letterSpacing: 8, textAlign: 'center' },
+  code: { ...INPUT_TEXT_STYLES.signInCode, textAlign: 'center' },
 });

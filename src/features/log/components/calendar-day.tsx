@@ -81,7 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
   todayNumber: { backgroundColor: colors.primary },
   emptyCover: {
     aspectRatio: 1 / COVER_HEIGHT_RATIO,
-    borderRadius: SPACING.xs,
+    borderRadius: RADII.thumbnail,
     backgroundColor: colors.background,
   },
   secondCover: { position: 'absolute', left: 5, transform: [{ rotate: '9deg' }, { scale: 0.92 }] },

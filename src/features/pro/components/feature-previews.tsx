@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   quoteCard: { transform: [{ rotate: '-9deg' }] },
   quoteText: { fontSize: 11, lineHeight: 14 },
   chart: { backgroundColor: COLORS.light.surface, transform: [{ rotate: '9deg' }] },
-  bar: { width: 11, borderRadius: SPACING.xs, backgroundColor: COLORS.light.primary },
+  bar: { width: 11, borderRadius: RADII.thumbnail, backgroundColor: COLORS.light.primary },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BookCover, COVER_HEIGHT_RATIO } from '@/components/books/book-cover';
-import { SPACING } from '@/constants/layout';
+import { RADII } from '@/constants/layout';
 import { sortVolumes } from '@/domain/series/series-volumes';
 import { createThemedStyles } from '@/providers/theme-context';
 
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
   cover: { position: 'absolute' },
   blankCover: {
     aspectRatio: 1 / COVER_HEIGHT_RATIO,
-    borderRadius: SPACING.xs,
+    borderRadius: RADII.thumbnail,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.outline,

@@ -35,7 +35,7 @@ export function ShareLinkCard({ link }: { link: ShareLink }): ReactNode {
         onPress={() => copyText(link.code, 'Code copied')}
         style={styles.codeButton}
       >
-        <Text variant="title" style={styles.code}>
+        <Text variant="shareCode" style={styles.code}>
           {codeText}
         </Text>
         <Icon name="copy-outline" size={18} color="textMuted" />
@@ -86,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  code: { flexShrink: 1, fontSize: 28, letterSpacing: 3 },
+  code: { flexShrink: 1 },
   shelf: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,

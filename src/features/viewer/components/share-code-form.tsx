@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Row } from '@/components/ui/stack';
-import { FONT_FAMILIES } from '@/constants/typography';
+import { INPUT_TEXT_STYLES } from '@/constants/typography';
 import { shareCodeFormSchema } from '@/domain/sharing/share-code';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { showErrorToast } from '@/lib/toast';
@@ -48,7 +48,7 @@ export function ShareCodeForm(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
-        contentStyle={styles.code}
+        contentStyle={INPUT_TEXT_STYLES.shareCode}
         onSubmitEditing={() => void submitForm()}
       />
       <Button label="Open shelf" onPress={() => void submitForm()} />
@@ -73,7 +73,3 @@ export function ShareCodeForm(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 20, letterSpacing: 2 },
-});
