@@ -4,6 +4,6 @@ const path = require('node:path');
 const { getConfig } = require('expo/config');
 
 const { exp } = getConfig(path.dirname(__dirname), { skipPlugins: true });
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = exp;
+const { name, slug, scheme, version, userInterfaceStyle } = exp;
 
-module.exports = { name, slug, scheme, version, orientation, userInterfaceStyle };
+module.exports = { name, slug, scheme, version, userInterfaceStyle };

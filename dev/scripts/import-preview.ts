@@ -2,7 +2,9 @@ import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { DATE_ORDERS } from '@/domain/import/fields/date';
-import { assertImportSize, describeImportError, ImportError } from '@/domain/import/import-error';
+import { ImportError } from '@/domain/import/import-error';
+import { describeImportError } from '@/domain/import/import-error-texts';
+import { assertImportSize } from '@/domain/import/import-limits';
 
 import { previewImport } from '../import/preview-import';
 
@@ -25,8 +27,8 @@ function previewFile(): object {
 function describeError(error: unknown): string {
   if (!(error instanceof ImportError))
     return error instanceof Error ? error.message : String(error);
-  const { title, advice } = describeImportError(error);
-  return `${title}. ${advice}`;
+  const { title, message } = describeImportError(error);
+  return `${title}. ${message}`;
 }
 
 function printJson(value: object): void {

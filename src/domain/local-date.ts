@@ -9,7 +9,9 @@ export type Timestamp = string;
 export const localDateSchema = z.iso.date();
 export const timestampSchema = z.iso.datetime();
 
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
 
 /** A form's date field, which accepts `today` and earlier dates. */
@@ -21,6 +23,11 @@ export function createDateFieldSchema(today: LocalDate): typeof localDateSchema 
 export function toLocalDate(instant: Date): LocalDate {
   const offsetMs = instant.getTimezoneOffset() * MS_PER_MINUTE;
   return new Date(instant.getTime() - offsetMs).toISOString().slice(0, 10);
+}
+
+/** Like `toLocalDate`, for a stored `timestamp`. */
+export function getTimestampDate(timestamp: Timestamp): LocalDate {
+  return toLocalDate(new Date(timestamp));
 }
 
 /** Returns local noon of `date`. Midnight does not exist on some clock-change days. */

@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls `onForeground` each time the app returns from the background. */
+/**
+ * Calls `onForeground` each time the app becomes `active`: after the background, and on iOS also
+ * after `inactive`, as when a system prompt closes.
+ */
 export function useOnForeground(onForeground: () => void): void {
   const handleForeground = useEffectEvent(onForeground);
   useEffect(() => {

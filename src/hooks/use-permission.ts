@@ -9,6 +9,8 @@ import { useOnForeground } from './use-on-foreground';
 interface Permission {
   /** Undefined until the system has responded, and while its prompt is open. */
   status: PermissionStatus | undefined;
+  /** False while `status` is undefined. */
+  lacksPermission: boolean;
   requestPermission: () => void;
 }
 
@@ -25,9 +27,11 @@ export function usePermission(serviceName: 'barcodeScanner' | 'notifications'): 
   });
   useOnForeground(() => void query.refetch());
 
-  const status = query.isError ? 'undetermined' : query.data;
+  const reportedStatus = query.isError ? 'undetermined' : query.data;
+  const status = request.isPending ? undefined : reportedStatus;
   return {
-    status: request.isPending ? undefined : status,
+    status,
+    lacksPermission: status !== undefined && status !== 'granted',
     requestPermission: () => request.mutate(),
   };
 }

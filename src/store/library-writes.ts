@@ -97,7 +97,9 @@ function upsertBooks(state: LibraryState, nextBooks: readonly Book[]): Partial<L
   const previousBooks = nextBooks.flatMap((book) => selectBook(state, book.id) ?? []);
   const books = state.books.slice();
   for (const book of nextBooks) {
-    books[state.bookIndexById.get(book.id) ?? books.length] = book;
+    const index = state.bookIndexById.get(book.id);
+    if (index === undefined) books.push(book);
+    else books[index] = book;
   }
   const hasNewBooks = books.length > state.books.length;
   return {

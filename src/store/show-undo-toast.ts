@@ -1,8 +1,11 @@
 import { showInfoToast, showSuccessToast } from '@/lib/toast';
 
 import { type BookChange, undoBookChange } from './actions/book-actions';
-import { attemptWrite } from './attempt-write';
+import { type BulkChange, undoBulkChange } from './actions/bulk-edit-actions';
+import { attemptBulkWrite, attemptWrite } from './attempt-write';
 import type { LibraryStore } from './library-store';
+
+const UNDO_CONFLICT_TITLE = "That can't be undone now";
 
 /** Confirms `change` in a toast that offers Undo. `onUndone` runs after it, and may write. */
 export function showUndoToast(
@@ -13,8 +16,20 @@ export function showUndoToast(
 ): void {
   function undoChange(): void {
     if (undoBookChange(store, change)) onUndone?.();
-    else showInfoToast("That can't be undone now", { message: 'The book has changed since.' });
+    else showInfoToast(UNDO_CONFLICT_TITLE, { message: 'The book has changed since.' });
   }
 
   showSuccessToast(title, { action: { label: 'Undo', onPress: () => attemptWrite(undoChange) } });
+}
+
+/** Like `showUndoToast`, for an edit of several books. */
+export function showBulkUndoToast(store: LibraryStore, change: BulkChange, title: string): void {
+  function undoChange(): void {
+    if (undoBulkChange(store, change)) return;
+    showInfoToast(UNDO_CONFLICT_TITLE, { message: 'One of the books has changed since.' });
+  }
+
+  showSuccessToast(title, {
+    action: { label: 'Undo', onPress: () => attemptBulkWrite(store, undoChange) },
+  });
 }

@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/domain/local-date';
 import type { SessionToken, SignInCodeRequest, VerifyCodeRequest } from '@/lib/api/api-types';
 import { z } from 'zod';
 
@@ -7,7 +8,7 @@ import { HttpError, type Route, type ServerRequest, type ServerResponse } from '
 import type { ServerState } from '../server-state';
 import { createSessionToken, requireSessionEmail } from '../sessions';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
+const CODE_LIFETIME_MS = 10 * MS_PER_MINUTE;
 const MAX_ATTEMPT_COUNT = 5;
 
 const emailSchema = z.email().max(254).toLowerCase();

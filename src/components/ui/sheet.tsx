@@ -21,6 +21,8 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Replaces the visible title. */
   header?: ReactNode;
+  /** For `children` that have their own heading. Screen readers still get `title`. */
+  isTitleHidden?: boolean;
   /** Uses the full width on a tablet. */
   isWide?: boolean;
 }
@@ -30,7 +32,14 @@ interface SheetProps extends PropsWithChildren {
  * Keep a text input's state inside `children`: Portal delivers new props one commit late, and a
  * late `value` moves the caret.
  */
-export function Sheet({ title, onClose, header, isWide = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  header,
+  isTitleHidden = false,
+  isWide = false,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -38,6 +47,7 @@ export function Sheet({ title, onClose, header, isWide = false, children }: Shee
   const setOpenSheetCount = use(SetOpenSheetCountContext);
   // BottomSheet moves only for a keyboard that opens after it has mounted.
   const isKeyboardDismissed = useDismissedKeyboard();
+  const isTitleVisible = header === undefined && !isTitleHidden;
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -90,7 +100,8 @@ export function Sheet({ title, onClose, header, isWide = false, children }: Shee
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>
-              {header ?? (
+              {header}
+              {isTitleVisible && (
                 <Text role="heading" variant="heading">
                   {title}
                 </Text>

@@ -1,4 +1,4 @@
-import { type LocalDate, type Timestamp, toLocalDate } from '../local-date';
+import { getTimestampDate, type LocalDate, type Timestamp } from '../local-date';
 
 /** How many copies of each kind are kept. */
 export const LOCAL_BACKUP_LIMIT = 7;
@@ -26,8 +26,8 @@ export function parseLocalBackupNames(fileNames: readonly string[]): LocalBackup
     .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
 }
 
-export function getBackupDate({ createdAt }: Pick<LocalBackup, 'createdAt'>): LocalDate {
-  return toLocalDate(new Date(createdAt));
+export function getBackupDate({ createdAt }: LocalBackup): LocalDate {
+  return getTimestampDate(createdAt);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { removePublisherName } from './publisher-names';
 import { getMainTitle } from '../books/book-labels';
 import { normalizeSearchText } from '../text/normalize-search-text';
+import { removeRepeatedNames } from '../text/remove-repeated-names';
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 const SEPARATOR_PATTERN = /[\s|•·*_~=®™©]+/g;
@@ -24,8 +25,7 @@ export function extractSpineTitles(lines: readonly string[]): string[] {
 
 /** Keeps the first of the titles that differ only in case, accents or punctuation. */
 export function removeRepeatedTitles(titles: readonly string[]): string[] {
-  const keys = titles.map((title) => splitWords(title).join(' '));
-  return titles.filter((_title, index) => keys.findIndex((key) => key === keys[index]) === index);
+  return removeRepeatedNames(titles, (title) => splitWords(title).join(' '));
 }
 
 /**

@@ -63,7 +63,8 @@ export function finishReading(book: Book, context: ChangeContext): Book {
   if (book.status === 'finished') return book;
   if (isAwaitingReread(book)) return { ...book, status: 'finished' };
   const finishedBook = moveToStatus(resumeReading(book, context), 'finished', context);
-  const addedReadThrough = finishedBook.readThroughs[book.readThroughs.length];
+  const previousIds = new Set(book.readThroughs.map(({ id }) => id));
+  const addedReadThrough = finishedBook.readThroughs.find(({ id }) => !previousIds.has(id));
   // The start date of a book that was never marked as being read is unknown.
   return addedReadThrough === undefined
     ? finishedBook

@@ -1,37 +1,15 @@
-import { z } from 'zod';
-
 import type { Book, Loan } from './book';
 import type { ChangeContext } from '../change-context';
-import {
-  countDaysBetween,
-  createDateFieldSchema,
-  type LocalDate,
-  toLocalDate,
-} from '../local-date';
+import { toLocalDate } from '../local-date';
 import { compareText } from '../text/compare-text';
-import { formatShortDate } from '../text/format-date';
-import { formatCount } from '../text/format-number';
-import { filterNames, normalizeSearchText } from '../text/normalize-search-text';
-
-const MAX_BORROWER_LENGTH = 100;
-const MAX_SUGGESTION_COUNT = 4;
+import { normalizeSearchText } from '../text/normalize-search-text';
+import { removeRepeatedNames } from '../text/remove-repeated-names';
 
 export type LoanFields = Pick<Loan, 'borrower' | 'lentAt'>;
 
 export interface BookLoan {
   book: Book;
   loan: Loan;
-}
-
-export function createLoanFormSchema(today: LocalDate): z.ZodType<LoanFields, LoanFields> {
-  return z.object({
-    borrower: z
-      .string()
-      .trim()
-      .min(1, 'Enter who borrowed it.')
-      .max(MAX_BORROWER_LENGTH, `Keep the name to ${MAX_BORROWER_LENGTH} characters.`),
-    lentAt: createDateFieldSchema(today),
-  });
 }
 
 /** A book has at most one open loan. */
@@ -68,24 +46,8 @@ export function listReturnedLoans(books: readonly Book[]): BookLoan[] {
 
 /** Returns the distinct borrowers, most recent first. */
 export function listBorrowers(books: readonly Book[]): string[] {
-  const borrowersByKey = new Map<string, string>();
-  for (const { loan } of listLoans(books).reverse()) {
-    const key = normalizeSearchText(loan.borrower);
-    if (!borrowersByKey.has(key)) borrowersByKey.set(key, loan.borrower);
-  }
-  return [...borrowersByKey.values()];
-}
-
-export function suggestBorrowers(borrowers: readonly string[], query: string): string[] {
-  return filterNames(borrowers, query).slice(0, MAX_SUGGESTION_COUNT);
-}
-
-/** Gives `Since 5 Oct · 4 days` for an open loan and `5 Oct – 9 Oct` for a returned one. */
-export function formatLoanPeriod({ lentAt, returnedAt }: Loan, today: LocalDate): string {
-  const lentText = formatShortDate(lentAt, today);
-  if (returnedAt !== null) return `${lentText} – ${formatShortDate(returnedAt, today)}`;
-  const dayCount = countDaysBetween(lentAt, today);
-  return dayCount <= 0 ? 'Since today' : `Since ${lentText} · ${formatCount(dayCount, 'day')}`;
+  const borrowers = listLoans(books).map(({ loan }) => loan.borrower);
+  return removeRepeatedNames(borrowers.reverse(), normalizeSearchText);
 }
 
 function listLoans(books: readonly Book[]): BookLoan[] {

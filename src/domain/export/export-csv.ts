@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { addFormulaGuard } from './formula-guard';
 import type { Book, BookFormat, BookStatus } from '../books/book';
 import type { PortableRecords } from '../library-records';
-import { type LocalDate, toLocalDate } from '../local-date';
+import { getTimestampDate, type LocalDate } from '../local-date';
 
 export const GOODREADS_COLUMNS = [
   'Book Id',
@@ -87,7 +87,7 @@ function buildRow(book: Book, seriesName: string, shelfNames: string[]): CsvRow 
     Binding: BINDINGS[book.format],
     'Number of Pages': book.pageCount,
     'Date Read': book.finishedAt && formatDate(book.finishedAt),
-    'Date Added': formatDate(toLocalDate(new Date(book.addedAt))),
+    'Date Added': formatDate(getTimestampDate(book.addedAt)),
     Bookshelves: formatList(shelfNames),
     'Exclusive Shelf': EXCLUSIVE_SHELVES[book.status],
     // Not `My Review`, which another service would publish.

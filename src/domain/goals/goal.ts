@@ -5,8 +5,8 @@ import { type LocalDate, localDateSchema, toLocalDate } from '../local-date';
 import { getPeriodEnd, getPeriodKey, getPeriodStart, type PeriodKey } from '../period';
 import { compareText } from '../text/compare-text';
 
-export const FREE_GOAL_LIMIT = 1;
-export const PRO_GOAL_LIMIT = 2;
+const FREE_GOAL_LIMIT = 1;
+const PRO_GOAL_LIMIT = 2;
 
 export const goalSchema = z.object({
   id: z.string(),
@@ -34,6 +34,15 @@ function isGoalActive(goal: Goal, today: LocalDate): boolean {
 
 export function listActiveGoals(goals: readonly Goal[], today: LocalDate): Goal[] {
   return goals.filter((goal) => isGoalActive(goal, today));
+}
+
+export function canAddGoal(activeGoals: readonly Goal[], canCreatePro: boolean): boolean {
+  return activeGoals.length < (canCreatePro ? PRO_GOAL_LIMIT : FREE_GOAL_LIMIT);
+}
+
+/** Replacing one of two goals creates a second goal, which needs Pro. */
+export function canReplaceGoal(activeGoals: readonly Goal[], canCreatePro: boolean): boolean {
+  return canCreatePro || activeGoals.length <= FREE_GOAL_LIMIT;
 }
 
 /** Returns the ended and replaced goals, with the latest period first. */

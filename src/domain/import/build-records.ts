@@ -114,14 +114,14 @@ function resolveShelves(
   }
 
   const newRecords: Shelf[] = [];
-  let precedingShelves = existingShelves;
   for (const tag of shelfTags) {
     const name = getShelfName(tag);
     if (!usedTagKeys.has(tag.toLowerCase()) || idByKey.has(name.toLowerCase())) continue;
+    // The latest new shelf has the highest `order`, so passing it alone keeps the loop linear.
+    const precedingShelves = newRecords.length === 0 ? existingShelves : newRecords.slice(-1);
     const shelf = createCustomShelf(precedingShelves, name, context);
     idByKey.set(name.toLowerCase(), shelf.id);
     newRecords.push(shelf);
-    precedingShelves = [shelf];
   }
   return { newRecords, idByKey };
 }

@@ -1,8 +1,9 @@
 import { ENCODING_ADVICE, hasEncodingError } from './encoding-errors';
+import { removeRepeatedNames } from '../text/remove-repeated-names';
 import { isAuthorName, joinNameSuffixes } from './fields/authors';
 import { convertHtmlToText } from './fields/html';
 import { parseCheckedIsbn, parseUncheckedIsbn } from './fields/isbn';
-import { removeRepeatedNames, splitList } from './fields/list';
+import { splitList } from './fields/list';
 import { parseMinutes, parseSeriesNumber } from './fields/numbers';
 import { type SeriesPosition, splitPosition, splitSeriesSuffix } from './fields/series';
 import type { StatusCell } from './fields/status';

@@ -48,8 +48,10 @@ export function buildReads(
   readCount: number | null,
 ): ImportedRead[] {
   const currentOutcome = getCurrentOutcome(status);
-  const lastOutcome = ranges[ranges.length - 1]?.outcome;
-  if (lastOutcome !== undefined && lastOutcome === (currentOutcome ?? lastOutcome)) {
+  const lastOutcome = ranges.at(-1)?.outcome;
+  const hasStatedOutcomes = lastOutcome !== undefined;
+  const contradictsStatus = currentOutcome !== null && lastOutcome !== currentOutcome;
+  if (hasStatedOutcomes && !contradictsStatus) {
     return ranges.map((range) => createRead(range, range.outcome ?? 'finished'));
   }
 
@@ -60,7 +62,7 @@ export function buildReads(
     .map((range) => createRead(range, range.outcome ?? earlierOutcome));
   // Goodreads counts a read from its start. On a to-read row, only a finish date shows that the
   // last counted read was completed.
-  const areAllReadsEnded = currentOutcome === null && Boolean(ranges[ranges.length - 1]?.endedOn);
+  const areAllReadsEnded = currentOutcome === null && Boolean(ranges.at(-1)?.endedOn);
   const undatedCount = (readCount ?? 0) - reads.length - (areAllReadsEnded ? 0 : 1);
   for (let index = 0; index < undatedCount; index += 1) {
     reads.unshift(createRead(UNDATED_RANGE, 'finished'));
@@ -77,10 +79,10 @@ function getCurrentOutcome(status: BookStatus): ImportedRead['outcome'] | null {
 
 /** Returns the range that `status` describes, if the file dates it. */
 function findCurrentRange(ranges: readonly DateRange[], status: BookStatus): DateRange | undefined {
-  const lastRange = ranges[ranges.length - 1];
+  const lastRange = ranges.at(-1);
   switch (status) {
     case 'finished':
-      return ranges.filter(({ endedOn }) => endedOn !== null).pop() ?? lastRange;
+      return ranges.findLast(({ endedOn }) => endedOn !== null) ?? lastRange;
     case 'reading':
       return lastRange?.endedOn === null ? lastRange : undefined;
     case 'dnf':

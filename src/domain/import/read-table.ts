@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 
 import { type ColumnMapping, getCell, mapColumns } from './column-mapping';
 import { findHeaderLine, type HeaderLine, splitLine } from './find-header';
-import { ImportError, MAX_IMPORT_ROWS } from './import-error';
+import { ImportError } from './import-error';
+import { MAX_IMPORT_ROWS } from './import-limits';
 import { normalizeName } from './normalize-text';
 import { detectSourceFormat, type SourceFormat } from './source-formats';
 

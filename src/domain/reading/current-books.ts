@@ -7,7 +7,7 @@ export function listCurrentBooks(books: readonly Book[]): Book[] {
     .filter((book) => book.status === 'reading')
     .map((book) => ({
       book,
-      lastReadMs: Date.parse(listCurrentSessions(book).pop()?.endedAt ?? book.updatedAt),
+      lastReadMs: Date.parse(listCurrentSessions(book).at(-1)?.endedAt ?? book.updatedAt),
     }))
     .sort((first, second) => second.lastReadMs - first.lastReadMs)
     .map(({ book }) => book);

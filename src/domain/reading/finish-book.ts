@@ -26,7 +26,7 @@ export function canLogRemainingPages(book: Book, today: LocalDate): boolean {
 /** Dates the finish by the session that reached the end, which may be backdated, or else today. */
 export function finishBook(book: Book, context: ChangeContext): Book {
   const finishedBook = finishReading(book, context);
-  const lastSession = listCurrentSessions(book).pop();
+  const lastSession = listCurrentSessions(book).at(-1);
   if (lastSession === undefined || !hasReachedEnd(book)) return finishedBook;
   return updateReadThrough(finishedBook, lastSession.readThroughId, {
     endedOn: lastSession.endLocalDate,

@@ -121,13 +121,13 @@ function extendStartDate(book: Book, { readThroughId, startLocalDate }: Session)
 /** True for the last session of a read-through that ended on the same date. */
 function endsReadThrough(book: Book, session: Session): boolean {
   const readThrough = book.readThroughs.find(({ id }) => id === session.readThroughId);
-  const lastSession = listReadThroughSessions(book, session.readThroughId).pop();
+  const lastSession = listReadThroughSessions(book, session.readThroughId).at(-1);
   return session === lastSession && readThrough?.endedOn === session.endLocalDate;
 }
 
 /** Sets the read-through's `endedOn` to the end date of its last session. */
 function updateEndDate(book: Book, readThroughId: string): Book {
-  const endedOn = listReadThroughSessions(book, readThroughId).pop()?.endLocalDate ?? null;
+  const endedOn = listReadThroughSessions(book, readThroughId).at(-1)?.endLocalDate ?? null;
   return updateReadThrough(book, readThroughId, { endedOn });
 }
 

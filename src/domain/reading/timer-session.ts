@@ -5,10 +5,16 @@ import { createSessionTimes, type SessionTimes } from './session-times';
 import { calculateElapsedMinutes, calculateElapsedMs, type TimerState } from './timer';
 import type { Book } from '../books/book';
 import type { ChangeContext } from '../change-context';
-import { type LocalDate, MS_PER_MINUTE, toLocalDate } from '../local-date';
+import {
+  getTimestampDate,
+  type LocalDate,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  toLocalDate,
+} from '../local-date';
 
 export function getTimerStartDate(timer: TimerState): LocalDate {
-  return toLocalDate(new Date(timer.startedAt));
+  return getTimestampDate(timer.startedAt);
 }
 
 /** Keeps a status that was set while the timer ran, because that move followed the reading. */
@@ -40,7 +46,7 @@ export function estimatePagesRead(
   pagesPerHour: number | null,
   elapsedMs: number,
 ): number {
-  const pageCount = Math.floor(((pagesPerHour ?? 0) * elapsedMs) / (60 * MS_PER_MINUTE));
+  const pageCount = Math.floor(((pagesPerHour ?? 0) * elapsedMs) / MS_PER_HOUR);
   return book.pageCount === null ? pageCount : Math.min(pageCount, countRemainingPages(book));
 }
 

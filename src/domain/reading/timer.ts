@@ -1,6 +1,6 @@
-import { MS_PER_MINUTE, type Timestamp } from '../local-date';
+import { MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '../local-date';
 
-const CONFIRMATION_THRESHOLD_MS = 12 * 60 * MS_PER_MINUTE;
+const CONFIRMATION_THRESHOLD_MS = 12 * MS_PER_HOUR;
 
 /** Elapsed time is derived from these instants, so the timer needs no running process. */
 export interface TimerState {

@@ -2,12 +2,17 @@ import type { Series } from './series';
 import { groupBooksBySeriesId } from './series-volumes';
 import type { Book } from '../books/book';
 import { compareText } from '../text/compare-text';
-import { normalizeSearchText, parseSearchTerms } from '../text/normalize-search-text';
+import {
+  filterByTerms,
+  normalizeSearchText,
+  parseSearchTerms,
+} from '../text/normalize-search-text';
 
 export interface SeriesListItem {
   series: Series;
   seriesBooks: Book[];
-  normalizedName: string;
+  /** The normalized name. */
+  searchText: string;
 }
 
 /** Followed series come first, then by name. A series without books is listed only when followed. */
@@ -21,19 +26,18 @@ export function buildSeriesList(
     .map((series) => ({
       series,
       seriesBooks: booksBySeriesId.get(series.id) ?? [],
-      normalizedName: normalizeSearchText(series.name),
+      searchText: normalizeSearchText(series.name),
     }))
     .sort(
       (first, second) =>
         Number(second.series.followed) - Number(first.series.followed) ||
-        compareText(first.normalizedName, second.normalizedName),
+        compareText(first.searchText, second.searchText),
     );
 }
 
 export function searchSeriesList(
   items: readonly SeriesListItem[],
   query: string,
-): SeriesListItem[] {
-  const terms = parseSearchTerms(query);
-  return items.filter(({ normalizedName }) => terms.every((term) => normalizedName.includes(term)));
+): readonly SeriesListItem[] {
+  return filterByTerms(items, parseSearchTerms(query));
 }

@@ -1,12 +1,16 @@
 import type { Book } from '../books/book';
 import { parseIsbn } from '../books/isbn';
 import type { Series } from '../series/series';
-import { normalizeSearchText, parseSearchTerms } from '../text/normalize-search-text';
+import {
+  filterByTerms,
+  normalizeSearchText,
+  parseSearchTerms,
+} from '../text/normalize-search-text';
 
 const PARTIAL_ISBN_PATTERN = /^97[89][\d-]+$/;
 
 /** The normalized text of each book, built once so that a keystroke only compares strings. */
-export type SearchIndex = readonly { book: Book; text: string }[];
+export type SearchIndex = readonly { book: Book; searchText: string }[];
 
 export function buildSearchIndex(
   books: readonly Book[],
@@ -23,17 +27,13 @@ export function buildSearchIndex(
       book.isbn13 ?? '',
       book.notes.map((note) => note.body).join(' '),
     ];
-    return { book, text: normalizeSearchText(fields.join(' ')) };
+    return { book, searchText: normalizeSearchText(fields.join(' ')) };
   });
 }
 
 /** Returns the books whose title, authors, series, ISBN and notes contain every term of `query`. */
 export function searchIndexedBooks(index: SearchIndex, query: string): Book[] {
-  let matches = index;
-  for (const term of parseQuery(query)) {
-    matches = matches.filter((entry) => entry.text.includes(term));
-  }
-  return matches.map((entry) => entry.book);
+  return filterByTerms(index, parseQuery(query)).map((entry) => entry.book);
 }
 
 function parseQuery(query: string): string[] {

@@ -30,7 +30,8 @@ export interface Move {
 }
 
 export function moveItem<Item>(items: readonly Item[], { fromIndex, toIndex }: Move): Item[] {
-  if (!(fromIndex in items && toIndex in items)) {
+  const isInBounds = (index: number): boolean => index >= 0 && index < items.length;
+  if (!isInBounds(fromIndex) || !isInBounds(toIndex)) {
     throw new RangeError(`Cannot move index ${fromIndex} to ${toIndex} in ${items.length} items`);
   }
   const movedItems = items.slice();
@@ -48,7 +49,7 @@ export function reindexMovedBook(
   move: Move,
 ): Book[] {
   const books = moveItem(orderedBooks, move);
-  for (let radius = 0; ; radius += 1) {
+  for (let radius = 0; radius < books.length; radius += 1) {
     const startIndex = Math.max(0, move.toIndex - radius);
     const endIndex = Math.min(books.length, move.toIndex + radius + 1);
     const [lowerBound, upperBound] = [books[startIndex - 1], books[endIndex]].map(
@@ -63,6 +64,8 @@ export function reindexMovedBook(
         .map((book, offset) => setSortIndex(book, shelfId, lower + step * (offset + 1)));
     }
   }
+  // Unreachable: the last range holds every book, so no neighbour bounds it.
+  throw new RangeError(`No sort indexes fit ${books.length} books`);
 }
 
 function setSortIndex(book: Book, shelfId: string, sortIndex: number): Book {

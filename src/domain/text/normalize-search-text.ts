@@ -38,6 +38,16 @@ export function parseSearchTerms(query: string): string[] {
     .filter((term) => term !== '');
 }
 
+/** Returns the `entries` whose normalized `searchText` contains all of the normalized `terms`. */
+export function filterByTerms<Entry extends { searchText: string }>(
+  entries: readonly Entry[],
+  terms: readonly string[],
+): readonly Entry[] {
+  let matches = entries;
+  for (const term of terms) matches = matches.filter((entry) => entry.searchText.includes(term));
+  return matches;
+}
+
 /** Returns the `names` that contain the trimmed `query`, ignoring case and accents. */
 export function filterNames(names: readonly string[], query: string): string[] {
   const normalizedQuery = normalizeSearchText(query.trim());

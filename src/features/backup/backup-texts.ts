@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 
+import { UNREADABLE_FILE_TEXT } from '@/constants/storage-texts';
 import { findInvalidBook } from '@/domain/backup/backup';
 import { MAX_ARCHIVE_MEGABYTES } from '@/domain/backup/backup-archive';
 import { BackupError, type BackupErrorCode } from '@/domain/backup/backup-error';
-import { getBackupDate } from '@/domain/backup/local-backup';
 import type { Book } from '@/domain/books/book';
-import type { LocalDate, Timestamp } from '@/domain/local-date';
+import { getTimestampDate, type LocalDate, type Timestamp } from '@/domain/local-date';
 import { formatRelativeDate } from '@/domain/text/format-date';
 
 interface ErrorText {
@@ -34,10 +34,7 @@ const OPEN_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
 
 export function describeOpenError(error: Error): ErrorText {
   if (error instanceof BackupError) return OPEN_ERROR_TEXTS[error.code];
-  return {
-    title: "That file didn't open",
-    message: "If it's in cloud storage, download it to this phone and try again.",
-  };
+  return UNREADABLE_FILE_TEXT;
 }
 
 export function describeSaveError(error: Error, books: readonly Book[]): string {
@@ -55,6 +52,6 @@ export function describeSaveError(error: Error, books: readonly Book[]): string 
 
 /** Gives `Today, 15:04` or `5 Oct, 09:30`. */
 export function formatBackupTime(createdAt: Timestamp, today: LocalDate): string {
-  const date = formatRelativeDate(getBackupDate({ createdAt }), today);
+  const date = formatRelativeDate(getTimestampDate(createdAt), today);
   return `${date}, ${format(new Date(createdAt), 'HH:mm')}`;
 }

@@ -1,5 +1,6 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import * as ExpoNotifications from 'expo-notifications';
+
+import { MS_PER_MINUTE } from '@/domain/local-date';
 
 import { createTaskQueue } from '../create-task-queue';
 import { formatElapsedTime } from './format-elapsed-time';
@@ -14,7 +15,7 @@ const NOTIFICATION_ID = 'reading-timer';
 function formatBody(elapsedMs: number, isRunning: boolean): string {
   if (!isRunning) return `Paused after ${formatElapsedTime(elapsedMs)}`;
   const time = new Date().toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
-  if (elapsedMs < millisecondsInMinute) return `Reading since ${time}`;
+  if (elapsedMs < MS_PER_MINUTE) return `Reading since ${time}`;
   return `Reading · ${formatElapsedTime(elapsedMs)} as of ${time}`;
 }
 

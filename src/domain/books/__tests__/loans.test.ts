@@ -1,7 +1,8 @@
 import { buildBook } from '@test/builders/book';
 import { buildLoan } from '@test/builders/journal';
 
-import { listBorrowers, suggestBorrowers } from '../loans';
+import { suggestBorrowers } from '../loan-form';
+import { listBorrowers } from '../loans';
 
 it('lists each borrower once, most recent first', () => {
   const books = [

@@ -11,7 +11,7 @@ import { readFixtureText } from '@test/read-fixture';
 import type { PortableLibrary } from '../../backup/backup';
 import type { Book } from '../../books/book';
 import { DEFAULT_RECORDS } from '../../library-records';
-import { toLocalDate } from '../../local-date';
+import { getTimestampDate } from '../../local-date';
 import { exportLibraryCsv } from '../export-csv';
 
 function buildLibrary(seed: LibrarySeed): PortableLibrary {
@@ -22,7 +22,7 @@ function buildLibrary(seed: LibrarySeed): PortableLibrary {
 function describeBooks({ books, series, shelves }: PortableLibrary) {
   return books.map((book) => ({
     details: [book.title, book.authors, book.isbn13, book.pageCount, book.genre, book.moods],
-    state: [book.status, book.rating, book.owned, book.format, toLocalDate(new Date(book.addedAt))],
+    state: [book.status, book.rating, book.owned, book.format, getTimestampDate(book.addedAt)],
     durationMinutes: book.durationMinutes,
     series: [series.find(({ id }) => id === book.seriesId)?.name, book.seriesNumber],
     shelves: book.shelfIds.map((shelfId) => shelves.find(({ id }) => id === shelfId)?.name),

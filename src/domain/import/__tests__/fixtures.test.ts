@@ -4,7 +4,7 @@ import { createEmptyStore, importText } from '@dev/import/import-text';
 import { previewImport } from '@dev/import/preview-import';
 import { getFixturePath, readFixtureText } from '@test/read-fixture';
 
-import { IMPORT_ERROR_TEXTS } from '../import-error';
+import { IMPORT_ERROR_TEXTS } from '../import-error-texts';
 
 const ACCEPTED_FILE_NAMES = readdirSync(getFixturePath('import')).filter(
   (fileName) => /\.[ct]sv$/.test(fileName) && !fileName.startsWith('error-'),

@@ -23,14 +23,3 @@ function splitEntries(
   // Foxleaf's export quotes an entry that contains a comma.
   return isVerbatim && cell.includes('"') ? splitLine(cell, ', ') : cell.split(separator);
 }
-
-/** Keeps the first spelling of each name, ignoring case. */
-export function removeRepeatedNames(names: string[]): string[] {
-  if (names.length < 2) return names;
-  const nameByKey = new Map<string, string>();
-  for (const name of names) {
-    const key = name.toLowerCase();
-    if (!nameByKey.has(key)) nameByKey.set(key, name);
-  }
-  return Array.from(nameByKey.values());
-}

@@ -1,6 +1,7 @@
 import { buildBook } from '@test/builders/book';
 
-import { drawNextRead, filterCandidates, listFilterOptions, NO_FILTERS } from '../next-read';
+import { filterCandidates, listFilterOptions, NO_FILTERS } from '../next-read-filters';
+import { drawNextRead } from '../next-read-selection';
 
 describe('drawNextRead', () => {
   it.each([0, 0.5, 0.999])('draws the only unseen candidate for random %s', (random) => {

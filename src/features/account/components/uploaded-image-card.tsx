@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
-import { toLocalDate } from '@/domain/local-date';
+import { getTimestampDate } from '@/domain/local-date';
 import { formatShortDate } from '@/domain/text/format-date';
 import { useTextSharing } from '@/hooks/use-text-sharing';
 import { useToday } from '@/hooks/use-today';
@@ -22,7 +22,7 @@ export function UploadedImageCard({ image }: { image: MediaItem }): ReactNode {
   const requestConfirmation = useConfirmation();
   const { sendText } = useTextSharing();
   const deletion = useDeleteUploadedImage(image.id);
-  const dateText = formatShortDate(toLocalDate(new Date(image.createdAt)), useToday());
+  const dateText = formatShortDate(getTimestampDate(image.createdAt), useToday());
 
   function confirmDeletion(): void {
     requestConfirmation({

@@ -4,9 +4,9 @@ import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import type { BookDraft } from '@/domain/book-entry/book-fields';
 
+import { LOOKUP_FAILURE_TITLES } from '../lookup-failure-titles';
 import { DuplicateSheet } from './duplicate-sheet';
 import { BookForm } from './form/book-form';
-import { LOOKUP_FAILURE_TITLES } from '../hooks/use-isbn-lookup';
 import type { NewBookForm } from '../hooks/use-new-book-form';
 
 interface NewBookPaneProps {

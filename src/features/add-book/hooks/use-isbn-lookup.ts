@@ -8,12 +8,6 @@ export type LookupFailure =
 
 export type LookupResult = { kind: 'found'; draft: BookDraft } | LookupFailure;
 
-export const LOOKUP_FAILURE_TITLES: Record<LookupFailure['kind'], string> = {
-  missing: 'Not in the catalogue',
-  offline: "You're offline",
-  unreachable: 'Search is unreachable',
-};
-
 /** Looks an ISBN-13 up in the catalogue. Each failure is a result, so the mutation never rejects. */
 export function useIsbnLookup(): UseMutationResult<LookupResult, Error, string> {
   const { api, network } = useServices();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isTitleOnSpine } from '@/domain/book-entry/spine-titles';
+import { getDefaultChoice } from '@/domain/book-entry/spine-choice';
 import { findLibraryEditions } from '@/domain/books/editions';
 import { useCatalogueSearches } from '@/hooks/use-catalogue-search';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -70,11 +70,4 @@ export function useSpineMatches(titles: readonly string[]): SpineMatches {
     setChoice: (title, choice) => setChoiceByTitle(new Map(choiceByTitle).set(title, choice)),
     retryFailedSearches,
   };
-}
-
-/** A result whose title is not on the spine is offered, but not selected. */
-function getDefaultChoice(title: string, candidates: CatalogueBook[]): MatchChoice | undefined {
-  const likelyBook = candidates.find((candidate) => isTitleOnSpine(candidate.title, title));
-  const book = likelyBook ?? candidates[0];
-  return book && { book, isSelected: likelyBook !== undefined };
 }

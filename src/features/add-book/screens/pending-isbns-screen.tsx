@@ -15,8 +15,8 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibrary } from '@/providers/library-provider';
 
 import { PendingIsbnCard } from '../components/scan/pending-isbn-card';
-import { LOOKUP_FAILURE_TITLES } from '../hooks/use-isbn-lookup';
 import { usePendingLookups } from '../hooks/use-pending-lookups';
+import { LOOKUP_FAILURE_TITLES } from '../lookup-failure-titles';
 
 export function PendingIsbnsScreen(): ReactNode {
   const pendingIsbns = useLibrary((state) => state.pendingIsbns);

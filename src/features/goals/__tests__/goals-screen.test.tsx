@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildFinishedBooks, buildGoal, buildMonthlyPageGoal } from '@test/builders/stats';
-import { PRO_STATE_OPTIONS, renderGoalsScreen, saveGoalTarget } from '@test/journeys/stats';
+import { renderGoalsScreen, saveGoalTarget } from '@test/journeys/stats';
+import { PRO_STATE_OPTIONS } from '@test/pro-state-options';
 import { fillField, pressButton, pressControl } from '@test/user-actions';
 
 const TWO_GOALS = [buildGoal(), buildMonthlyPageGoal()];

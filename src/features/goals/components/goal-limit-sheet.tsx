@@ -6,7 +6,7 @@ import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { PRO_FEATURES } from '@/constants/pro-features';
-import { FREE_GOAL_LIMIT, type Goal } from '@/domain/goals/goal';
+import { canReplaceGoal, type Goal } from '@/domain/goals/goal';
 import { formatGoalTarget } from '@/domain/goals/goal-labels';
 import type { ProState } from '@/domain/pro/entitlement';
 import { useProGate } from '@/features/pro';
@@ -30,8 +30,6 @@ export function GoalLimitSheet({ activeGoals, onClose }: GoalLimitSheetProps): R
   const navigation = useRootNavigation();
   const { proState, canCreatePro } = useProGate();
   const { title } = PRO_FEATURES.secondGoal;
-  // Replacing one of two goals creates a second goal, which needs Pro.
-  const canReplace = canCreatePro || activeGoals.length <= FREE_GOAL_LIMIT;
 
   function openPaywall(): void {
     onClose();
@@ -49,7 +47,7 @@ export function GoalLimitSheet({ activeGoals, onClose }: GoalLimitSheetProps): R
       header={<FoxHeading pose="reading" title={title} message={MESSAGES[proState]} />}
       onClose={onClose}
     >
-      {canReplace && (
+      {canReplaceGoal(activeGoals, canCreatePro) && (
         <ListCard>
           {activeGoals.map((goal) => (
             <TouchableRow

@@ -4,12 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import {
-  FREE_GOAL_LIMIT,
-  listActiveGoals,
-  listPastGoals,
-  PRO_GOAL_LIMIT,
-} from '@/domain/goals/goal';
+import { canAddGoal, listActiveGoals, listPastGoals } from '@/domain/goals/goal';
 import { useProGate } from '@/features/pro';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
@@ -27,8 +22,7 @@ export function GoalsScreen(): ReactNode {
   const activeGoals = listActiveGoals(goals, today);
 
   function requestNewGoal(): void {
-    const goalLimit = canCreatePro ? PRO_GOAL_LIMIT : FREE_GOAL_LIMIT;
-    if (activeGoals.length < goalLimit) navigation.navigate('GoalEditor');
+    if (canAddGoal(activeGoals, canCreatePro)) navigation.navigate('GoalEditor');
     else setIsLimitSheetOpen(true);
   }
 

@@ -2,18 +2,18 @@ import { type ReactNode, useMemo } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { countMisencodedRows, ENCODING_ADVICE } from '@/domain/import/encoding-errors';
-import { IMPORT_ERROR_TEXTS } from '@/domain/import/import-error';
+import { IMPORT_ERROR_TEXTS } from '@/domain/import/import-error-texts';
 import type { ImportTable } from '@/domain/import/read-table';
 import { formatCount } from '@/domain/text/format-number';
 
 /** What the reader should correct before importing. */
 export function FileNotices({ table }: { table: ImportTable }): ReactNode {
   const misencodedCount = useMemo(() => countMisencodedRows(table), [table]);
-  const { title, advice } = IMPORT_ERROR_TEXTS.noTitleColumn;
+  const { title, message } = IMPORT_ERROR_TEXTS.noTitleColumn;
   return (
     <>
       {table.mapping.title === undefined && (
-        <Notice icon="help-circle" title={title} message={advice} />
+        <Notice icon="help-circle" title={title} message={message} />
       )}
       {misencodedCount > 0 && (
         <Notice

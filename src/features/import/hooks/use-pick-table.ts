@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { assertImportSize } from '@/domain/import/import-error';
+import { assertImportSize } from '@/domain/import/import-limits';
 import { type ImportTable, readTable } from '@/domain/import/read-table';
 import { useServices } from '@/providers/services-context';
 

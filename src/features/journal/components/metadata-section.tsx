@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import type { Book } from '@/domain/books/book';
 import { FORMAT_LABELS } from '@/domain/books/book-labels';
-import { toLocalDate } from '@/domain/local-date';
+import { getTimestampDate } from '@/domain/local-date';
 import { formatShortDate } from '@/domain/text/format-date';
 import { formatCount, formatMinutes } from '@/domain/text/format-number';
 import { ProTag } from '@/features/pro';
@@ -24,7 +24,7 @@ export function MetadataSection({ book }: { book: Book }): ReactNode {
     { label: 'Format', value: FORMAT_LABELS[book.format] },
     { label: 'Length', value: formatLength(book) },
     { label: 'ISBN', value: book.isbn13 },
-    { label: 'Added', value: formatShortDate(toLocalDate(new Date(book.addedAt)), today) },
+    { label: 'Added', value: formatShortDate(getTimestampDate(book.addedAt), today) },
   ].filter(({ value }) => value !== null);
 
   return (

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Note } from '@/domain/books/book';
-import { toLocalDate } from '@/domain/local-date';
+import { getTimestampDate } from '@/domain/local-date';
 import { formatShortDate } from '@/domain/text/format-date';
 import { formatNumber } from '@/domain/text/format-number';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/use-today';
 
 export function NoteCard({ bookId, note }: { bookId: string; note: Note }): ReactNode {
   const navigation = useRootNavigation();
-  const dateText = formatShortDate(toLocalDate(new Date(note.createdAt)), useToday());
+  const dateText = formatShortDate(getTimestampDate(note.createdAt), useToday());
   return (
     <TouchableCard
       accessibilityHint="Edits the note"

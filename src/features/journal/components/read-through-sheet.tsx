@@ -9,11 +9,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import type { Book } from '@/domain/books/book';
-import {
-  createReadThroughDatesSchema,
-  type ReadThroughDates,
-  removeReadThrough,
-} from '@/domain/reading/read-through-history';
+import { createReadThroughDatesSchema } from '@/domain/reading/read-through-form';
+import { type ReadThroughDates, removeReadThrough } from '@/domain/reading/read-through-history';
 import { updateReadThrough } from '@/domain/reading/read-throughs';
 import type { ReadThrough } from '@/domain/reading/session';
 import { formatCount } from '@/domain/text/format-number';

@@ -6,12 +6,11 @@ import { TouchableRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
 import type { Book } from '@/domain/books/book';
+import { getReadThroughStatus, sortReadThroughs } from '@/domain/reading/read-through-history';
 import {
   describeReadThroughOutcome,
   formatReadThroughDates,
-  getReadThroughStatus,
-  sortReadThroughs,
-} from '@/domain/reading/read-through-history';
+} from '@/domain/reading/read-through-labels';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
 

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { UNREADABLE_FILE_TEXT } from '@/constants/storage-texts';
 import { MAX_CLIPPINGS_MEGABYTES } from '@/domain/kindle/parse-clippings';
 
 const FAILURE_TEXTS = {
@@ -18,10 +19,7 @@ const FAILURE_TEXTS = {
     title: 'This file has no Kindle highlights',
     message: 'Choose My Clippings.txt as your Kindle wrote it, or save your copy as UTF-8.',
   },
-  readFailed: {
-    title: "This file couldn't be opened",
-    message: 'Download it to your phone, then choose it again.',
-  },
+  readFailed: UNREADABLE_FILE_TEXT,
 };
 
 interface KindleStartProps {

@@ -2,7 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import { ChipGroup } from '@/components/ui/chip-group';
-import { listBorrowers, type LoanFields, suggestBorrowers } from '@/domain/books/loans';
+import { suggestBorrowers } from '@/domain/books/loan-form';
+import { listBorrowers, type LoanFields } from '@/domain/books/loans';
 import { useLibrary } from '@/providers/library-provider';
 
 /** Earlier borrowers that match the typed name. Pressing one fills the field. */

@@ -8,7 +8,8 @@ import { RowContent } from '@/components/ui/row-content';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { type BookLoan, formatLoanPeriod } from '@/domain/books/loans';
+import { formatLoanPeriod } from '@/domain/books/loan-labels';
+import type { BookLoan } from '@/domain/books/loans';
 import type { LocalDate } from '@/domain/local-date';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 

@@ -7,12 +7,8 @@ import { ListRow, TouchableRow } from '@/components/ui/list-row';
 import { RowContent } from '@/components/ui/row-content';
 import { Row } from '@/components/ui/stack';
 import type { Book } from '@/domain/books/book';
-import {
-  deleteLoan,
-  findOpenLoan,
-  formatLoanPeriod,
-  listReturnedLoans,
-} from '@/domain/books/loans';
+import { formatLoanPeriod } from '@/domain/books/loan-labels';
+import { deleteLoan, findOpenLoan, listReturnedLoans } from '@/domain/books/loans';
 import { useBookUpdate } from '@/hooks/use-book-update';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';

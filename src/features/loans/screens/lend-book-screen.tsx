@@ -7,12 +7,8 @@ import { Button } from '@/components/ui/button';
 import { FormDateField } from '@/components/ui/form-date-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Sheet } from '@/components/ui/sheet';
-import {
-  createLoanFormSchema,
-  findOpenLoan,
-  lendBook,
-  type LoanFields,
-} from '@/domain/books/loans';
+import { createLoanFormSchema } from '@/domain/books/loan-form';
+import { findOpenLoan, lendBook, type LoanFields } from '@/domain/books/loans';
 import { useBook } from '@/hooks/use-book';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useSaveAndClose } from '@/hooks/use-save-and-close';

@@ -11,7 +11,7 @@ import {
   type FilterName,
   listFilterOptions,
   type NextReadFilters,
-} from '@/domain/suggestions/next-read';
+} from '@/domain/suggestions/next-read-filters';
 import { ProTag, useProGate } from '@/features/pro';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 

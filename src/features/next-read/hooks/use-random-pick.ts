@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Book } from '@/domain/books/book';
-import { drawNextRead } from '@/domain/suggestions/next-read';
+import { drawNextRead } from '@/domain/suggestions/next-read-selection';
 
 interface RandomPick {
   /** Undefined when there is no candidate. */

@@ -11,7 +11,7 @@ import {
   filterCandidates,
   NO_FILTERS,
   TYPICAL_PAGES_PER_HOUR,
-} from '@/domain/suggestions/next-read';
+} from '@/domain/suggestions/next-read-filters';
 import { useFocusedLibrary } from '@/hooks/use-focused-library';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 

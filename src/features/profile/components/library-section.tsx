@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { ListCard } from '@/components/ui/list-card';
 import { TouchableRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { countDaysBetween, type LocalDate, type Timestamp, toLocalDate } from '@/domain/local-date';
+import {
+  countDaysBetween,
+  getTimestampDate,
+  type LocalDate,
+  type Timestamp,
+} from '@/domain/local-date';
 import { formatCount, formatNumber } from '@/domain/text/format-number';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
@@ -49,7 +54,7 @@ export function LibrarySection({
 function describeLastBackup(lastExportedAt: Timestamp | null, today: LocalDate): string {
   const warning = "Signing in isn't a backup.";
   if (lastExportedAt === null) return `No copy has left this phone. ${warning}`;
-  const dayCount = countDaysBetween(toLocalDate(new Date(lastExportedAt)), today);
+  const dayCount = countDaysBetween(getTimestampDate(lastExportedAt), today);
   const age = dayCount <= 0 ? 'today' : `${formatCount(dayCount, 'day')} ago`;
   return `Last backup ${age}. ${warning}`;
 }

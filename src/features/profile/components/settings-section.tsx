@@ -6,7 +6,6 @@ import { Section } from '@/components/ui/section';
 import type { Preferences } from '@/domain/preferences';
 import { usePermission } from '@/hooks/use-permission';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import type { PermissionStatus } from '@/services/permission-status';
 
 const APPEARANCE_DESCRIPTIONS: Record<Preferences['appearance'], string> = {
   system: 'follows system',
@@ -16,7 +15,7 @@ const APPEARANCE_DESCRIPTIONS: Record<Preferences['appearance'], string> = {
 
 export function SettingsSection({ preferences }: { preferences: Preferences }): ReactNode {
   const navigation = useRootNavigation();
-  const permission = usePermission('notifications');
+  const { lacksPermission } = usePermission('notifications');
   const { appearance, reminderTime } = preferences;
   return (
     <Section title="Settings">
@@ -30,7 +29,7 @@ export function SettingsSection({ preferences }: { preferences: Preferences }): 
         <TouchableRow
           icon="notifications"
           title="Reading reminder"
-          description={describeReminder(reminderTime, permission.status)}
+          description={describeReminder(reminderTime, lacksPermission)}
           onPress={() => navigation.navigate('Reminder')}
         />
         <TouchableRow
@@ -46,9 +45,8 @@ export function SettingsSection({ preferences }: { preferences: Preferences }): 
 
 function describeReminder(
   reminderTime: Preferences['reminderTime'],
-  permissionStatus: PermissionStatus | undefined,
+  lacksPermission: boolean,
 ): string {
   if (reminderTime === null) return 'Off';
-  const lacksPermission = permissionStatus !== undefined && permissionStatus !== 'granted';
   return lacksPermission ? 'Allow notifications to get it' : `Daily at ${reminderTime}`;
 }

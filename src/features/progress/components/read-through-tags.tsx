@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import type { Book } from '@/domain/books/book';
-import { countDaysBetween } from '@/domain/local-date';
 import { calculateProgress, getCurrentReadThrough } from '@/domain/reading/progress';
+import { countReadThroughDays } from '@/domain/reading/read-through-history';
 import { formatCount, formatMinutes } from '@/domain/text/format-number';
 
 /** The pages, time and days of the current read-through, where they are known. */
 export function ReadThroughTags({ book }: { book: Book }): ReactNode {
   const { currentPage, minutesRead } = calculateProgress(book);
-  const { startedOn, endedOn } = getCurrentReadThrough(book) ?? {};
-  const dayCount = startedOn && endedOn ? countDaysBetween(startedOn, endedOn) + 1 : 0;
+  const readThrough = getCurrentReadThrough(book);
+  const dayCount = (readThrough && countReadThroughDays(readThrough)) ?? 0;
   return (
     <Row gap="sm" justify="center" isWrapping>
       {book.format !== 'audio' && currentPage > 0 && (

@@ -58,7 +58,7 @@ export function SessionSheet({
     <SessionSheetHeader title={title} book={book} editedSession={editedSession} />
   );
   return (
-    <Sheet title={title} header={false} isWide={isTwoPane} onClose={handleClose}>
+    <Sheet title={title} isTitleHidden isWide={isTwoPane} onClose={handleClose}>
       <SplitColumns
         left={isTwoPane ? <BookPane title={title} book={book} /> : header}
         right={

@@ -17,7 +17,7 @@ export function FinishBookScreen({ route }: ScreenProps<'FinishBook'>): ReactNod
   }
 
   return (
-    <Sheet title="Finish this book" header={false} onClose={closeScreen}>
+    <Sheet title="Finish this book" isTitleHidden onClose={closeScreen}>
       <FinishOffer book={book} onFinished={closeScreen} onDecline={closeScreen} />
     </Sheet>
   );

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { toLocalDate } from '@/domain/local-date';
+import { getTimestampDate } from '@/domain/local-date';
 import type { QuoteEntry } from '@/domain/quotes/quote-list';
 import { formatShortDate } from '@/domain/text/format-date';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -31,7 +31,7 @@ export function QuoteListItem({
   const navigation = useRootNavigation();
   const today = useToday();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const dateText = formatShortDate(toLocalDate(new Date(quote.createdAt)), today);
+  const dateText = formatShortDate(getTimestampDate(quote.createdAt), today);
 
   return (
     <Card style={styles.card}>

@@ -1,13 +1,9 @@
 import type { Book } from '@/domain/books/book';
 import { getMainTitle } from '@/domain/books/book-labels';
 import { formatMarkdown, hasQuotesOrNotes } from '@/domain/quotes/markdown';
-import { truncateText } from '@/domain/text/code-points';
 import { showErrorToast, showInfoToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
 import { useServices } from '@/providers/services-context';
-
-// A file name holds 255 bytes, and a character takes up to four.
-const MAX_FILE_TITLE_LENGTH = 60;
 
 /** Returns a function that shares the quotes and notes of one book, or of all, as Markdown. */
 export function useExportMarkdown(): (book?: Book) => void {
@@ -21,7 +17,7 @@ export function useExportMarkdown(): (book?: Book) => void {
       return;
     }
     const title = book ? getMainTitle(book.title) : 'Foxleaf quotes and notes';
-    const name = `${truncateText(title, MAX_FILE_TITLE_LENGTH)}.md`;
+    const name = `${title}.md`;
     shareSheet
       .shareFile({ name, mimeType: 'text/markdown', content: formatMarkdown(books) })
       .catch(() =>

@@ -18,8 +18,7 @@ import { ReminderTimeRow } from '../components/reminder-time-row';
 export function ReminderScreen(): ReactNode {
   const store = useLibraryStore();
   const reminderTime = useLibrary((state) => state.preferences.reminderTime);
-  const { status, requestPermission } = usePermission('notifications');
-  const lacksPermission = status !== undefined && status !== 'granted';
+  const { status, lacksPermission, requestPermission } = usePermission('notifications');
 
   function saveTime(time: string | null): boolean {
     return attemptWrite(() => updatePreferences(store, { reminderTime: time }));

@@ -2,10 +2,10 @@ import type { Book } from '@/domain/books/book';
 import type { BookEdit } from '@/domain/shelves/book-edits';
 import { formatCount } from '@/domain/text/format-number';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import { showInfoToast, showSuccessToast } from '@/lib/toast';
 import { useLibraryStore } from '@/providers/library-provider';
-import { type BulkChange, editBooks, undoBulkChange } from '@/store/actions/bulk-edit-actions';
+import { editBooks } from '@/store/actions/bulk-edit-actions';
 import { attemptBulkWrite } from '@/store/attempt-write';
+import { showBulkUndoToast } from '@/store/show-undo-toast';
 
 /** `outcomeText` follows the book count in the toast, as in "3 books moved to TBR". */
 export type ApplyEdit = (edit: BookEdit, outcomeText: string) => void;
@@ -15,20 +15,15 @@ export function useBulkEdit(books: readonly Book[], onApplied: () => void): Appl
   const store = useLibraryStore();
   const navigation = useRootNavigation();
 
-  function undoChange(change: BulkChange): void {
-    attemptBulkWrite(store, () => {
-      if (undoBulkChange(store, change)) return;
-      showInfoToast("That can't be undone now", { message: 'One of the books has changed since.' });
-    });
-  }
-
   return (edit, outcomeText) => {
     const bookIds = books.map((book) => book.id);
     attemptBulkWrite(store, () => {
       const change = editBooks(store, bookIds, edit);
-      showSuccessToast(`${formatCount(change.books.length, 'book')} ${outcomeText}`, {
-        action: { label: 'Undo', onPress: () => undoChange(change) },
-      });
+      showBulkUndoToast(
+        store,
+        change,
+        `${formatCount(change.books.length, 'book')} ${outcomeText}`,
+      );
       onApplied();
       if (change.earnedBadgeCodes.length > 0) {
         navigation.navigate('Celebration', { badgeCodes: change.earnedBadgeCodes });

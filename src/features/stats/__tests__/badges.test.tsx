@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBadge, buildBookWithStreak, buildFinishedBooks } from '@test/builders/stats';
-import { PRO_STATE_OPTIONS, renderStatsTab } from '@test/journeys/stats';
+import { renderStatsTab } from '@test/journeys/stats';
+import { PRO_STATE_OPTIONS } from '@test/pro-state-options';
 import { pressButton, pressControl } from '@test/user-actions';
 
 async function selectFinish(label: string) {

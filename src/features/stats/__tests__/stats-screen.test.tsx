@@ -7,7 +7,8 @@ import { TODAY } from '@test/builders/change-context';
 import { buildReadingBook } from '@test/builders/reading';
 import { buildFinishedBook } from '@test/builders/stats';
 import { logPage } from '@test/journeys/reading';
-import { PRO_STATE_OPTIONS, renderStatsTab } from '@test/journeys/stats';
+import { renderStatsTab } from '@test/journeys/stats';
+import { PRO_STATE_OPTIONS } from '@test/pro-state-options';
 import { pressButton, pressControl, selectTab } from '@test/user-actions';
 
 const LIBRARY = {

@@ -9,7 +9,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { BADGE_RULES } from '@/constants/badges';
 import { describeBadgeRule } from '@/domain/badges/badge-labels';
-import { toLocalDate } from '@/domain/local-date';
+import { getTimestampDate } from '@/domain/local-date';
 import { formatShortDate } from '@/domain/text/format-date';
 import { useToday } from '@/hooks/use-today';
 import { useLibrary } from '@/providers/library-provider';
@@ -40,7 +40,7 @@ export function BadgeScreen({ route }: ScreenProps<'Badge'>): ReactNode {
           {badge ? (
             <Tag
               icon="checkmark-circle"
-              label={`Earned ${formatShortDate(toLocalDate(new Date(badge.earnedAt)), today)}`}
+              label={`Earned ${formatShortDate(getTimestampDate(badge.earnedAt), today)}`}
             />
           ) : (
             <Tag icon="lock-closed" label="Not earned yet" tone="neutral" />

@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -6,6 +5,7 @@ import { Fox } from '@/components/fox/fox';
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { MS_PER_HOUR } from '@/domain/local-date';
 import { calculateBookPace } from '@/domain/reading/reading-time';
 import { estimatePagesRead } from '@/domain/reading/timer-session';
 import { formatCount } from '@/domain/text/format-number';
@@ -31,11 +31,11 @@ export function TimerDial({ timer, book }: ActiveTimer): ReactNode {
     pageCount > 0 ? `about ${formatCount(pageCount, 'page')}` : 'enjoy your book';
 
   return (
-    <ProgressRing fraction={(elapsedMs / millisecondsInHour) % 1} size={size} strokeWidth={10}>
+    <ProgressRing fraction={(elapsedMs / MS_PER_HOUR) % 1} size={size} strokeWidth={10}>
       <Fox pose={timer.running ? 'reading' : 'sleeping'} size={size * 0.4} />
       <StopwatchDigits
         elapsedMs={elapsedMs}
-        fontSize={size * (elapsedMs < millisecondsInHour ? 0.18 : 0.15)}
+        fontSize={size * (elapsedMs < MS_PER_HOUR ? 0.18 : 0.15)}
       />
       <Text
         variant={timer.running ? 'caption' : 'overline'}

@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { MS_PER_SECOND } from '@/domain/local-date';
 import { calculateElapsedMs, type TimerState } from '@/domain/reading/timer';
 
-const MS_PER_SECOND = 1000;
 // Sampling several times a second keeps interval drift from skipping a displayed second.
 const SAMPLE_INTERVAL_MS = 250;
 

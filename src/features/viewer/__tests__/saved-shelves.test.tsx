@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_HOUR } from '@/domain/local-date';
 import { readSavedShelves, readShelfCopy } from '@/store/saved-shelves';
 import { NOW } from '@test/builders/change-context';
 import { buildSnapshotBook } from '@test/builders/sharing';
@@ -8,7 +9,7 @@ import { enterShareCode, renderSharedShelf } from '@test/journeys/sharing';
 import { createRemoteShare } from '@test/sharing-fixtures';
 import { fillField, pressButton } from '@test/user-actions';
 
-const TWO_HOURS_MS = 2 * 60 * 60_000;
+const TWO_HOURS_MS = 2 * MS_PER_HOUR;
 
 // The share gets its `updatedAt` before `renderApp` sets the clock.
 beforeEach(() => {

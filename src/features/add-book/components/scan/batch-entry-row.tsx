@@ -10,7 +10,7 @@ import { STATUS_LABELS } from '@/domain/books/book-labels';
 import type { BookAddition } from '@/store/actions/book-actions';
 
 import type { BatchEntry } from '../../hooks/use-batch-scan';
-import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
+import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 import { InLibraryTag } from '../in-library-tag';
 
 const PENDING_REASONS = { ...LOOKUP_FAILURE_TITLES, writeFailed: "The details didn't save" };

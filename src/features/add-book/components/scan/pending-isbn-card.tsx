@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/layout';
 import { STATUS_LABELS } from '@/domain/books/book-labels';
 import type { PendingIsbn } from '@/domain/books/pending-isbn';
-import { toLocalDate } from '@/domain/local-date';
+import { getTimestampDate } from '@/domain/local-date';
 import { formatRelativeDate } from '@/domain/text/format-date';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useToday } from '@/hooks/use-today';
@@ -18,8 +18,8 @@ import { useLibraryStore } from '@/providers/library-provider';
 import { removePendingIsbn, savePendingIsbn } from '@/store/actions/pending-isbn-actions';
 import { attemptWrite } from '@/store/attempt-write';
 
-import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
 import type { PendingLookups } from '../../hooks/use-pending-lookups';
+import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 
 interface PendingIsbnCardProps {
   pendingIsbn: PendingIsbn;
@@ -38,7 +38,7 @@ export function PendingIsbnCard({
   const { isbn13, status, scannedAt } = pendingIsbn;
   const isMissing = lookups.missingIsbns.includes(isbn13);
   const isBusy = lookups.activeIsbn !== null;
-  const scanDate = formatRelativeDate(toLocalDate(new Date(scannedAt)), today);
+  const scanDate = formatRelativeDate(getTimestampDate(scannedAt), today);
 
   function removeScan(): void {
     attemptWrite(() => {

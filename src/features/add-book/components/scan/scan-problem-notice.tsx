@@ -10,8 +10,8 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibrary } from '@/providers/library-provider';
 
 import { SCAN_CAPTIONS } from './scan-captions';
-import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
 import type { ScanProblem } from '../../hooks/use-single-scan';
+import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 
 interface ScanProblemNoticeProps {
   problem: ScanProblem;

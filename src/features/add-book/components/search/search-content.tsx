@@ -10,7 +10,7 @@ import { describeApiError } from '@/lib/api/describe-api-error';
 
 import { SearchResults } from './search-results';
 import type { BookSearch } from '../../hooks/use-book-search';
-import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
+import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 
 const SKELETON_ROW_COUNT = 5;
 

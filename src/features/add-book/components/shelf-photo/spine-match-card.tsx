@@ -14,8 +14,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/layout';
 import { formatAuthors } from '@/domain/books/book-labels';
 
-import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
 import type { MatchChoice, SpineMatch } from '../../hooks/use-spine-matches';
+import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 import { CatalogueBookRow } from '../catalogue-book-row';
 import { InLibraryTag } from '../in-library-tag';
 

@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import type { BookStatus } from '@/domain/books/book';
 
-import { LOOKUP_FAILURE_TITLES } from '../../hooks/use-isbn-lookup';
 import type { SpineMatch } from '../../hooks/use-spine-matches';
+import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 import { FieldGroup } from '../form/field-group';
 import { StatusChips } from '../status-chips';
 
