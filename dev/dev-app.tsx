@@ -33,7 +33,7 @@ export function DevApp({ services, billing, isMenuHidden = false }: DevAppProps)
   }
 
   function delayBilling(delayMs: number): void {
-    billing.delay(delayMs);
+    billing.setResponseDelay(delayMs);
     relaunchApp();
   }
 
@@ -42,8 +42,8 @@ export function DevApp({ services, billing, isMenuHidden = false }: DevAppProps)
     [`Replace with ${GENERATED_BOOK_COUNT} generated books`]: () =>
       loadLibrary(generateLibrary(GENERATED_BOOK_COUNT, new Date())),
     'Erase the library': () => loadLibrary({}),
-    'Billing: grant Pro': () => billing.grant(),
-    'Billing: refuse Pro': () => billing.refuse(),
+    'Billing: grant Pro': () => billing.grantPro(),
+    'Billing: refuse Pro': () => billing.refusePro(),
     'Billing: delay answers': () => delayBilling(BILLING_DELAY_MS),
     'Billing: answer at once': () => delayBilling(0),
   } satisfies Record<string, () => void>;

@@ -22,21 +22,21 @@ export class FakeBilling implements Billing {
   constructor(private readonly storage: KeyValueStorage = new MemoryStorage()) {}
 
   /** Makes Pro owned, as an approved purchase does, and notifies subscribers. */
-  grant(): void {
+  grantPro(): void {
     this.forcedOutcome = null;
     this.recordPurchase();
     this.notifyListeners();
   }
 
   /** Makes Pro not owned, as a refund does, and notifies subscribers. It can be bought again. */
-  refuse(): void {
+  refusePro(): void {
     this.forcedOutcome = null;
     this.storage.remove(PURCHASED_AT_KEY);
     this.notifyListeners();
   }
 
   /** Delays every later answer. With Infinity the store never answers; 0 removes the delay. */
-  delay(delayMs: number): void {
+  setResponseDelay(delayMs: number): void {
     this.delayMs = delayMs;
   }
 

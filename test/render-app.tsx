@@ -26,7 +26,7 @@ export async function renderApp({
   jest.useFakeTimers({ now });
   await resizeWindow(windowSize);
   seedStorage(services.storage, seed);
-  if (isPro) services.billing.grant();
+  if (isPro) services.billing.grantPro();
 
   async function launchApp() {
     await renderAsync(<App services={services} />);

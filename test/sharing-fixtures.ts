@@ -27,7 +27,7 @@ export async function createRemoteShare({ api, server }: FakeServices, books: Sn
 }
 
 /** Prepares a signed-in phone that has shared `books`. */
-export async function createSharingPhone(books: Book[], shelfIds = ['all']) {
+export async function createServicesWithShare(books: Book[], shelfIds = ['all']) {
   const services = await createSignedInServices();
   const share = await createRemoteShare(services, buildSnapshot(books, shelfIds));
   const shareLinks = [buildShareLink({ code: share.code, url: share.url, shelfIds })];

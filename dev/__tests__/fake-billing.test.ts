@@ -12,10 +12,10 @@ it('persists a purchase across a restart', async () => {
 it('notifies subscribers of a refund', () => {
   const billing = new FakeBilling();
   const listener = jest.fn();
-  billing.grant();
+  billing.grantPro();
   billing.subscribe(listener);
 
-  billing.refuse();
+  billing.refusePro();
 
   expect(listener).toHaveBeenCalledWith({ status: 'notOwned' });
 });
@@ -33,7 +33,7 @@ it('never answers with an infinite delay', async () => {
   jest.useFakeTimers();
   const billing = new FakeBilling();
   const onResult = jest.fn();
-  billing.delay(Infinity);
+  billing.setResponseDelay(Infinity);
 
   billing.getEntitlement().then(onResult);
   await jest.runAllTimersAsync();

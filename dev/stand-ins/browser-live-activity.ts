@@ -4,7 +4,7 @@ import { logCall } from './log-call';
 
 export function createBrowserLiveActivity(): LiveActivity {
   return {
-    show: (...parameters) => logCall('liveActivity.show', ...parameters),
-    end: () => logCall('liveActivity.end'),
+    showTimer: (...parameters) => logCall('liveActivity.showTimer', ...parameters),
+    endTimer: () => logCall('liveActivity.endTimer'),
   };
 }

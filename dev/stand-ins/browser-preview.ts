@@ -25,9 +25,9 @@ export { installBrowserShims } from './browser-shims';
 
 export function applyBillingSetting(billing: FakeBilling): void {
   const setting = getPreviewSetting('preview.billing');
-  if (setting === 'owned') billing.grant();
-  else if (setting === 'notOwned') billing.refuse();
-  else if (setting === 'noResponse') billing.delay(Infinity);
+  if (setting === 'owned') billing.grantPro();
+  else if (setting === 'notOwned') billing.refusePro();
+  else if (setting === 'noResponse') billing.setResponseDelay(Infinity);
   else billing.setOutcome(setting);
 }
 

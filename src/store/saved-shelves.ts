@@ -9,7 +9,7 @@ import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 
 const SUMMARIES_KEY = 'savedShelves';
 
-// Only the outline is checked, because a snapshot can hold 20,000 books.
+// Only the top-level shape is checked, because a snapshot can hold 20,000 books.
 const storedSnapshotSchema = z.object({
   books: z.custom<SnapshotBook[]>(Array.isArray),
   etag: z.string().optional(),
@@ -74,7 +74,7 @@ function getSnapshotKey(code: string): string {
   return `savedShelf:${code}`;
 }
 
-/** A damaged entry is a cache miss: the next download replaces it. */
+/** A corrupt entry is a cache miss: the next download replaces it. */
 function readCacheEntry<Value>(
   storage: KeyValueStorage,
   key: string,

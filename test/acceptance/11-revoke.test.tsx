@@ -4,11 +4,11 @@ import { buildBook } from '../builders/book';
 import { createFakeServices } from '../fakes/create-fake-services';
 import { enterShareCode, openProfileRow, pressAndConfirm } from '../journeys/sharing';
 import { renderApp } from '../render-app';
-import { createSharingPhone } from '../sharing-fixtures';
+import { createServicesWithShare } from '../sharing-fixtures';
 import { pressButton } from '../user-actions';
 
 it('tells a viewer with a saved copy that a revoked shelf is no longer shared', async () => {
-  const { services: ownerServices, code } = await createSharingPhone([buildBook()]);
+  const { services: ownerServices, code } = await createServicesWithShare([buildBook()]);
   const viewerServices = createFakeServices(ownerServices.server);
   await renderApp({ services: viewerServices });
   await pressButton('I have a share code');

@@ -32,3 +32,8 @@ export function buildSnapshotBook(overrides: Partial<SnapshotBook> = {}): Snapsh
     ...overrides,
   };
 }
+
+/** Returns a well-formed sign-in code that differs from `mailedCode`. */
+export function buildInvalidCode(mailedCode: string): string {
+  return mailedCode === '000000' ? '000001' : '000000';
+}

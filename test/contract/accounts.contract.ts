@@ -1,5 +1,6 @@
 import { createUniqueEmail } from '@test/backend/unique-email';
 
+import { buildInvalidCode } from '../builders/sharing';
 import {
   INVALID_CODE,
   SHARE_NOT_FOUND,
@@ -7,10 +8,6 @@ import {
   VALIDATION_FAILED,
 } from './support/expected-errors';
 import { SERVERS } from './support/servers';
-
-function getWrongCode(code: string) {
-  return code === '000000' ? '000001' : '000000';
-}
 
 describe.each(SERVERS)('accounts on $name', ({ client, requestCode, signIn, createOwnedShare }) => {
   let email: string;
@@ -22,7 +19,7 @@ describe.each(SERVERS)('accounts on $name', ({ client, requestCode, signIn, crea
   function submitWrongCodes(code: string, attemptCount: number) {
     return Promise.allSettled(
       Array.from({ length: attemptCount }, () =>
-        client.verifySignInCode(email, getWrongCode(code)),
+        client.verifySignInCode(email, buildInvalidCode(code)),
       ),
     );
   }
@@ -42,9 +39,9 @@ describe.each(SERVERS)('accounts on $name', ({ client, requestCode, signIn, crea
   });
 
   it('rejects a wrong code', async () => {
-    const wrongCode = getWrongCode(await requestCode(email));
+    const invalidCode = buildInvalidCode(await requestCode(email));
 
-    await expect(client.verifySignInCode(email, wrongCode)).rejects.toMatchObject(INVALID_CODE);
+    await expect(client.verifySignInCode(email, invalidCode)).rejects.toMatchObject(INVALID_CODE);
   });
 
   it('gives the same error for an address that requested no code', async () => {

@@ -16,7 +16,7 @@ export class FakeBarcodeScanner extends FakePermission implements BarcodeScanner
     return screen.queryByTestId(TEST_ID, QUERY_OPTIONS)?.props as ScannerViewProps | undefined;
   }
 
-  async scan(text: string) {
+  async scanBarcode(text: string) {
     await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'scan', text);
   }
 

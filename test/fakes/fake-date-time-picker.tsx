@@ -12,7 +12,7 @@ const QUERY_OPTIONS = { includeHiddenElements: true };
 export class FakeDateTimePicker implements DateTimePicker {
   DateTimePickerView = (props: DateTimePickerViewProps) => <View testID={TEST_ID} {...props} />;
 
-  async select(value: Date) {
+  async selectDate(value: Date) {
     await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'select', value);
   }
 }

@@ -4,11 +4,11 @@ export class FakeLiveActivity implements LiveActivity {
   /** What the lock screen shows. */
   state: { title: string; elapsedMs: number; isRunning: boolean } | null = null;
 
-  async show(title: string, elapsedMs: number, isRunning: boolean) {
+  async showTimer(title: string, elapsedMs: number, isRunning: boolean) {
     this.state = { title, elapsedMs, isRunning };
   }
 
-  async end() {
+  async endTimer() {
     this.state = null;
   }
 }

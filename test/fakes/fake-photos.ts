@@ -21,7 +21,7 @@ export class FakePhotos implements Photos {
     return { uri: `${photo.uri}#${size.width}x${size.height}`, ...size };
   }
 
-  async rotate(photo: Photo, degrees: number) {
+  async rotatePhoto(photo: Photo, degrees: number) {
     const uri = `${photo.uri}#rotated-${degrees}`;
     return degrees === 180 ? { ...photo, uri } : { uri, width: photo.height, height: photo.width };
   }

@@ -33,7 +33,7 @@ export async function searchCatalogue(query: string) {
 
 export async function scanBarcodes(services: FakeServices, ...barcodes: string[]) {
   for (const barcode of barcodes) {
-    await services.barcodeScanner.scan(barcode);
+    await services.barcodeScanner.scanBarcode(barcode);
     await advanceTime(0);
   }
 }

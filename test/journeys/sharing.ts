@@ -75,6 +75,6 @@ export async function scanAgainstShelf({ barcodeScanner }: FakeServices, barcode
   await screen.findByRole('button', { name: 'Turn torch on' });
   // The camera mounts in a deferred render, after the torch button.
   await advanceTime(0);
-  await barcodeScanner.scan(barcode);
+  await barcodeScanner.scanBarcode(barcode);
   await advanceTime(0);
 }

@@ -46,7 +46,7 @@ export function unpackArchive(archive: Uint8Array): BackupArchive {
   const covers = extractEntries(archive, listCoverPaths(backup.books));
   const actualChecksums = formatChecksums({ [LIBRARY_PATH]: library, ...covers });
   if (checksums === undefined || strFromU8(checksums) !== actualChecksums) {
-    throw new BackupError('damaged');
+    throw new BackupError('corrupt');
   }
   return { backup, covers };
 }
@@ -73,7 +73,7 @@ function extractEntries(archive: Uint8Array, paths: readonly string[]): Unzipped
 function createUnreadableError(archive: Uint8Array, cause?: unknown): BackupError {
   const firstName = archive.subarray(FIRST_NAME_OFFSET, FIRST_NAME_OFFSET + LIBRARY_PATH.length);
   return new BackupError(
-    strFromU8(firstName, true) === LIBRARY_PATH ? 'damaged' : 'notBackup',
+    strFromU8(firstName, true) === LIBRARY_PATH ? 'corrupt' : 'notBackup',
     cause,
   );
 }

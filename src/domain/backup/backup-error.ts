@@ -1,4 +1,4 @@
-export type BackupErrorCode = 'notBackup' | 'damaged' | 'newerVersion' | 'tooLarge';
+export type BackupErrorCode = 'notBackup' | 'corrupt' | 'newerVersion' | 'tooLarge';
 
 /** A backup cannot be read or written. The library is unchanged. */
 export class BackupError extends Error {

@@ -50,7 +50,7 @@ export function validateBackup(value: unknown): Backup {
   if (!header.success) throw new BackupError('notBackup', header.error);
   if (header.data.version > BACKUP_VERSION) throw new BackupError('newerVersion');
   const backup = backupSchema.safeParse(value);
-  if (!backup.success) throw new BackupError('damaged', backup.error);
+  if (!backup.success) throw new BackupError('corrupt', backup.error);
   return backup.data;
 }
 
@@ -62,7 +62,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new BackupError('damaged', error);
+    throw new BackupError('corrupt', error);
   }
 }
 

@@ -83,7 +83,7 @@ export function toBookFormValues(fields: BookFields): BookFormValues {
 }
 
 /** True for an ISBN that the form accepts with a warning. */
-export function hasWrongCheckDigit(text: string): boolean {
+export function hasInvalidCheckDigit(text: string): boolean {
   const isbn13 = parseIsbn(text);
   return isbn13 !== null && !hasValidCheckDigit(isbn13);
 }

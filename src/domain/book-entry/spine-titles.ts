@@ -25,7 +25,7 @@ export function extractSpineTitles(lines: readonly string[]): string[] {
 
 /** Keeps the first of the titles that differ only in case, accents or punctuation. */
 export function removeRepeatedTitles(titles: readonly string[]): string[] {
-  return removeRepeatedNames(titles, (title) => splitWords(title).join(' '));
+  return removeRepeatedNames(titles, (title) => extractAlphanumericWords(title).join(' '));
 }
 
 /**
@@ -33,14 +33,16 @@ export function removeRepeatedTitles(titles: readonly string[]): string[] {
  * the author's name also has results, and those must not be added by default.
  */
 export function isTitleOnSpine(bookTitle: string, spineText: string): boolean {
-  const spineWords = new Set(splitWords(spineText));
-  const titleWords = splitWords(getMainTitle(bookTitle)).filter((word) => !ARTICLES.has(word));
+  const spineWords = new Set(extractAlphanumericWords(spineText));
+  const titleWords = extractAlphanumericWords(getMainTitle(bookTitle)).filter(
+    (word) => !ARTICLES.has(word),
+  );
   const sharedWordCount = titleWords.filter((word) => spineWords.has(word)).length;
   return sharedWordCount > titleWords.length / 2;
 }
 
 function isNoise(line: string): boolean {
-  const characters = splitWords(line).join('');
+  const characters = extractAlphanumericWords(line).join('');
   // A number of four digits can be a title, as 1984 is.
   if (/^\d+$/.test(characters)) return !/^\d{4}$/.test(line);
   const isMostlySymbols = characters.length < line.length / 2;
@@ -52,7 +54,7 @@ function isNoise(line: string): boolean {
   );
 }
 
-function splitWords(text: string): string[] {
+function extractAlphanumericWords(text: string): string[] {
   return normalizeSearchText(text).match(WORD_PATTERN) ?? [];
 }
 

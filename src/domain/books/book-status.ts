@@ -54,14 +54,14 @@ export function resumeReading(book: Book, context: ChangeContext): Book {
 }
 
 /** True for a finished book that was moved to TBR and has not been started since. */
-export function isAwaitingReread(book: Book): boolean {
+export function isRereadPending(book: Book): boolean {
   return book.status === 'tbr' && getLatestReadThrough(book)?.outcome === 'finished';
 }
 
 /** Chains legal moves to `finished`. A re-read that was never started adds no read-through. */
-export function finishReading(book: Book, context: ChangeContext): Book {
+export function moveToFinished(book: Book, context: ChangeContext): Book {
   if (book.status === 'finished') return book;
-  if (isAwaitingReread(book)) return { ...book, status: 'finished' };
+  if (isRereadPending(book)) return { ...book, status: 'finished' };
   const finishedBook = moveToStatus(resumeReading(book, context), 'finished', context);
   const previousIds = new Set(book.readThroughs.map(({ id }) => id));
   const addedReadThrough = finishedBook.readThroughs.find(({ id }) => !previousIds.has(id));

@@ -1,6 +1,6 @@
 import type { Book, BookStatus } from './book';
 import {
-  finishReading,
+  moveToFinished,
   getNextStatuses,
   moveToStatus,
   resumeReading,
@@ -34,7 +34,7 @@ export function applyStatusAction(book: Book, action: StatusAction, context: Cha
     case 'resume':
       return resumeReading(book, context);
     case 'markFinished':
-      return finishReading(book, context);
+      return moveToFinished(book, context);
     default:
       return moveToStatus(book, action, context);
   }

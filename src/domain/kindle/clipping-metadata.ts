@@ -43,7 +43,7 @@ export function parseClippingMetadata(line: string): ClippingMetadata {
       start === undefined
         ? null
         : { start: Number(start), end: Math.max(Number(start), Number(end)) },
-    addedOn: parseDate(text.slice(text.lastIndexOf('|') + 1)),
+    addedOn: parseClippingDate(text.slice(text.lastIndexOf('|') + 1)),
   };
 }
 
@@ -52,7 +52,7 @@ function parseKind(text: string): ClippingMetadata['kind'] {
   return NOTE_PATTERN.test(text) ? 'note' : 'highlight';
 }
 
-function parseDate(text: string): LocalDate | null {
+function parseClippingDate(text: string): LocalDate | null {
   const parts = NUMERIC_DATE_PATTERN.exec(text)?.slice(1) ?? findNamedDateParts(text);
   const date = parts.map((part) => part.padStart(2, '0')).join('-');
   return localDateSchema.safeParse(date).data ?? null;

@@ -3,7 +3,7 @@ import { calculateProgress, listCurrentSessions } from './progress';
 import { updateReadThrough } from './read-throughs';
 import { logSession } from './session-log';
 import type { Book } from '../books/book';
-import { finishReading } from '../books/book-status';
+import { moveToFinished } from '../books/book-status';
 import type { ChangeContext } from '../change-context';
 import { type LocalDate, toLocalDate } from '../local-date';
 
@@ -25,7 +25,7 @@ export function canLogRemainingPages(book: Book, today: LocalDate): boolean {
 
 /** Dates the finish by the session that reached the end, which may be backdated, or else today. */
 export function finishBook(book: Book, context: ChangeContext): Book {
-  const finishedBook = finishReading(book, context);
+  const finishedBook = moveToFinished(book, context);
   const lastSession = listCurrentSessions(book).at(-1);
   if (lastSession === undefined || !hasReachedEnd(book)) return finishedBook;
   return updateReadThrough(finishedBook, lastSession.readThroughId, {

@@ -14,9 +14,9 @@ export function describeSession(book: Book, session: Session): string {
 }
 
 /** Gives `24 pages · 32 min`, omitting a part that is 0. */
-export function formatReadingAmount(pageCount: number, minutes: number): string {
+export function formatReadingAmount(readPageCount: number, minutes: number): string {
   const parts = [];
-  if (pageCount > 0) parts.push(formatCount(pageCount, 'page'));
+  if (readPageCount > 0) parts.push(formatCount(readPageCount, 'page'));
   if (minutes > 0) parts.push(formatMinutes(minutes));
   return parts.join(' · ');
 }

@@ -46,8 +46,10 @@ export function estimatePagesRead(
   pagesPerHour: number | null,
   elapsedMs: number,
 ): number {
-  const pageCount = Math.floor(((pagesPerHour ?? 0) * elapsedMs) / MS_PER_HOUR);
-  return book.pageCount === null ? pageCount : Math.min(pageCount, countRemainingPages(book));
+  const readPageCount = Math.floor(((pagesPerHour ?? 0) * elapsedMs) / MS_PER_HOUR);
+  return book.pageCount === null
+    ? readPageCount
+    : Math.min(readPageCount, countRemainingPages(book));
 }
 
 // A deterministic id identifies a timer whose session was written but which was not cleared.

@@ -18,7 +18,7 @@ const OPEN_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
     title: "This isn't a Foxleaf backup",
     message: 'Choose the ZIP file that “Save a full backup” made. For a CSV file, use Import.',
   },
-  damaged: {
+  corrupt: {
     title: 'This backup is damaged',
     message: 'It was cut short or altered. Download it again, or choose another copy.',
   },

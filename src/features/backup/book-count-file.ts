@@ -1,4 +1,4 @@
-// MMKV drops damaged keys without an error. A count kept outside it reveals the loss at launch.
+// MMKV drops corrupt keys without an error. A count kept outside it reveals the loss at launch.
 
 import { reportError } from '@/lib/report-error';
 import type { Files } from '@/services/files/files';

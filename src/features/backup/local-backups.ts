@@ -90,6 +90,6 @@ async function validateInBatches(library: PortableLibrary): Promise<void> {
   validateBackup(createBackup({ ...library, books: firstBatch }, new Date()));
   for (const books of laterBatches) {
     await yieldToEventLoop();
-    if (findInvalidBook(books) !== undefined) throw new BackupError('damaged');
+    if (findInvalidBook(books) !== undefined) throw new BackupError('corrupt');
   }
 }

@@ -33,7 +33,7 @@ function showTimerInForeground(): void {
 }
 
 export function createAndroidLiveActivity(): LiveActivity {
-  // Otherwise end() could overtake a show() that is waiting for the permission prompt.
+  // Otherwise endTimer() could overtake a showTimer() that is waiting for the permission prompt.
   const enqueue = createTaskQueue();
   let hasRequestedPermission = false;
 
@@ -63,8 +63,8 @@ export function createAndroidLiveActivity(): LiveActivity {
 
   showTimerInForeground();
   return {
-    show: (title, elapsedMs, isRunning) =>
+    showTimer: (title, elapsedMs, isRunning) =>
       enqueue(() => postNotification(title, formatBody(elapsedMs, isRunning))),
-    end: () => enqueue(() => ExpoNotifications.dismissNotificationAsync(NOTIFICATION_ID)),
+    endTimer: () => enqueue(() => ExpoNotifications.dismissNotificationAsync(NOTIFICATION_ID)),
   };
 }

@@ -69,12 +69,12 @@ function endActivity(storage: KeyValueStorage): void {
 export function createIosLiveActivity(storage: KeyValueStorage): LiveActivity {
   // The library is synchronous. A promise executor turns its exceptions into rejections.
   return {
-    show: (title, elapsedMs, isRunning) =>
+    showTimer: (title, elapsedMs, isRunning) =>
       new Promise((resolve) => {
         showActivity(storage, buildState(title, elapsedMs, isRunning));
         resolve();
       }),
-    end: () =>
+    endTimer: () =>
       new Promise((resolve) => {
         endActivity(storage);
         resolve();

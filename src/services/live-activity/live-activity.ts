@@ -5,6 +5,6 @@
  */
 export interface LiveActivity {
   /** Call it at start, pause, resume and launch. The display needs no periodic update. */
-  show(title: string, elapsedMs: number, isRunning: boolean): Promise<void>;
-  end(): Promise<void>;
+  showTimer(title: string, elapsedMs: number, isRunning: boolean): Promise<void>;
+  endTimer(): Promise<void>;
 }

@@ -48,6 +48,7 @@ export function createExpoPhotos(): Photos {
     },
     pickPhoto: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).then(toPhotoResult),
     cropAndResize,
-    rotate: (photo, degrees) => saveJpeg(ImageManipulator.manipulate(photo.uri).rotate(degrees)),
+    rotatePhoto: (photo, degrees) =>
+      saveJpeg(ImageManipulator.manipulate(photo.uri).rotate(degrees)),
   };
 }

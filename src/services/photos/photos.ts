@@ -16,5 +16,5 @@ export interface Photos {
   /** Crops around the centre to the aspect ratio of `size`, and returns a JPEG of that size. */
   cropAndResize(photo: Photo, size: ImageSize): Promise<Photo>;
   /** Returns a JPEG copy, rotated clockwise. */
-  rotate(photo: Photo, degrees: 90 | 180 | 270): Promise<Photo>;
+  rotatePhoto(photo: Photo, degrees: 90 | 180 | 270): Promise<Photo>;
 }

@@ -3,7 +3,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { type KeyValueStorage, StorageWriteError } from './key-value-storage';
 
 export function createMmkvStorage(): KeyValueStorage {
-  // With the default recoveryStrategy, one damaged byte discards every key.
+  // With the default recoveryStrategy, one corrupt byte discards every key.
   const mmkv = createMMKV({ id: 'foxleaf', recoveryStrategy: 'recover-on-error' });
   return {
     getAllKeys: () => mmkv.getAllKeys(),

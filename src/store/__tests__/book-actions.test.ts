@@ -1,4 +1,4 @@
-import { finishReading } from '@/domain/books/book-status';
+import { moveToFinished } from '@/domain/books/book-status';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 import { buildBook } from '@test/builders/book';
 import { NOW } from '@test/builders/change-context';
@@ -47,7 +47,7 @@ describe('updateBook', () => {
   it('awards the badge that the change earns', () => {
     const { store } = createTestStore({ books: [book] });
 
-    const change = updateBook(store, book.id, finishReading);
+    const change = updateBook(store, book.id, moveToFinished);
 
     expect(change.earnedBadgeCodes).toEqual(['firstBook']);
   });
@@ -55,7 +55,7 @@ describe('updateBook', () => {
   it('awards a badge at the next change when its own write failed', () => {
     const { store, storage } = createTestStore({ books: [book] });
     storage.failAfterWrites(1);
-    updateBook(store, book.id, finishReading);
+    updateBook(store, book.id, moveToFinished);
     storage.failAfterWrites(Infinity);
 
     const change = updateBook(store, book.id, rateBook);
@@ -67,7 +67,7 @@ describe('updateBook', () => {
 describe('undoBookChange', () => {
   it('restores the book and removes the badge that was just earned', () => {
     const { store, storage } = createTestStore({ books: [book] });
-    const change = updateBook(store, book.id, finishReading);
+    const change = updateBook(store, book.id, moveToFinished);
 
     undoBookChange(store, change);
 
@@ -76,7 +76,7 @@ describe('undoBookChange', () => {
 
   it('keeps a later change to the same book', () => {
     const { store } = createTestStore({ books: [book] });
-    const change = updateBook(store, book.id, finishReading);
+    const change = updateBook(store, book.id, moveToFinished);
     updateBook(store, book.id, rateBook);
 
     undoBookChange(store, change);

@@ -3,7 +3,7 @@ import { StorageWriteError } from '@/services/storage/key-value-storage';
 import { buildBook, buildSession } from '@test/builders/book';
 import { createTestId } from '@test/builders/change-context';
 import { OWNER_EMAIL } from '@test/builders/sharing';
-import { createSharingPhone, fetchSnapshot } from '@test/sharing-fixtures';
+import { createServicesWithShare, fetchSnapshot } from '@test/sharing-fixtures';
 
 import { addBook, deleteBooks, updateBook } from '../actions/book-actions';
 import { markShareLinkRevoked } from '../actions/share-link-actions';
@@ -14,16 +14,16 @@ const BOOK = buildBook({ status: 'reading' });
 const SYNC_OPTIONS = { isLibraryComplete: true };
 
 async function createSharingStore(books = [BOOK], shelfIds = ['all']) {
-  const phone = await createSharingPhone(books, shelfIds);
-  const { api, server, storage } = phone.services;
+  const share = await createServicesWithShare(books, shelfIds);
+  const { api, server, storage } = share.services;
   const store = createLibraryStore(storage, createTestId);
   return {
-    ...phone,
+    ...share,
     server,
     store,
     client: { api, email: OWNER_EMAIL, token: server.createSessionToken(OWNER_EMAIL) },
     fetchTitles: async () =>
-      (await fetchSnapshot(phone.services, phone.code)).books.map((book) => book.title),
+      (await fetchSnapshot(share.services, share.code)).books.map((book) => book.title),
   };
 }
 

@@ -11,9 +11,11 @@ export function editQuote(
   fields: QuoteFields,
   targetBookId: string,
 ): void {
-  const change = updateBook(store, book.id, (current) => updateQuote(current, quote.id, fields));
+  const change = updateBook(store, book.id, (storedBook) =>
+    updateQuote(storedBook, quote.id, fields),
+  );
   if (targetBookId === book.id) return;
   // The copy is written before the deletion, so an interruption cannot lose the quote.
   updateBook(store, targetBookId, (target) => copyQuote(target, change.book, quote.id));
-  updateBook(store, book.id, (current) => deleteQuote(current, quote.id));
+  updateBook(store, book.id, (storedBook) => deleteQuote(storedBook, quote.id));
 }

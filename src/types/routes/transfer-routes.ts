@@ -1,6 +1,6 @@
 export type TransferRoutes = {
   Import: undefined;
   Backup: undefined;
-  /** Opens at launch when records are damaged or missing. */
+  /** Opens at launch when records are corrupt or missing. */
   Recovery: undefined;
 };

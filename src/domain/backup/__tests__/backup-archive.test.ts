@@ -43,8 +43,8 @@ it.each([
   ['an empty file', new Uint8Array(), 'notBackup'],
   ["another app's archive", zipSync({ 'books.json': strToU8('[]') }), 'notBackup'],
   ["another app's library.json", zipSync({ 'library.json': strToU8('{}') }), 'notBackup'],
-  ['a truncated archive', packArchive(ARCHIVE).slice(0, -30), 'damaged'],
-  ['an altered cover', replaceEntries({ [COVER_PATH]: new Uint8Array([1, 2, 4]) }), 'damaged'],
+  ['a truncated archive', packArchive(ARCHIVE).slice(0, -30), 'corrupt'],
+  ['an altered cover', replaceEntries({ [COVER_PATH]: new Uint8Array([1, 2, 4]) }), 'corrupt'],
   [
     'a newer version',
     replaceEntries({ 'library.json': strToU8(serializeBackup({ version: 2 })) }),
@@ -79,7 +79,7 @@ it.each([
 ])('rejects the coverUri "%s"', (coverUri) => {
   const text = serializeBackup({ books: [buildBook({ coverUri })] });
 
-  expect(() => parseBackup(text)).toThrow(expect.objectContaining({ code: 'damaged' }));
+  expect(() => parseBackup(text)).toThrow(expect.objectContaining({ code: 'corrupt' }));
 });
 
 it.each([
@@ -88,12 +88,12 @@ it.each([
   ['no system shelves', { records: { ...ARCHIVE.backup.records, shelves: [] } }],
 ])('rejects a backup with %s', (_description, overrides) => {
   expect(() => parseBackup(serializeBackup(overrides))).toThrow(
-    expect.objectContaining({ code: 'damaged' }),
+    expect.objectContaining({ code: 'corrupt' }),
   );
 });
 
 it('packs no archive that could not be restored', () => {
   expect(() => packArchive(buildArchive({ books: [buildBook({ rating: 9 })] }))).toThrow(
-    expect.objectContaining({ code: 'damaged' }),
+    expect.objectContaining({ code: 'corrupt' }),
   );
 });

@@ -5,7 +5,7 @@ import type { Book } from '../../books/book';
 import type { BookFields } from '../book-fields';
 import { editBook, findHighestLoggedPage, getBookFields, hasReadingHistory } from '../edit-book';
 
-const FINISHED = buildReadThrough({ outcome: 'finished', endedOn: '2024-03-01' });
+const FINISHED_READ_THROUGH = buildReadThrough({ outcome: 'finished', endedOn: '2024-03-01' });
 
 function applyChanges(book: Book, changes: Partial<BookFields>) {
   const fields = { ...getBookFields(book, []), ...changes, seriesId: null };
@@ -15,18 +15,26 @@ function applyChanges(book: Book, changes: Partial<BookFields>) {
 it.each<[string, Partial<Book>, boolean]>([
   ['an unread book', { status: 'tbr' }, false],
   ['a book only marked as reading', { status: 'reading' }, false],
-  ['a book added as finished', { status: 'finished', readThroughs: [FINISHED] }, false],
+  [
+    'a book added as finished',
+    { status: 'finished', readThroughs: [FINISHED_READ_THROUGH] },
+    false,
+  ],
   ['a session', { status: 'reading', sessions: [buildSession()] }, true],
   [
     'a start page',
     { status: 'reading', readThroughs: [buildReadThrough({ startPage: 40 })] },
     true,
   ],
-  ['a finished book back on TBR', { status: 'tbr', readThroughs: [FINISHED] }, true],
-  ['a re-read', { status: 'reading', readThroughs: [FINISHED, buildReadThrough()] }, true],
+  ['a finished book back on TBR', { status: 'tbr', readThroughs: [FINISHED_READ_THROUGH] }, true],
+  [
+    'a re-read',
+    { status: 'reading', readThroughs: [FINISHED_READ_THROUGH, buildReadThrough()] },
+    true,
+  ],
   [
     'a start and an end date',
-    { status: 'finished', readThroughs: [{ ...FINISHED, startedOn: '2024-02-01' }] },
+    { status: 'finished', readThroughs: [{ ...FINISHED_READ_THROUGH, startedOn: '2024-02-01' }] },
     true,
   ],
 ])('classifies the reading history of %s', (_description, overrides, expected) => {

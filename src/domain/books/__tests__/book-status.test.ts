@@ -3,7 +3,7 @@ import { buildChangeContext, TODAY } from '@test/builders/change-context';
 
 import { calculateProgress } from '../../reading/progress';
 import {
-  finishReading,
+  moveToFinished,
   getNextStatuses,
   moveToStatus,
   resumeReading,
@@ -85,7 +85,7 @@ it('resumes an abandoned book at its last page', () => {
 });
 
 it('finishes a TBR book with one read-through', () => {
-  const book = finishReading(buildBook(), context);
+  const book = moveToFinished(buildBook(), context);
 
   expect(book.readThroughs).toMatchObject([{ outcome: 'finished', endedOn: TODAY }]);
 });
@@ -95,11 +95,11 @@ describe('a finished book that was moved to TBR', () => {
   const book = buildBook({ status: 'tbr', readThroughs });
 
   it('returns to finished without another read-through', () => {
-    expect(finishReading(book, context)).toMatchObject({ status: 'finished', readThroughs });
+    expect(moveToFinished(book, context)).toMatchObject({ status: 'finished', readThroughs });
   });
 
   it('gets a second finish after it is started', () => {
-    expect(finishReading(startReading(book, context), context).readThroughs).toMatchObject([
+    expect(moveToFinished(startReading(book, context), context).readThroughs).toMatchObject([
       { endedOn: '2021-05-01' },
       { endedOn: TODAY },
     ]);

@@ -6,7 +6,7 @@ import { createEmptyStore, importText } from '@dev/import/import-text';
 import { bookSchema } from '../../books/book';
 import { findDuplicateBook } from '../../books/duplicates';
 
-const PARAMETERS = { seed: 3, numRuns: 150 };
+const FAST_CHECK_OPTIONS = { seed: 3, numRuns: 150 };
 const HEADER = ['Id', 'Title', 'Author', 'ISBN', 'Status', 'Rating', 'Date Read', 'Pages', 'Tags'];
 
 /** Mostly `values`, so that rows often repeat each other, and sometimes any text. */
@@ -43,7 +43,7 @@ it('accounts for every row as added, skipped or failed', () => {
     expect(addedBookIds.length + duplicates.length + failures.length).toBe(rows.length);
   });
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FAST_CHECK_OPTIONS);
 });
 
 it('adds nothing the second time', () => {
@@ -54,7 +54,7 @@ it('adds nothing the second time', () => {
     expect(importRows(store, rows).addedBookIds).toEqual([]);
   });
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FAST_CHECK_OPTIONS);
 });
 
 it('adds no two books that are duplicates', () => {
@@ -66,7 +66,7 @@ it('adds no two books that are duplicates', () => {
     expect(books.filter((book) => findDuplicateBook(books, book) !== book)).toEqual([]);
   });
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FAST_CHECK_OPTIONS);
 });
 
 it('adds only books that a backup accepts', () => {
@@ -77,5 +77,5 @@ it('adds only books that a backup accepts', () => {
     expect(bookSchema.array().safeParse(store.getState().books).error).toBeUndefined();
   });
 
-  fc.assert(property, PARAMETERS);
+  fc.assert(property, FAST_CHECK_OPTIONS);
 });

@@ -5,14 +5,14 @@ import { hasValidCheckDigit, parseIsbn } from '../../books/isbn';
 const WRAPPED_CODE_PATTERN = /^(?:="|['[])?([^"\].,]*)(?:[.,]0+)?["\]]?$/;
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}([.,'’]\d{3})+$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
-const LOST_ZEROS_PATTERN = /^\d{7,9}$/;
+const UNPADDED_ISBN_PATTERN = /^\d{7,9}$/;
 
 /** Returns the cell's ISBN-13, whose check digit may be wrong. */
 export function parseUncheckedIsbn(cell: string): ParseResult<string> {
   const code = unwrapCode(cell);
   if (code === '') return null;
-  const hasLostZeros = code.length < 10 && LOST_ZEROS_PATTERN.test(code);
-  const isbn13 = parseIsbn(hasLostZeros ? code.padStart(10, '0') : code);
+  const needsZeroPadding = code.length < 10 && UNPADDED_ISBN_PATTERN.test(code);
+  const isbn13 = parseIsbn(needsZeroPadding ? code.padStart(10, '0') : code);
   if (isbn13 !== null) return isbn13;
   return new UnreadableValue(
     SCIENTIFIC_NOTATION_PATTERN.test(cell) ? 'lost its digits in a spreadsheet' : "isn't an ISBN",
@@ -21,8 +21,8 @@ export function parseUncheckedIsbn(cell: string): ParseResult<string> {
 
 export function parseCheckedIsbn(cell: string): ParseResult<string> {
   const result = parseUncheckedIsbn(cell);
-  const hasWrongCheckDigit = typeof result === 'string' && !hasValidCheckDigit(result);
-  return hasWrongCheckDigit ? new UnreadableValue('has a wrong check digit') : result;
+  const hasInvalidCheckDigit = typeof result === 'string' && !hasValidCheckDigit(result);
+  return hasInvalidCheckDigit ? new UnreadableValue('has a wrong check digit') : result;
 }
 
 function unwrapCode(cell: string): string {

@@ -1,14 +1,11 @@
+import { addDays } from 'date-fns/addDays';
+
 import { NOW } from '@test/builders/change-context';
 
-import { MS_PER_DAY } from '../../local-date';
 import { applyVerification, FREE_ENTITLEMENT, getProState } from '../entitlement';
 
 const CONFIRMATION = { status: 'confirmed', purchasedAt: NOW.toISOString() } as const;
 const ACTIVE_ENTITLEMENT = applyVerification(FREE_ENTITLEMENT, CONFIRMATION, NOW);
-
-function addDays(dayCount: number) {
-  return new Date(NOW.getTime() + dayCount * MS_PER_DAY);
-}
 
 it('stays free after a refusal when Pro was never bought', () => {
   const entitlement = applyVerification(FREE_ENTITLEMENT, { status: 'refused' }, NOW);
@@ -26,15 +23,15 @@ it.each([
   ['noResponse', 30, 'gracePeriod'],
   ['noResponse', 31, 'expired'],
 ] as const)('after %s, %d days from lastVerified, is %s', (status, dayCount, expectedState) => {
-  const entitlement = applyVerification(ACTIVE_ENTITLEMENT, { status }, addDays(dayCount));
+  const entitlement = applyVerification(ACTIVE_ENTITLEMENT, { status }, addDays(NOW, dayCount));
 
-  expect(getProState(entitlement, addDays(dayCount))).toBe(expectedState);
+  expect(getProState(entitlement, addDays(NOW, dayCount))).toBe(expectedState);
 });
 
 it('is active again once a check succeeds after expiry', () => {
   const expiredEntitlement = applyVerification(ACTIVE_ENTITLEMENT, { status: 'refused' }, NOW);
 
-  const entitlement = applyVerification(expiredEntitlement, CONFIRMATION, addDays(90));
+  const entitlement = applyVerification(expiredEntitlement, CONFIRMATION, addDays(NOW, 90));
 
-  expect(getProState(entitlement, addDays(90))).toBe('active');
+  expect(getProState(entitlement, addDays(NOW, 90))).toBe('active');
 });

@@ -2,14 +2,28 @@ import { buildBook, buildReadThrough } from '@test/builders/book';
 
 import { removeReadThrough, sortReadThroughs } from '../read-through-history';
 
-const FINISHED = buildReadThrough({ id: 'finished', outcome: 'finished', endedOn: '2021-05-01' });
-const UNDATED = buildReadThrough({ id: 'undated', outcome: 'finished' });
-const OPEN = buildReadThrough({ id: 'open' });
+const FINISHED_READ_THROUGH = buildReadThrough({
+  id: 'finished',
+  outcome: 'finished',
+  endedOn: '2021-05-01',
+});
+const UNDATED_READ_THROUGH = buildReadThrough({ id: 'undated', outcome: 'finished' });
+const OPEN_READ_THROUGH = buildReadThrough({ id: 'open' });
 
 it.each([
-  ['an accidental re-read', 'finished', [FINISHED, OPEN], OPEN],
-  ['an earlier finish', 'reading', [FINISHED, OPEN], FINISHED],
-  ['the only read-through', 'tbr', [OPEN], OPEN],
+  [
+    'an accidental re-read',
+    'finished',
+    [FINISHED_READ_THROUGH, OPEN_READ_THROUGH],
+    OPEN_READ_THROUGH,
+  ],
+  [
+    'an earlier finish',
+    'reading',
+    [FINISHED_READ_THROUGH, OPEN_READ_THROUGH],
+    FINISHED_READ_THROUGH,
+  ],
+  ['the only read-through', 'tbr', [OPEN_READ_THROUGH], OPEN_READ_THROUGH],
 ])('removing %s leaves the status %s', (_name, expectedStatus, readThroughs, { id }) => {
   const book = buildBook({ status: 'reading', readThroughs });
 
@@ -17,5 +31,7 @@ it.each([
 });
 
 it('sorts the open read-through first and an undated one last', () => {
-  expect(sortReadThroughs([FINISHED, UNDATED, OPEN])).toEqual([OPEN, FINISHED, UNDATED]);
+  expect(
+    sortReadThroughs([FINISHED_READ_THROUGH, UNDATED_READ_THROUGH, OPEN_READ_THROUGH]),
+  ).toEqual([OPEN_READ_THROUGH, FINISHED_READ_THROUGH, UNDATED_READ_THROUGH]);
 });

@@ -7,14 +7,14 @@ import { openProfileRow, pressAndConfirm, waitForShareSync } from '@test/journey
 import { renderApp } from '@test/render-app';
 import {
   createRemoteShare,
-  createSharingPhone,
+  createServicesWithShare,
   createSignedInServices,
   fetchSnapshot,
 } from '@test/sharing-fixtures';
 import { pressButton } from '@test/user-actions';
 
 it('sends a pending revocation before it revokes the token', async () => {
-  const { services, code } = await createSharingPhone([buildBook()]);
+  const { services, code } = await createServicesWithShare([buildBook()]);
   // The server stays reachable, but the automatic sync does not run.
   services.network.setOnline(false);
   await renderApp({ services, shareLinks: [buildShareLink({ code, revoked: true })] });
@@ -49,7 +49,7 @@ it('stays signed in when the sign-out cannot reach the server', async () => {
 
 it("deletes the account's links and keeps the books", async () => {
   const books = [buildBook()];
-  const { services, code } = await createSharingPhone(books);
+  const { services, code } = await createServicesWithShare(books);
   const { readLibrary } = await renderApp({ services });
   await openProfileRow('Account');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { OWNER_EMAIL } from '@test/builders/sharing';
+import { buildInvalidCode, OWNER_EMAIL } from '@test/builders/sharing';
 import { advanceTime } from '@test/device-events';
 import {
   openProfileRow,
@@ -16,10 +16,6 @@ async function renderSignIn() {
   await openProfileRow('Account');
   await pressButton('Sign in with email');
   return app;
-}
-
-function buildWrongCode(mailedCode: string) {
-  return mailedCode === '000000' ? '111111' : '000000';
 }
 
 it('stays signed in after a restart', async () => {
@@ -46,7 +42,7 @@ it('accepts the mailed code after a wrong one', async () => {
   await requestSignInCode();
   const mailedCode = services.server.getMailedCode(OWNER_EMAIL);
 
-  await submitSignInCode(buildWrongCode(mailedCode));
+  await submitSignInCode(buildInvalidCode(mailedCode));
   await screen.findByText(/^That code is wrong/);
   await submitSignInCode(mailedCode);
 

@@ -99,7 +99,7 @@ describe('a finished book', () => {
     const { services, readLibrary } = await enterSaltRoads();
     await pressControl('radio', 'Finished');
     await pressButton('Finished on: Today');
-    await services.dateTimePicker.select(new Date('2019-05-04T12:00:00'));
+    await services.dateTimePicker.selectDate(new Date('2019-05-04T12:00:00'));
 
     await pressAsyncButton('Save');
 

@@ -28,7 +28,7 @@ describe('access', () => {
 
   it('gives the reason during the grace period', async () => {
     const { services } = await openAddBook('Search', { isPro: true });
-    await act(async () => services.billing.refuse());
+    await act(async () => services.billing.refusePro());
 
     await pressAsyncButton('Photograph a shelf');
 

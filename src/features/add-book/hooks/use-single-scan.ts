@@ -12,7 +12,7 @@ import { attemptWrite } from '@/store/attempt-write';
 import { type LookupResult, useIsbnLookup } from './use-isbn-lookup';
 import { showTimeoutToast } from '../show-timeout-toast';
 
-export type ScanProblem =
+export type ScanError =
   | { kind: 'notIsbn' }
   | { kind: 'duplicate'; book: Book }
   | { kind: 'offline' | 'unreachable'; isbn13: string; isSaved: boolean };
@@ -20,7 +20,7 @@ export type ScanProblem =
 interface SingleScan {
   isLookingUp: boolean;
   /** Why the latest scan did not open the form. */
-  problem: ScanProblem | null;
+  scanError: ScanError | null;
   handleScan: (text: string) => void;
 }
 
@@ -31,11 +31,11 @@ export function useSingleScan(
 ): SingleScan {
   const store = useLibraryStore();
   const lookup = useIsbnLookup();
-  const [problem, setProblem] = useState<ScanProblem | null>(null);
+  const [scanError, setScanError] = useState<ScanError | null>(null);
 
-  function reportProblem(nextProblem: ScanProblem): void {
+  function showScanError(nextScanError: ScanError): void {
     playHaptic('warning');
-    setProblem(nextProblem);
+    setScanError(nextScanError);
   }
 
   function handleLookupResult(result: LookupResult, isbn13: string): void {
@@ -46,25 +46,25 @@ export function useSingleScan(
     const isSaved = attemptWrite(() => addPendingIsbn(store, isbn13, destination));
     if (result.kind === 'missing')
       onDraft({ source: 'scan', isbn13, isMissingFromCatalogue: true });
-    else reportProblem({ kind: result.kind, isbn13, isSaved });
+    else showScanError({ kind: result.kind, isbn13, isSaved });
     if (result.kind === 'unreachable') showTimeoutToast(result.error, () => handleScan(isbn13));
   }
 
   function handleScan(text: string): void {
     const isbn13 = parseIsbn(text);
     if (isbn13 === null) {
-      reportProblem({ kind: 'notIsbn' });
+      showScanError({ kind: 'notIsbn' });
       return;
     }
     const book = findBookByIsbn(store.getState().books, isbn13);
     if (book !== undefined) {
-      reportProblem({ kind: 'duplicate', book });
+      showScanError({ kind: 'duplicate', book });
       return;
     }
     playHaptic('mainAction');
-    setProblem(null);
+    setScanError(null);
     lookup.mutate(isbn13, { onSuccess: handleLookupResult });
   }
 
-  return { isLookingUp: lookup.isPending, problem, handleScan };
+  return { isLookingUp: lookup.isPending, scanError, handleScan };
 }

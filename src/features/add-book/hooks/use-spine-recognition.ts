@@ -20,7 +20,7 @@ export function useSpineRecognition(
     const verticalLines: string[] = [];
     // Sequential, because each rotation decodes the whole photo in memory.
     for (const degrees of SPINE_ROTATIONS) {
-      const rotatedPhoto = await photos.rotate(photo, degrees);
+      const rotatedPhoto = await photos.rotatePhoto(photo, degrees);
       verticalLines.push(...(await textRecognizer.recognizeLines(rotatedPhoto.uri)));
     }
     const horizontalLines = await textRecognizer.recognizeLines(photo.uri);

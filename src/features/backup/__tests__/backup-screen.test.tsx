@@ -56,7 +56,7 @@ describe('export', () => {
     expect(readLibrary().lastExportedAt).toBeNull();
   });
 
-  it('names a damaged book that would make the backup unrestorable', async () => {
+  it('names a corrupt book that would make the backup unrestorable', async () => {
     await renderApp({ books: [buildBook({ updatedAt: 'garbled' })] });
     await openBackupScreen();
 

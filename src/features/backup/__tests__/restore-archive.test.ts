@@ -38,16 +38,19 @@ it('restores any library, with its covers, on a phone that has other books', asy
   const sampleRecords = createSampleLibrary(NOW);
   const booksArbitrary = fc.array(bookArbitrary, { maxLength: 5 });
   const property = fc.asyncProperty(booksArbitrary, booksArbitrary, async (books, otherBooks) => {
-    const oldPhone = { ...createTestStore({ ...sampleRecords, books }), files: new FakeFiles() };
-    const newPhone = { ...createTestStore({ books: otherBooks }), files: new FakeFiles() };
+    const sourceDevice = {
+      ...createTestStore({ ...sampleRecords, books }),
+      files: new FakeFiles(),
+    };
+    const targetDevice = { ...createTestStore({ books: otherBooks }), files: new FakeFiles() };
     const coverPaths = listCoverPaths(books);
-    await Promise.all(coverPaths.map((path) => oldPhone.files.writeText(path, path)));
+    await Promise.all(coverPaths.map((path) => sourceDevice.files.writeText(path, path)));
 
-    const bytes = await createArchive(oldPhone.store.getState(), oldPhone.files);
-    await restoreArchive(newPhone.store, newPhone.files, unpackArchive(bytes));
+    const bytes = await createArchive(sourceDevice.store.getState(), sourceDevice.files);
+    await restoreArchive(targetDevice.store, targetDevice.files, unpackArchive(bytes));
 
-    expect(loadLibrary(newPhone.storage)).toEqual(loadLibrary(oldPhone.storage));
-    expect(await Promise.all(coverPaths.map((path) => newPhone.files.readText(path)))).toEqual(
+    expect(loadLibrary(targetDevice.storage)).toEqual(loadLibrary(sourceDevice.storage));
+    expect(await Promise.all(coverPaths.map((path) => targetDevice.files.readText(path)))).toEqual(
       coverPaths,
     );
   });

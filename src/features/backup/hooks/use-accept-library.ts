@@ -8,7 +8,7 @@ import { useLibraryHealth } from './use-library-health';
 import { deleteBookCount } from '../book-count-file';
 import { cancelPendingRestore } from '../restore-archive';
 
-/** Returns a function that asks the reader, then treats the damaged library as complete. */
+/** Returns a function that asks the reader, then treats the corrupt library as complete. */
 export function useAcceptLibrary(): () => void {
   const store = useLibraryStore();
   const { files } = useServices();

@@ -8,7 +8,7 @@ import { useDailyBackup } from './use-daily-backup';
 import { useLibraryHealth } from './use-library-health';
 import { trackBookCount } from '../book-count-file';
 
-/** Backs up a healthy library daily, and offers recovery at launch for a damaged one. */
+/** Backs up a healthy library daily, and offers recovery at launch for a corrupt one. */
 export function useAutomaticBackup(): void {
   const store = useLibraryStore();
   const { files } = useServices();

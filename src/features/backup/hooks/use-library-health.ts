@@ -13,7 +13,7 @@ const LAUNCH_CHECK_KEY = ['launchCheck'];
 
 export interface LibraryHealth {
   /** `checkFailed` means that a pending restore, or the book count, could not be processed. */
-  status: 'checking' | 'healthy' | 'damaged' | 'checkFailed';
+  status: 'checking' | 'healthy' | 'corrupt' | 'checkFailed';
   needsRecovery: boolean;
   /** Undefined until the check has succeeded. */
   missingBookCount: number | undefined;
@@ -39,13 +39,13 @@ export function useLibraryHealth(): LibraryHealth {
   function getStatus(): LibraryHealth['status'] {
     if (check.status === 'pending') return 'checking';
     if (check.status === 'error') return 'checkFailed';
-    return check.data + unreadableRecordCount > 0 ? 'damaged' : 'healthy';
+    return check.data + unreadableRecordCount > 0 ? 'corrupt' : 'healthy';
   }
 
   const status = getStatus();
   return {
     status,
-    needsRecovery: status === 'damaged' || status === 'checkFailed',
+    needsRecovery: status === 'corrupt' || status === 'checkFailed',
     missingBookCount: check.data,
     unreadableRecordCount,
     // Unlike a refetch, a reset does not report the previous result while the check runs.

@@ -25,7 +25,7 @@ export function RecoveryScreen(): ReactNode {
   const backups = useLocalBackups();
   const openMutation = useOpenBackup();
   const requestAcceptance = useAcceptLibrary();
-  const isDamaged = health.status === 'damaged';
+  const isCorrupt = health.status === 'corrupt';
   const isHealthy = health.status === 'healthy';
   const latestBackup = backups.find(({ kind }) => kind === 'daily');
 
@@ -33,8 +33,8 @@ export function RecoveryScreen(): ReactNode {
     if (isHealthy) navigation.goBack();
   }, [navigation, isHealthy]);
 
-  const { title, message } = isDamaged
-    ? describeDamage(health, latestBackup !== undefined)
+  const { title, message } = isCorrupt
+    ? describeCorruption(health, latestBackup !== undefined)
     : describeFailedCheck(hasPendingRestore(files));
 
   if (isHealthy) return <Screen />;
@@ -43,14 +43,14 @@ export function RecoveryScreen(): ReactNode {
       <ScreenHeader title="Recover your library" backKind="close" />
       <ScrollContent>
         <EmptyState pose="searching" title={title} message={message}>
-          {!isDamaged && (
+          {!isCorrupt && (
             <Button
               label="Try again"
               isLoading={health.status === 'checking'}
               onPress={health.repeatCheck}
             />
           )}
-          {isDamaged && latestBackup && (
+          {isCorrupt && latestBackup && (
             <Button
               label="Restore the latest backup"
               icon="refresh"
@@ -74,7 +74,7 @@ export function RecoveryScreen(): ReactNode {
   );
 }
 
-function describeDamage(
+function describeCorruption(
   { missingBookCount = 0, unreadableRecordCount }: LibraryHealth,
   hasBackup: boolean,
 ): { title: string; message: string } {

@@ -27,9 +27,12 @@ const TO_READ_OPTIONS: ChipOption<ImportChoices['toReadStatus']>[] = [
 export function QuestionSection({ draft }: { draft: ImportDraft }): ReactNode {
   const { table, analysis, choices, updateChoices } = draft;
   const { ambiguousDate, toReadCount, unknownShelves } = analysis;
-  const asksOwnership = !table.format.isVerbatim;
+  const requiresOwnershipChoice = !table.format.isVerbatim;
   const hasQuestions =
-    asksOwnership || ambiguousDate !== null || toReadCount > 0 || unknownShelves.length > 0;
+    requiresOwnershipChoice ||
+    ambiguousDate !== null ||
+    toReadCount > 0 ||
+    unknownShelves.length > 0;
   if (!hasQuestions) return null;
 
   return (
@@ -63,7 +66,7 @@ export function QuestionSection({ draft }: { draft: ImportDraft }): ReactNode {
             />
           </Question>
         )}
-        {asksOwnership && <OwnershipQuestion draft={draft} />}
+        {requiresOwnershipChoice && <OwnershipQuestion draft={draft} />}
         {unknownShelves.length > 0 && <UnknownShelfQuestion draft={draft} />}
       </ListCard>
     </Section>

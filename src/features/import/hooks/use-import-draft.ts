@@ -21,7 +21,7 @@ export interface ImportDraft {
 export function useImportDraft(detectedTable: ImportTable): ImportDraft {
   const [mapping, setMapping] = useState(detectedTable.mapping);
   const [isFirstRowBook, setIsFirstRowBook] = useState(false);
-  const [answers, setAnswers] = useState<Partial<ImportChoices>>({});
+  const [choiceOverrides, setChoiceOverrides] = useState<Partial<ImportChoices>>({});
 
   const table = useMemo(
     () => ({ ...(isFirstRowBook ? convertHeaderToRow(detectedTable) : detectedTable), mapping }),
@@ -32,10 +32,10 @@ export function useImportDraft(detectedTable: ImportTable): ImportDraft {
   return {
     table,
     analysis,
-    choices: { ...analysis.defaultChoices, ...answers },
+    choices: { ...analysis.defaultChoices, ...choiceOverrides },
     isFirstRowBook,
     setIsFirstRowBook,
     setColumn: (field, columnIndex) => setMapping({ ...mapping, [field]: columnIndex }),
-    updateChoices: (changes) => setAnswers({ ...answers, ...changes }),
+    updateChoices: (changes) => setChoiceOverrides({ ...choiceOverrides, ...changes }),
   };
 }

@@ -30,7 +30,7 @@ async function openSecondReadThrough() {
 
   async function pickDate(label: RegExp, date: string) {
     await pressButton(label);
-    await app.services.dateTimePicker.select(parseLocalDate(date));
+    await app.services.dateTimePicker.selectDate(parseLocalDate(date));
   }
   return { ...app, pickDate };
 }

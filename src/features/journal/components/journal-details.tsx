@@ -30,7 +30,7 @@ export function JournalDetails({ book }: { book: Book }): ReactNode {
               title="I own this book"
               description="Turn off for a borrowed copy"
               isOn={book.owned}
-              onChange={(owned) => applyUpdate((current) => ({ ...current, owned }))}
+              onChange={(owned) => applyUpdate((storedBook) => ({ ...storedBook, owned }))}
             />
           )}
         </ListCard>

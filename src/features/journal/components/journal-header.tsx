@@ -32,7 +32,7 @@ export function JournalHeader({ book }: { book: Book }): ReactNode {
         <RatingInput
           value={book.rating}
           starSize={26}
-          onChange={(rating) => applyUpdate((current) => ({ ...current, rating }))}
+          onChange={(rating) => applyUpdate((storedBook) => ({ ...storedBook, rating }))}
         />
         <StatusSelector book={book} />
       </Column>

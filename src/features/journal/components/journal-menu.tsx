@@ -21,7 +21,7 @@ export function JournalMenu({ book }: { book: Book }): ReactNode {
     title: 'Clear rating',
     icon: 'star-outline',
     onPress: () =>
-      applyUndoableUpdate('Rating cleared', (current) => ({ ...current, rating: null })),
+      applyUndoableUpdate('Rating cleared', (storedBook) => ({ ...storedBook, rating: null })),
   };
   const actions: SheetAction[] = [
     {

@@ -37,7 +37,7 @@ function MoodsSheet({ book, onClose }: { book: Book; onClose: () => void }): Rea
             role="checkbox"
             label={formatMood(mood)}
             isSelected={hasMood(book, mood)}
-            onPress={() => applyUpdate((current) => toggleMood(current, mood))}
+            onPress={() => applyUpdate((storedBook) => toggleMood(storedBook, mood))}
           />
         ))}
       </Row>

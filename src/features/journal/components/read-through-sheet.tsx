@@ -46,7 +46,7 @@ export function ReadThroughSheet({ book, readThrough }: ReadThroughSheetProps): 
   }
 
   function saveDates(dates: ReadThroughDates): void {
-    saveChange('Dates saved', (current) => updateReadThrough(current, id, dates));
+    saveChange('Dates saved', (storedBook) => updateReadThrough(storedBook, id, dates));
   }
 
   function confirmRemoval(): void {
@@ -55,7 +55,8 @@ export function ReadThroughSheet({ book, readThrough }: ReadThroughSheetProps): 
       message: describeRemoval(book, id),
       confirmLabel: 'Remove',
       isDestructive: true,
-      onConfirm: () => saveChange('Read removed', (current) => removeReadThrough(current, id)),
+      onConfirm: () =>
+        saveChange('Read removed', (storedBook) => removeReadThrough(storedBook, id)),
     });
   }
 

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import type { Book, BookStatus } from '@/domain/books/book';
 import { STATUS_LABELS } from '@/domain/books/book-labels';
-import { isAwaitingReread } from '@/domain/books/book-status';
+import { isRereadPending } from '@/domain/books/book-status';
 import { listStatusActions, type StatusAction } from '@/domain/books/status-actions';
 
 import { useStatusAction } from '../hooks/use-status-action';
@@ -70,7 +70,7 @@ export function StatusSelector({ book }: { book: Book }): ReactNode {
 }
 
 function getActionRow(book: Book, action: StatusAction): ListRowProps {
-  return action === 'markFinished' && isAwaitingReread(book)
+  return action === 'markFinished' && isRereadPending(book)
     ? { ...ACTION_ROWS.markFinished, description: 'Put it back without adding a read' }
     : ACTION_ROWS[action];
 }

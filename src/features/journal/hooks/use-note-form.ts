@@ -34,10 +34,10 @@ export function useNoteForm(book: Book, note: Note | undefined): NoteForm {
 
   function saveFields(fields: NoteFields): void {
     saveAndClose(() => {
-      updateBook(store, book.id, (current, context) =>
+      updateBook(store, book.id, (storedBook, context) =>
         note === undefined
-          ? addNote(current, fields, context)
-          : updateNote(current, note.id, fields),
+          ? addNote(storedBook, fields, context)
+          : updateNote(storedBook, note.id, fields),
       );
       showSuccessToast('Note saved');
     });
@@ -45,7 +45,7 @@ export function useNoteForm(book: Book, note: Note | undefined): NoteForm {
 
   function removeNote(noteId: string): void {
     saveAndClose(() => {
-      const change = updateBook(store, book.id, (current) => deleteNote(current, noteId));
+      const change = updateBook(store, book.id, (storedBook) => deleteNote(storedBook, noteId));
       showUndoToast(store, change, 'Note deleted');
     });
   }

@@ -28,7 +28,7 @@ describe("a journal's Loan section", () => {
     await pressButton('Lend');
     await fillField('Borrower', 'Mum');
     await pressButton('Date lent: Today');
-    await services.dateTimePicker.select(parseLocalDate('2026-10-01'));
+    await services.dateTimePicker.selectDate(parseLocalDate('2026-10-01'));
 
     await pressButton('Save');
 

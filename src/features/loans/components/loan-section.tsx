@@ -27,7 +27,7 @@ export function LoanSection({ book }: { book: Book }): ReactNode {
   }
 
   function removeLoan(loanId: string): void {
-    applyUndoableUpdate('Loan removed', (current) => deleteLoan(current, loanId));
+    applyUndoableUpdate('Loan removed', (storedBook) => deleteLoan(storedBook, loanId));
   }
 
   return (

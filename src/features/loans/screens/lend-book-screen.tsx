@@ -36,7 +36,7 @@ export function LendBookScreen({ route }: ScreenProps<'LendBook'>): ReactNode {
 
   function saveLoan(fields: LoanFields): void {
     saveAndClose(() =>
-      updateBook(store, bookId, (current, context) => lendBook(current, fields, context)),
+      updateBook(store, bookId, (storedBook, context) => lendBook(storedBook, fields, context)),
     );
   }
 

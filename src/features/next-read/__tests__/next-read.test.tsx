@@ -86,7 +86,7 @@ describe('filters', () => {
 
   it('works in the grace period', async () => {
     const { services } = await openNextRead({ isPro: true });
-    await act(async () => services.billing.refuse());
+    await act(async () => services.billing.refusePro());
 
     await selectFilter('Mood', 'Funny');
 

@@ -43,7 +43,7 @@ describe('purchase', () => {
     services.billing.setOutcome('pending');
     await pressButton(/^Unlock Pro/);
 
-    await act(async () => services.billing.grant());
+    await act(async () => services.billing.grantPro());
 
     expect(screen.getByText('Pro is yours')).toBeOnTheScreen();
   });
@@ -81,14 +81,14 @@ describe('grace period', () => {
   it('names a refusal as the reason', async () => {
     const { services } = await openPaywall({ isPro: true });
 
-    await act(async () => services.billing.refuse());
+    await act(async () => services.billing.refusePro());
 
     expect(screen.getByText(/The store no longer lists it/)).toBeOnTheScreen();
   });
 
   it('begins when a check times out', async () => {
     const { services } = await openPaywall({ isPro: true });
-    services.billing.delay(Infinity);
+    services.billing.setResponseDelay(Infinity);
 
     await suspendApp(MS_PER_DAY);
     await advanceTime(10_000);

@@ -13,7 +13,7 @@ import { useProGate } from '../hooks/use-pro-gate';
 
 interface ProViewProps extends PropsWithChildren {
   feature: ProFeature;
-  /** A decorative sketch of `children`. */
+  /** A decorative placeholder for `children`. */
   preview?: ReactNode;
 }
 

@@ -77,7 +77,7 @@ describe('a new session', () => {
     await openLogProgress();
 
     await pressButton('Date: Today');
-    await services.dateTimePicker.select(new Date('2026-10-06T12:00:00'));
+    await services.dateTimePicker.selectDate(new Date('2026-10-06T12:00:00'));
     await savePage(130);
 
     expect(readBook()?.sessions[1]).toMatchObject({ endPage: 130, startLocalDate: '2026-10-06' });

@@ -18,7 +18,7 @@ export interface DraftProps {
 
 /** Shows where the unsaved session would leave the reader. */
 export function DraftSummary({ book, draft, editedSession, unit }: DraftProps): ReactNode {
-  const pageCount = draft.endPage - draft.startPage;
+  const readPageCount = draft.endPage - draft.startPage;
   const startMinutes = calculateProgress(book).minutesRead - (editedSession?.minutes ?? 0);
   const startFraction = calculateFraction(book, draft.startPage, startMinutes);
   const endFraction = calculateFraction(book, draft.endPage, startMinutes + (draft.minutes ?? 0));
@@ -26,10 +26,10 @@ export function DraftSummary({ book, draft, editedSession, unit }: DraftProps): 
     <Column gap="gutter">
       <Text variant="caption" color="textMuted" align="center">
         {describeAmount(book, draft, unit)}
-        {pageCount > 0 && ' · '}
-        {pageCount > 0 && (
+        {readPageCount > 0 && ' · '}
+        {readPageCount > 0 && (
           <Text variant="label" color="primary">
-            +{formatCount(pageCount, 'page')}
+            +{formatCount(readPageCount, 'page')}
           </Text>
         )}
       </Text>

@@ -26,7 +26,7 @@ export function SessionRow({ book, session, heading = 'date' }: SessionRowProps)
   const dateText = formatRelativeDate(session.startLocalDate, useToday());
   const title = heading === 'book' ? book.title : dateText;
   const description = describeSession(book, session);
-  const pageCount = countSessionPages(session);
+  const readPageCount = countSessionPages(session);
   return (
     <EntryRow
       label={`Edit session: ${title}, ${description}`}
@@ -34,9 +34,9 @@ export function SessionRow({ book, session, heading = 'date' }: SessionRowProps)
       title={title}
       description={description}
       trailing={
-        pageCount > 0 ? (
+        readPageCount > 0 ? (
           <Text variant="button" color="primary">
-            +{formatNumber(pageCount)}
+            +{formatNumber(readPageCount)}
           </Text>
         ) : (
           <Icon name={book.format === 'audio' ? 'headset' : 'time'} color="primary" />

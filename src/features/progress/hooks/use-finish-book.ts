@@ -1,4 +1,4 @@
-import { isAwaitingReread } from '@/domain/books/book-status';
+import { isRereadPending } from '@/domain/books/book-status';
 import { countRemainingPages, finishBook } from '@/domain/reading/finish-book';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibraryStore } from '@/providers/library-provider';
@@ -18,7 +18,7 @@ export function useFinishBook(): (bookId: string) => void {
   return (bookId) => {
     const book = selectBook(store.getState(), bookId);
     if (book === undefined || book.status === 'finished') return;
-    if (isAwaitingReread(book)) {
+    if (isRereadPending(book)) {
       // No read is added, so there are no pages to log and no celebration.
       attemptWrite(() =>
         showUndoToast(store, updateBook(store, bookId, finishBook), 'Moved back to Finished'),

@@ -56,7 +56,7 @@ export function useCardEditor({ book, quote }: QuoteEntry, initialCard?: QuoteCa
   function saveDesign(): void {
     if (!checkAccess()) return;
     attemptWrite(() => {
-      updateBook(store, book.id, (current, context) => saveCard(current, design, context));
+      updateBook(store, book.id, (storedBook, context) => saveCard(storedBook, design, context));
       showSuccessToast('Card saved', { message: 'Find it under Quotes, Saved cards.' });
     });
   }

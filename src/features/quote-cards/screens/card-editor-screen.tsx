@@ -54,7 +54,7 @@ function CardEditorContent({
       label="Delete saved card"
       variant="destructive"
       onPress={() =>
-        applyUndoableUpdate('Card deleted', (current) => deleteCard(current, savedCard.id))
+        applyUndoableUpdate('Card deleted', (storedBook) => deleteCard(storedBook, savedCard.id))
       }
     />
   );

@@ -78,7 +78,7 @@ it('opens the upgrade prompt on the free tier', async () => {
 
 it('gives the reason in the grace period', async () => {
   const { services } = await openNewQuote();
-  await act(async () => services.billing.refuse());
+  await act(async () => services.billing.refusePro());
 
   await pressButton('From a photo');
 

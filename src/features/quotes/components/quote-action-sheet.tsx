@@ -37,7 +37,7 @@ export function QuoteActionSheet({ book, quote, onClose }: QuoteActionSheetProps
           icon: 'trash',
           tone: 'error',
           onPress: () =>
-            applyUndoableUpdate('Quote deleted', (current) => deleteQuote(current, quote.id)),
+            applyUndoableUpdate('Quote deleted', (storedBook) => deleteQuote(storedBook, quote.id)),
         },
       ]}
     />

@@ -46,7 +46,7 @@ export function useQuoteForm(initial: Partial<QuoteEntry>): QuoteForm {
       if (initial.book && initial.quote) {
         editQuote(store, { book: initial.book, quote: initial.quote }, fields, book.id);
       } else {
-        updateBook(store, book.id, (current, context) => addQuote(current, fields, context));
+        updateBook(store, book.id, (storedBook, context) => addQuote(storedBook, fields, context));
       }
       showSuccessToast('Quote saved');
     });

@@ -44,7 +44,7 @@ describe('the setting', () => {
     await toggleReminder();
 
     await pressButton('Time');
-    await dateTimePicker.select(new Date('2026-10-09T21:30:00'));
+    await dateTimePicker.selectDate(new Date('2026-10-09T21:30:00'));
 
     expect(notifications.reminders[0]?.date).toEqual(new Date('2026-10-09T21:30:00'));
   });

@@ -99,7 +99,7 @@ describe('statistics', () => {
   it('stays visible in the grace period', async () => {
     const { services } = await renderSeries({}, { isPro: true });
 
-    await act(async () => services.billing.refuse());
+    await act(async () => services.billing.refusePro());
 
     expect(screen.getByText('4.5')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { openProfileRow, previewWholeLibrary, signInByMail } from '@test/journey
 import { renderApp } from '@test/render-app';
 import {
   createRemoteShare,
-  createSharingPhone,
+  createServicesWithShare,
   createSignedInServices,
 } from '@test/sharing-fixtures';
 import { pressButton, pressControl } from '@test/user-actions';
@@ -44,7 +44,7 @@ it('explains a refusal to create a link', async () => {
 });
 
 it('sends the link through the share sheet', async () => {
-  const { services, url } = await createSharingPhone([buildBook()]);
+  const { services, url } = await createServicesWithShare([buildBook()]);
   await renderApp({ services });
   await openProfileRow('Share a shelf');
 
@@ -63,7 +63,7 @@ it('points to the links that another phone created', async () => {
 });
 
 it('copies the code', async () => {
-  const { services, code } = await createSharingPhone([buildBook()]);
+  const { services, code } = await createServicesWithShare([buildBook()]);
   await renderApp({ services });
   await openProfileRow('Share a shelf');
 
@@ -73,8 +73,8 @@ it('copies the code', async () => {
 });
 
 it('shows that updates are paused while a record is unreadable', async () => {
-  const { services } = await createSharingPhone([buildBook()]);
-  services.storage.set('book:damaged', '{');
+  const { services } = await createServicesWithShare([buildBook()]);
+  services.storage.set('book:corrupt', '{');
   await renderApp({ services });
   await pressButton('Close');
 

@@ -12,13 +12,13 @@ import {
 } from '@test/journeys/sharing';
 import { openJournal } from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
-import { createSharingPhone, fetchSnapshot } from '@test/sharing-fixtures';
+import { createServicesWithShare, fetchSnapshot } from '@test/sharing-fixtures';
 import { pressButton } from '@test/user-actions';
 
 const OWNED_SNAPSHOT = { books: [{ title: 'Salt Roads', status: 'owned' }] };
 
 async function renderSharedWishlist() {
-  const { services, code } = await createSharingPhone([buildBook({ status: 'wishlist' })]);
+  const { services, code } = await createServicesWithShare([buildBook({ status: 'wishlist' })]);
   return { ...(await renderApp({ services })), code };
 }
 
@@ -97,7 +97,7 @@ it('offers sign-in when a background upload finds the token expired', async () =
 
 it('does not overwrite a share after storage has lost a book', async () => {
   const book = buildBook();
-  const { services, code } = await createSharingPhone([book]);
+  const { services, code } = await createServicesWithShare([book]);
   await renderApp({ services });
   await waitForShareSync();
   await screen.unmountAsync();

@@ -4,12 +4,12 @@ import { buildBook } from '@test/builders/book';
 import { advanceTime } from '@test/device-events';
 import { openProfileRow } from '@test/journeys/sharing';
 import { renderApp } from '@test/render-app';
-import { createSharingPhone } from '@test/sharing-fixtures';
+import { createServicesWithShare } from '@test/sharing-fixtures';
 import { pressButton, pressControl } from '@test/user-actions';
 
 async function renderWishlistCard(bookCount = 1) {
   const books = Array.from({ length: bookCount }, () => buildBook({ status: 'wishlist' }));
-  const { services } = await createSharingPhone(books);
+  const { services } = await createServicesWithShare(books);
   await renderApp({ services });
   await openProfileRow('Share a shelf');
   await pressButton('Make a wishlist card');

@@ -11,7 +11,7 @@ import { formatCount } from '@/domain/text/format-number';
 import type { ShelfView } from '../hooks/use-shelf-view';
 
 export function NoMatches({ view }: { view: ShelfView }): ReactNode {
-  const { title, message, action } = describeState(view);
+  const { title, message, action } = describeEmptyResult(view);
   // The wrapper stops the state from centring itself, which would put it behind the keyboard.
   return (
     <View style={styles.container}>
@@ -22,13 +22,18 @@ export function NoMatches({ view }: { view: ShelfView }): ReactNode {
   );
 }
 
-interface StateDescription {
+interface EmptyResultDescription {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
 }
 
-function describeState({ matches, filters, selectShelf, setFilters }: ShelfView): StateDescription {
+function describeEmptyResult({
+  matches,
+  filters,
+  selectShelf,
+  setFilters,
+}: ShelfView): EmptyResultDescription {
   if (matches && matches.length > 0) {
     return {
       title: 'Not on this shelf',

@@ -11,11 +11,11 @@ const SKETCH_WIDTH = 120;
 const SKETCH_HEIGHT = 56;
 const LINE_PATH = 'M4 42 26 30 48 35 71 18 93 22 115 6';
 
-const SKETCHES = [
-  { title: 'Month by month', renderSketch: renderColumnSketch },
-  { title: 'Reading pace', renderSketch: renderLineSketch },
-  { title: 'Genres, authors', renderSketch: renderBarSketch },
-  { title: 'Series progress', renderSketch: renderSeriesSketch },
+const CHART_PLACEHOLDERS = [
+  { title: 'Month by month', renderPlaceholder: renderColumnPlaceholder },
+  { title: 'Reading pace', renderPlaceholder: renderLinePlaceholder },
+  { title: 'Genres, authors', renderPlaceholder: renderBarPlaceholder },
+  { title: 'Series progress', renderPlaceholder: renderSeriesPlaceholder },
 ];
 
 /** Miniatures of the Pro charts. They have no values, so they are not mistaken for real data. */
@@ -24,10 +24,10 @@ export function YearDetailsPreview(): ReactNode {
   const colors = useColors();
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      {SKETCHES.map(({ title, renderSketch }) => (
+      {CHART_PLACEHOLDERS.map(({ title, renderPlaceholder }) => (
         <Column key={title} gap="sm" style={styles.tile}>
           <Svg width="100%" height={SKETCH_HEIGHT} viewBox={`0 0 ${SKETCH_WIDTH} ${SKETCH_HEIGHT}`}>
-            {renderSketch(colors)}
+            {renderPlaceholder(colors)}
           </Svg>
           <Text variant="footnote" color="textMuted" align="center">
             {title}
@@ -38,7 +38,7 @@ export function YearDetailsPreview(): ReactNode {
   );
 }
 
-function renderColumnSketch(colors: Colors): ReactNode {
+function renderColumnPlaceholder(colors: Colors): ReactNode {
   return [20, 28, 32, 24, 22, 42, 38, 56, 30, 46].map((height, index) => (
     <Rect
       key={index}
@@ -52,7 +52,7 @@ function renderColumnSketch(colors: Colors): ReactNode {
   ));
 }
 
-function renderLineSketch(colors: Colors): ReactNode {
+function renderLinePlaceholder(colors: Colors): ReactNode {
   return (
     <>
       <Path d={`${LINE_PATH}V${SKETCH_HEIGHT}H4Z`} fill={colors.streak} opacity={0.16} />
@@ -68,7 +68,7 @@ function renderLineSketch(colors: Colors): ReactNode {
   );
 }
 
-function renderBarSketch(colors: Colors): ReactNode {
+function renderBarPlaceholder(colors: Colors): ReactNode {
   return [112, 84, 58, 32].map((width, index) => (
     <G key={width} transform={`translate(0 ${index * 15 + 1})`}>
       <Rect width={SKETCH_WIDTH} height={9} rx={4.5} fill={colors.border} />
@@ -77,7 +77,7 @@ function renderBarSketch(colors: Colors): ReactNode {
   ));
 }
 
-function renderSeriesSketch(colors: Colors): ReactNode {
+function renderSeriesPlaceholder(colors: Colors): ReactNode {
   return [48, 54, 45, 52, 47, 53].map((height, index) => (
     <G key={index} transform={`translate(${index * 20 + 1} ${SKETCH_HEIGHT - height})`}>
       <Rect

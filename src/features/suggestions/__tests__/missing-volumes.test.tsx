@@ -79,7 +79,7 @@ it('loads the titles on Retry after a failed request', async () => {
 
 it('lists volumes but adds none in the grace period', async () => {
   const { services, readWishlist } = await renderSeries();
-  await act(async () => services.billing.refuse());
+  await act(async () => services.billing.refusePro());
   await pressButton('Missing volumes');
 
   await pressButton('Add to wishlist: Tehanu');

@@ -52,7 +52,7 @@ it('reports an unreachable catalogue', async () => {
 
 it('stays open in the grace period', async () => {
   const { services } = await renderBookWithMatch();
-  await act(async () => services.billing.refuse());
+  await act(async () => services.billing.refusePro());
 
   await pressButton('Similar books');
 

@@ -74,7 +74,7 @@ describe('without Pro', () => {
 
   it('refuses another premium theme in the grace period', async () => {
     const { services, readThemedShelves } = await openThemes({ isPro: true, themeId: 'seaside' });
-    await act(async () => services.billing.refuse());
+    await act(async () => services.billing.refusePro());
 
     await pressControl('radio', 'Loft');
 
@@ -85,7 +85,7 @@ describe('without Pro', () => {
   it('still draws a chosen theme after Pro has expired', async () => {
     const { services, restartApp } = await openThemes({ isPro: true });
     await pressControl('radio', 'Seaside');
-    await act(async () => services.billing.refuse());
+    await act(async () => services.billing.refusePro());
 
     await restartApp(31 * MS_PER_DAY);
 

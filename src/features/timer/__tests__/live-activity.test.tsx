@@ -47,7 +47,7 @@ it('shows the elapsed time after a relaunch', async () => {
 
 it('continues in the grace period', async () => {
   const { restartApp, services } = await renderLogTab(timedLibrary);
-  await act(async () => services.billing.refuse());
+  await act(async () => services.billing.refusePro());
 
   await restartApp();
 
@@ -65,7 +65,9 @@ it('is an upgrade prompt for a free reader', async () => {
 
 it('reports a failure to start', async () => {
   const { services } = await renderLogTab({ books: [book], isPro: true });
-  jest.spyOn(services.liveActivity, 'show').mockRejectedValue(new Error('Activity limit exceeded'));
+  jest
+    .spyOn(services.liveActivity, 'showTimer')
+    .mockRejectedValue(new Error('Activity limit exceeded'));
 
   await openTimer();
 

@@ -26,9 +26,9 @@ export function TimerDial({ timer, book }: ActiveTimer): ReactNode {
   const libraryTotals = useLibrary((state) => state.activity.allTime);
   const elapsedMs = useElapsedMs(timer);
   const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, width * 0.8, height - RESERVED_HEIGHT));
-  const pageCount = estimatePagesRead(book, calculateBookPace(book, libraryTotals), elapsedMs);
+  const readPageCount = estimatePagesRead(book, calculateBookPace(book, libraryTotals), elapsedMs);
   const runningCaption =
-    pageCount > 0 ? `about ${formatCount(pageCount, 'page')}` : 'enjoy your book';
+    readPageCount > 0 ? `about ${formatCount(readPageCount, 'page')}` : 'enjoy your book';
 
   return (
     <ProgressRing fraction={(elapsedMs / MS_PER_HOUR) % 1} size={size} strokeWidth={10}>

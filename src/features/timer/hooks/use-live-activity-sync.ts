@@ -19,8 +19,8 @@ export function useLiveActivitySync(): void {
   useEffect(() => {
     const request =
       timer === undefined || title === undefined
-        ? liveActivity.end()
-        : liveActivity.show(title, calculateElapsedMs(timer, new Date()), timer.running);
+        ? liveActivity.endTimer()
+        : liveActivity.showTimer(title, calculateElapsedMs(timer, new Date()), timer.running);
     request.catch((error: unknown) => {
       reportError(error);
       showErrorToast("The lock screen didn't update", {

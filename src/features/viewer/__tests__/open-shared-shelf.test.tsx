@@ -29,7 +29,7 @@ it('opens a scanned QR code', async () => {
   await pressButton('Scan QR');
   await screen.findByRole('button', { name: 'Turn torch on' });
 
-  await services.barcodeScanner.scan(url);
+  await services.barcodeScanner.scanBarcode(url);
 
   expect(await screen.findByText('Salt Roads')).toBeOnTheScreen();
 });

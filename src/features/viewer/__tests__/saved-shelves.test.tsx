@@ -113,7 +113,7 @@ it('deletes the cached books on a live revocation', async () => {
   expect(storedValues.join()).not.toContain('Salt Roads');
 });
 
-it('downloads a shelf again when its cache is damaged', async () => {
+it('downloads a shelf again when its cache is corrupt', async () => {
   const { services, code, restartApp } = await renderSharedShelf();
   services.storage.set(`savedShelf:${code}`, '{');
 

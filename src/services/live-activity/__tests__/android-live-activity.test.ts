@@ -34,7 +34,7 @@ it.each([
 ])(
   'posts an ongoing notification for elapsedMs %d, isRunning %s',
   async (elapsedMs, isRunning, body) => {
-    await createAndroidLiveActivity().show('Salt Roads', elapsedMs, isRunning);
+    await createAndroidLiveActivity().showTimer('Salt Roads', elapsedMs, isRunning);
 
     expect([...mockContentsById.values()]).toMatchObject([
       { title: 'Salt Roads', body: expect.stringMatching(body), sticky: true },
@@ -43,9 +43,9 @@ it.each([
 );
 
 it('dismisses the notification of an earlier launch', async () => {
-  await createAndroidLiveActivity().show('Salt Roads', 0, true);
+  await createAndroidLiveActivity().showTimer('Salt Roads', 0, true);
 
-  await createAndroidLiveActivity().end();
+  await createAndroidLiveActivity().endTimer();
 
   expect(mockContentsById.size).toBe(0);
 });
@@ -53,7 +53,7 @@ it('dismisses the notification of an earlier launch', async () => {
 it('leaves no notification when end follows an unfinished show', async () => {
   const liveActivity = createAndroidLiveActivity();
 
-  await Promise.all([liveActivity.show('Salt Roads', 0, true), liveActivity.end()]);
+  await Promise.all([liveActivity.showTimer('Salt Roads', 0, true), liveActivity.endTimer()]);
 
   expect(mockContentsById.size).toBe(0);
 });
@@ -61,7 +61,7 @@ it('leaves no notification when end follows an unfinished show', async () => {
 it('posts nothing without permission', async () => {
   mockPermission.granted = false;
 
-  await createAndroidLiveActivity().show('Salt Roads', 0, true);
+  await createAndroidLiveActivity().showTimer('Salt Roads', 0, true);
 
   expect(mockContentsById.size).toBe(0);
 });
@@ -70,8 +70,8 @@ it('requests permission once per launch', async () => {
   mockPermission.granted = false;
   const liveActivity = createAndroidLiveActivity();
 
-  await liveActivity.show('Salt Roads', 0, true);
-  await liveActivity.show('Salt Roads', 1000, false);
+  await liveActivity.showTimer('Salt Roads', 0, true);
+  await liveActivity.showTimer('Salt Roads', 1000, false);
 
   expect(mockRequestPermissions).toHaveBeenCalledTimes(1);
 });

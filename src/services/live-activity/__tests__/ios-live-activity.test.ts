@@ -20,7 +20,7 @@ function failNextCall(nativeFunction: unknown, code: string) {
 
 async function relaunchWithActivity() {
   const storage = new MemoryStorage();
-  await createIosLiveActivity(storage).show('Salt Roads', 0, true);
+  await createIosLiveActivity(storage).showTimer('Salt Roads', 0, true);
   jest.clearAllMocks();
   return createIosLiveActivity(storage);
 }
@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 it('counts up from elapsedMs before now', async () => {
-  await createIosLiveActivity(new MemoryStorage()).show('Salt Roads', 90_000, true);
+  await createIosLiveActivity(new MemoryStorage()).showTimer('Salt Roads', 90_000, true);
 
   expect(jest.mocked(startActivity).mock.lastCall?.[0]).toMatchObject({
     title: 'Salt Roads',
@@ -42,7 +42,7 @@ it('counts up from elapsedMs before now', async () => {
 it('shows static text while paused', async () => {
   const liveActivity = await relaunchWithActivity();
 
-  await liveActivity.show('Salt Roads', 750_000, false);
+  await liveActivity.showTimer('Salt Roads', 750_000, false);
 
   const state = jest.mocked(updateActivity).mock.lastCall?.[1];
   expect(state?.subtitle).toBe('Paused after 12 min');
@@ -52,7 +52,7 @@ it('shows static text while paused', async () => {
 it('reuses the activity of an earlier launch', async () => {
   const liveActivity = await relaunchWithActivity();
 
-  await liveActivity.show('Salt Roads', 1000, true);
+  await liveActivity.showTimer('Salt Roads', 1000, true);
 
   expect(updateActivity).toHaveBeenCalledWith('activity-1', expect.anything());
   expect(startActivity).not.toHaveBeenCalled();
@@ -62,7 +62,7 @@ it('starts a new activity when the stored one was dismissed', async () => {
   const liveActivity = await relaunchWithActivity();
   failNextCall(updateActivity, 'ERR_ACTIVITY_NOT_FOUND');
 
-  await liveActivity.show('Salt Roads', 1000, true);
+  await liveActivity.showTimer('Salt Roads', 1000, true);
 
   expect(startActivity).toHaveBeenCalledTimes(1);
 });
@@ -70,8 +70,8 @@ it('starts a new activity when the stored one was dismissed', async () => {
 it('ends the activity of an earlier launch once', async () => {
   const liveActivity = await relaunchWithActivity();
 
-  await liveActivity.end();
-  await liveActivity.end();
+  await liveActivity.endTimer();
+  await liveActivity.endTimer();
 
   expect(jest.mocked(stopActivity).mock.calls).toEqual([['activity-1', expect.anything()]]);
 });
@@ -79,7 +79,7 @@ it('ends the activity of an earlier launch once', async () => {
 it('resolves when live activities are turned off', async () => {
   failNextCall(startActivity, 'ERR_LIVE_ACTIVITIES_NOT_ENABLED');
 
-  const result = createIosLiveActivity(new MemoryStorage()).show('Salt Roads', 0, true);
+  const result = createIosLiveActivity(new MemoryStorage()).showTimer('Salt Roads', 0, true);
 
   await expect(result).resolves.toBeUndefined();
 });
@@ -87,7 +87,7 @@ it('resolves when live activities are turned off', async () => {
 it('rejects on any other native error', async () => {
   failNextCall(startActivity, 'ERR_UNEXPECTED');
 
-  const result = createIosLiveActivity(new MemoryStorage()).show('Salt Roads', 0, true);
+  const result = createIosLiveActivity(new MemoryStorage()).showTimer('Salt Roads', 0, true);
 
   await expect(result).rejects.toThrow('ERR_UNEXPECTED');
 });

@@ -54,7 +54,7 @@ it.each([
 it('releases native memory when saving fails', async () => {
   mockImage.saveAsync.mockRejectedValueOnce(new Error('No space left'));
 
-  await expect(createExpoPhotos().rotate(SAVED_PHOTO, 90)).rejects.toThrow('No space left');
+  await expect(createExpoPhotos().rotatePhoto(SAVED_PHOTO, 90)).rejects.toThrow('No space left');
 
   expect(mockImage.release).toHaveBeenCalled();
   expect(mockContext.release).toHaveBeenCalled();

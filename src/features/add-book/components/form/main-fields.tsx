@@ -6,7 +6,7 @@ import { ISBN_INPUT_PROPS } from '@/components/scanner/isbn-input-props';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
-import { hasWrongCheckDigit, MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
+import { hasInvalidCheckDigit, MAX_TEXT_LENGTH } from '@/domain/book-entry/book-form';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 import { COVER_FIELD_WIDTH, CoverField } from './cover-field';
@@ -57,7 +57,7 @@ export function MainFields({ control, shouldFocusTitle }: MainFieldsProps): Reac
           <FormTextField control={control} name="isbn13" label="ISBN" {...ISBN_INPUT_PROPS} />
         </Column>
       </Row>
-      {hasWrongCheckDigit(isbnText) && (
+      {hasInvalidCheckDigit(isbnText) && (
         <Tag
           icon="alert-circle"
           tone="accent"

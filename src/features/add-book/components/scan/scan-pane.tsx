@@ -9,9 +9,9 @@ import { type BookDraft, getDestination } from '@/domain/book-entry/book-fields'
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { SCAN_CAPTIONS } from './scan-captions';
-import { ScanProblemNotice } from './scan-problem-notice';
 import { useSingleScan } from '../../hooks/use-single-scan';
 import { BulkAddOptions } from '../bulk-add-options';
+import { ScanErrorNotice } from './scan-error-notice';
 
 interface ScanPaneProps {
   shelfId: string | undefined;
@@ -20,7 +20,7 @@ interface ScanPaneProps {
 
 export function ScanPane({ shelfId, onDraft }: ScanPaneProps): ReactNode {
   const styles = useStyles();
-  const { isLookingUp, problem, handleScan } = useSingleScan(getDestination(shelfId), onDraft);
+  const { isLookingUp, scanError, handleScan } = useSingleScan(getDestination(shelfId), onDraft);
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   return (
     <ScrollContent>
@@ -31,7 +31,9 @@ export function ScanPane({ shelfId, onDraft }: ScanPaneProps): ReactNode {
         onScan={handleScan}
         style={styles.scanner}
       />
-      {problem && <ScanProblemNotice problem={problem} onRetry={handleScan} onDraft={onDraft} />}
+      {scanError && (
+        <ScanErrorNotice scanError={scanError} onRetry={handleScan} onDraft={onDraft} />
+      )}
       <Button
         label="Type the ISBN"
         icon="keypad-outline"

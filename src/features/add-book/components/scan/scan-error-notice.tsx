@@ -10,23 +10,19 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useLibrary } from '@/providers/library-provider';
 
 import { SCAN_CAPTIONS } from './scan-captions';
-import type { ScanProblem } from '../../hooks/use-single-scan';
+import type { ScanError } from '../../hooks/use-single-scan';
 import { LOOKUP_FAILURE_TITLES } from '../../lookup-failure-titles';
 
-interface ScanProblemNoticeProps {
-  problem: ScanProblem;
+interface ScanErrorNoticeProps {
+  scanError: ScanError;
   onRetry: (isbn13: string) => void;
   onDraft: (draft: BookDraft) => void;
 }
 
-export function ScanProblemNotice({
-  problem,
-  onRetry,
-  onDraft,
-}: ScanProblemNoticeProps): ReactNode {
-  if (problem.kind === 'duplicate')
-    return <DuplicateNotice bookId={problem.book.id} onDraft={onDraft} />;
-  if (problem.kind === 'notIsbn') {
+export function ScanErrorNotice({ scanError, onRetry, onDraft }: ScanErrorNoticeProps): ReactNode {
+  if (scanError.kind === 'duplicate')
+    return <DuplicateNotice bookId={scanError.book.id} onDraft={onDraft} />;
+  if (scanError.kind === 'notIsbn') {
     return (
       <Notice
         icon={SCAN_CAPTIONS.notIsbn.icon}
@@ -35,7 +31,7 @@ export function ScanProblemNotice({
       />
     );
   }
-  const { kind, isbn13, isSaved } = problem;
+  const { kind, isbn13, isSaved } = scanError;
   return (
     <Notice
       icon="cloud-offline"
