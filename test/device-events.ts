@@ -39,3 +39,8 @@ export async function setOnline({ network, server }: FakeServices, isOnline: boo
   });
   await advanceTime(0);
 }
+
+/** Makes the store report that Pro is no longer owned, which starts the grace period. */
+export async function refundPro({ billing }: FakeServices) {
+  await act(async () => billing.refusePro());
+}

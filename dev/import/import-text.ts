@@ -5,13 +5,11 @@ import { readTable } from '@/domain/import/read-table';
 import { importInSteps, type ImportResult } from '@/store/actions/import-actions';
 import { createLibraryStore, type LibraryStore } from '@/store/library-store';
 
+import { createUuidGenerator } from '../create-id-generator';
 import { MemoryStorage } from '../stand-ins/memory-storage';
 
 export function createEmptyStore(): LibraryStore {
-  let idCount = 0;
-  // As long as a UUID, so that a benchmark serializes records of their real size.
-  const createId = (): string => `00000000-0000-4000-8000-${100_000_000_000 + (idCount += 1)}`;
-  return createLibraryStore(new MemoryStorage(), createId);
+  return createLibraryStore(new MemoryStorage(), createUuidGenerator());
 }
 
 /** Runs the Import screen's steps without pausing. It throws where the screen would have to ask. */

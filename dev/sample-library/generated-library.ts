@@ -4,6 +4,7 @@ import type { ChangeContext } from '@/domain/change-context';
 import { addLocalDays, parseLocalDate, toLocalDate } from '@/domain/local-date';
 import { createSeries, type Series } from '@/domain/series/series';
 
+import { createUuidGenerator } from '../create-id-generator';
 import { generateReadingHistory } from './reading-history';
 import { SAMPLE_BOOKS } from './sample-books';
 import { createSeededRandom, pickRandom, type RandomInteger } from './seeded-random';
@@ -27,11 +28,7 @@ export function generateLibrary(
   seed = 1,
 ): { books: Book[]; series: Series[] } {
   const getRandomInteger = createSeededRandom(seed);
-  let idCount = 0;
-  const context: ChangeContext = {
-    now,
-    createId: () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`,
-  };
+  const context: ChangeContext = { now, createId: createUuidGenerator() };
   const series = Array.from({ length: Math.ceil(bookCount / BOOKS_PER_SERIES) }, (_, index) =>
     createSeries(`${generateText(2, getRandomInteger)} ${index + 1}`, context),
   );

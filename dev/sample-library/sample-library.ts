@@ -13,6 +13,7 @@ import { buildActivity } from '@/domain/reading/activity';
 import { listReadingDays } from '@/domain/reading/streak';
 import { DEFAULT_SHELF_THEME_ID, type Shelf, SYSTEM_SHELVES } from '@/domain/shelves/shelf';
 
+import { createIdGenerator } from '../create-id-generator';
 import type { LibrarySeed } from './library-seed';
 import { generateReadingHistory } from './reading-history';
 import {
@@ -28,8 +29,7 @@ const DAYS_BETWEEN_FINISHES = 17;
 
 /** Builds a reader's library of the past 18 months, with its dates relative to `now`. */
 export function createSampleLibrary(now: Date): LibrarySeed {
-  let idCount = 0;
-  const context: ChangeContext = { now, createId: () => `sample-${(idCount += 1)}` };
+  const context: ChangeContext = { now, createId: createIdGenerator('sample-') };
   const today = toLocalDate(now);
   const books = BOOK_STATUSES.flatMap((status) =>
     SAMPLE_BOOKS[status].map((sampleBook, index) => buildBook(sampleBook, status, index, context)),

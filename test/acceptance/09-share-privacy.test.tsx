@@ -1,5 +1,5 @@
 import { buildBook, buildQuote, buildSession } from '../builders/book';
-import { NOW } from '../builders/change-context';
+import { buildNote } from '../builders/journal';
 import { shareWholeLibrary } from '../journeys/sharing';
 import { renderApp } from '../render-app';
 import { SALT_ROADS_ISBN } from '../sample-isbns';
@@ -11,7 +11,7 @@ it('shares a book without its quote, note, rating or progress', async () => {
     isbn13: SALT_ROADS_ISBN,
     rating: 4.5,
     quotes: [buildQuote()],
-    notes: [{ id: 'note-1', body: 'Private', page: 12, createdAt: NOW.toISOString() }],
+    notes: [buildNote({ body: 'Private' })],
     sessions: [buildSession()],
   });
   const { services } = await renderApp({ services: await createSignedInServices(), books: [book] });

@@ -8,6 +8,11 @@ import { FakePermission } from './fake-permission';
 const TEST_ID = 'scanner-view';
 const QUERY_OPTIONS = { includeHiddenElements: true };
 
+/** `Scanner` mounts the camera in a deferred render, so an event must wait for it. */
+function findScannerView() {
+  return screen.findByTestId(TEST_ID, QUERY_OPTIONS);
+}
+
 export class FakeBarcodeScanner extends FakePermission implements BarcodeScanner {
   ScannerView = (props: ScannerViewProps) => <View testID={TEST_ID} {...props} />;
 
@@ -17,10 +22,10 @@ export class FakeBarcodeScanner extends FakePermission implements BarcodeScanner
   }
 
   async scanBarcode(text: string) {
-    await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'scan', text);
+    await fireEventAsync(await findScannerView(), 'scan', text);
   }
 
   async emitMountError() {
-    await fireEventAsync(screen.getByTestId(TEST_ID, QUERY_OPTIONS), 'mountError');
+    await fireEventAsync(await findScannerView(), 'mountError');
   }
 }

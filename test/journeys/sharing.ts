@@ -72,9 +72,6 @@ export async function renderSharedShelf(books = [buildSnapshotBook()]) {
 
 export async function scanAgainstShelf({ barcodeScanner }: FakeServices, barcode: string) {
   await pressButton('Scan');
-  await screen.findByRole('button', { name: 'Turn torch on' });
-  // The camera mounts in a deferred render, after the torch button.
-  await advanceTime(0);
   await barcodeScanner.scanBarcode(barcode);
   await advanceTime(0);
 }

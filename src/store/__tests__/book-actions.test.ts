@@ -1,7 +1,7 @@
 import { moveToFinished } from '@/domain/books/book-status';
 import { StorageWriteError } from '@/services/storage/key-value-storage';
 import { buildBook } from '@test/builders/book';
-import { NOW } from '@test/builders/change-context';
+import { buildRunningTimer } from '@test/builders/reading';
 import { createTestStore } from '@test/create-test-store';
 
 import {
@@ -87,13 +87,7 @@ describe('undoBookChange', () => {
 
 describe('deleteBooks', () => {
   it("removes the book's timer", () => {
-    const timer = {
-      bookId: book.id,
-      startedAt: NOW.toISOString(),
-      pausedMs: 0,
-      running: true,
-      pausedAt: null,
-    };
+    const timer = buildRunningTimer(book, 0);
     const { store, storage } = createTestStore({ books: [book], timer });
 
     deleteBooks(store, [book.id]);

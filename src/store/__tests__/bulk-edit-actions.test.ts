@@ -27,7 +27,7 @@ it('awards the badge that a bulk finish earns', () => {
   expect(store.getState().badges).toHaveLength(1);
 });
 
-it('removes that badge on undo', () => {
+it('removes the badge of a bulk finish on undo', () => {
   const book = buildBook({ status: 'reading' });
   const { store } = createTestStore({ books: [book] });
   const change = editBooks(store, [book.id], createStatusEdit('finished'));
@@ -37,7 +37,7 @@ it('removes that badge on undo', () => {
   expect(store.getState().badges).toEqual([]);
 });
 
-it('refuses to undo over a later change', () => {
+it('rejects an undo over a later change', () => {
   const book = buildBook();
   const { store } = createTestStore({ books: [book] });
   const change = editBooks(store, [book.id], createStatusEdit('reading'));

@@ -35,7 +35,7 @@ it('records each completed migration, so that a launch resumes at the failed one
   expect(storage.getString('schemaVersion')).toBe('2');
 });
 
-it('refuses data of a newer version without writing', () => {
+it('rejects data of a newer version without writing', () => {
   const storage = createStorageAtVersion(99);
   storage.failAfterWrites(0);
 

@@ -126,14 +126,18 @@ it("keeps another account's revocation pending", async () => {
   expect(store.getState().shareLinks).toMatchObject([{ code, revoked: true }]);
 });
 
-it.each(['unreachable', 'captivePortal200', 'captivePortal404'] as const)(
+it.each([
+  ['unreachable', 'unreachable'],
+  ['captivePortal200', 'invalidResponse'],
+  ['captivePortal404', 'invalidResponse'],
+] as const)(
   'keeps a revocation pending under the network condition %s',
-  async (condition) => {
+  async (condition, kind) => {
     const { store, client, server, code } = await createSharingStore();
     server.setNetworkCondition(condition);
 
     markShareLinkRevoked(store, code);
-    await expect(syncShareLinks(store, client, SYNC_OPTIONS)).rejects.toThrow();
+    await expect(syncShareLinks(store, client, SYNC_OPTIONS)).rejects.toMatchObject({ kind });
 
     expect(store.getState().shareLinks).toMatchObject([{ code, revoked: true }]);
   },

@@ -37,9 +37,18 @@ it('reports two alternating barcodes once each', () => {
   expect(onScan.mock.calls).toEqual([['first'], ['second']]);
 });
 
+it('reports no barcode during a pause', () => {
+  const { onScan, scanAfterDelay } = renderScanHandler(true);
+
+  scanAfterDelay(0, 'first');
+
+  expect(onScan).not.toHaveBeenCalled();
+});
+
 it('reports a barcode that came into view during a pause when the pause ends', () => {
   const { onScan, scanAfterDelay, setPaused } = renderScanHandler(true);
   scanAfterDelay(0, 'first');
+  onScan.mockClear();
 
   setPaused(false);
   scanAfterDelay(100, 'first');

@@ -40,7 +40,7 @@ it.each([
   ['2023-02-29', "isn't a day in the calendar"],
   ['2023-13-01', "isn't a day in the calendar"],
   ['2099-01-01', 'is in the future'],
-])('refuses the date %s', (cell, cause) => {
+])('rejects the date %s', (cell, cause) => {
   expect(parseDate(cell, null, TODAY)).toEqual({ cause });
 });
 

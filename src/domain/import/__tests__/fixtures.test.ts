@@ -30,12 +30,17 @@ it.each(ACCEPTED_FILE_NAMES)('adds nothing when %s is imported again', (fileName
   expect(result).toMatchObject({ addedBookIds: [], addedRecordIds: [] });
 });
 
-it.each([
+describe.each([
   ['error-missing-title-column.csv', 'noTitleColumn'],
   ['error-no-book-rows.csv', 'noBookRows'],
-] as const)('rejects %s and names the cause', (fileName, code) => {
-  const text = readFixtureText(`import/${fileName}`);
+] as const)('%s', (fileName, code) => {
+  it(`is rejected with the code ${code}`, () => {
+    const text = readFixtureText(`import/${fileName}`);
 
-  expect(() => previewImport(text)).toThrow(code);
-  expect(IMPORT_ERROR_TEXTS[code].title).toContain(readExpectedResult(fileName).error);
+    expect(() => previewImport(text)).toThrow(expect.objectContaining({ code }));
+  });
+
+  it('has an error title that names the cause', () => {
+    expect(IMPORT_ERROR_TEXTS[code].title).toContain(readExpectedResult(fileName).error);
+  });
 });

@@ -56,7 +56,9 @@ it('accepts 10,000 rows', () => {
 });
 
 it('rejects 10,001 rows', () => {
-  expect(() => readTable(buildCsv(10_001))).toThrow('tooManyRows');
+  expect(() => readTable(buildCsv(10_001))).toThrow(
+    expect.objectContaining({ code: 'tooManyRows' }),
+  );
 });
 
 it.each([
@@ -65,7 +67,7 @@ it.each([
   ['a workbook', 'PK\u0003\u0004\0\0,a\nb,c'],
   ['prose', 'Dear reader,\nThese are my books.\nI hope that you like them.'],
 ])('rejects %s as not a table', (_description, text) => {
-  expect(() => readTable(text)).toThrow('notTable');
+  expect(() => readTable(text)).toThrow(expect.objectContaining({ code: 'notTable' }));
 });
 
 it('rejects an unclosed quotation mark and names its row', () => {

@@ -1,12 +1,12 @@
 import { buildBook, buildQuote } from '@test/builders/book';
-import { NOW } from '@test/builders/change-context';
+import { buildNote } from '@test/builders/journal';
 
 import { formatMarkdown } from '../markdown';
 
 it('lists quotes by page, then notes', () => {
   const book = buildBook({
     quotes: [buildQuote({ text: 'Later', page: 90 }), buildQuote({ text: 'Earlier', page: 9 })],
-    notes: [{ id: 'note-1', body: 'A thought', page: null, createdAt: NOW.toISOString() }],
+    notes: [buildNote({ body: 'A thought', page: null })],
   });
 
   expect(formatMarkdown([book]).split('\n\n')).toEqual([

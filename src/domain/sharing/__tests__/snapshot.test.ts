@@ -41,7 +41,7 @@ describe('buildSnapshot', () => {
     expect(snapshot.map((book) => book.title)).toEqual(['dracula', 'Émile', 'Walden']);
   });
 
-  it("cuts a title to the API's limit between code points", () => {
+  it("truncates a title to the API's limit between code points", () => {
     const [entry] = buildSnapshot([buildBook({ title: `a${'🦊'.repeat(1200)}` })], ['all']);
 
     expect(entry?.title).toBe(`a${'🦊'.repeat(999)}`);

@@ -1,4 +1,5 @@
 import { buildBook } from '@test/builders/book';
+import { buildSeries } from '@test/builders/journal';
 
 import { filterBooks, listGenreOptions, listSeriesOptions } from '../book-filters';
 
@@ -22,7 +23,7 @@ it('lists genres that differ only in case as one option', () => {
 });
 
 it('omits a series that has no books', () => {
-  const series = { id: 'series-1', name: 'Tide Cycle', totalVolumes: null, followed: true };
+  const series = buildSeries({ id: 'series-1', name: 'Tide Cycle', followed: true });
 
   expect(listSeriesOptions([buildBook()], [series])).toEqual([]);
 });

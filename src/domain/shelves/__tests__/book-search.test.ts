@@ -1,5 +1,5 @@
 import { buildBook } from '@test/builders/book';
-import { NOW } from '@test/builders/change-context';
+import { buildNote, buildSeries } from '@test/builders/journal';
 
 import { buildSearchIndex, searchIndexedBooks } from '../book-search';
 
@@ -8,9 +8,9 @@ const book = buildBook({
   authors: ['Charlotte Brontë', 'Stevie Davies'],
   isbn13: '9780141441146',
   seriesId: 'series-1',
-  notes: [{ id: 'note-1', body: 'Read in a café', page: null, createdAt: NOW.toISOString() }],
+  notes: [buildNote({ body: 'Read in a café' })],
 });
-const series = { id: 'series-1', name: 'Black Classics', totalVolumes: null, followed: false };
+const series = buildSeries({ id: 'series-1', name: 'Black Classics' });
 const index = buildSearchIndex([book, buildBook()], [series]);
 
 it.each([

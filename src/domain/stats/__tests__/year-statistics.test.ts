@@ -1,5 +1,6 @@
 import { buildBook, buildSession } from '@test/builders/book';
 import { TODAY } from '@test/builders/change-context';
+import { buildSeries } from '@test/builders/journal';
 import { buildFinishedBook, buildFinishedBooks, buildRereadBook } from '@test/builders/stats';
 
 import type { Book } from '../../books/book';
@@ -7,7 +8,7 @@ import { buildActivity } from '../../reading/activity';
 import { listSelectableYears } from '../selectable-years';
 import { calculateYearStatistics } from '../year-statistics';
 
-const SERIES = { id: 'tide', name: 'Tide Cycle', totalVolumes: 3, followed: false };
+const SERIES = buildSeries({ id: 'tide', name: 'Tide Cycle', totalVolumes: 3 });
 
 function calculateStatistics(books: Book[]) {
   return calculateYearStatistics(

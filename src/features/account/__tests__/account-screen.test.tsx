@@ -47,16 +47,26 @@ it('stays signed in when the sign-out cannot reach the server', async () => {
   expect(screen.getByText('Signed in as')).toBeOnTheScreen();
 });
 
-it("deletes the account's links and keeps the books", async () => {
-  const books = [buildBook()];
-  const { services, code } = await createServicesWithShare(books);
+it('deletes the links with the account', async () => {
+  const { services, code } = await createServicesWithShare([buildBook()]);
   const { readLibrary } = await renderApp({ services });
   await openProfileRow('Account');
 
   await pressAndConfirm('Delete account');
 
   await expect(fetchSnapshot(services, code)).rejects.toMatchObject({ code: 'share_not_found' });
-  expect(readLibrary()).toMatchObject({ books, shareLinks: [] });
+  expect(readLibrary().shareLinks).toEqual([]);
+});
+
+it('keeps the books when the account is deleted', async () => {
+  const books = [buildBook()];
+  const { services } = await createServicesWithShare(books);
+  const { readLibrary } = await renderApp({ services });
+  await openProfileRow('Account');
+
+  await pressAndConfirm('Delete account');
+
+  expect(readLibrary().books).toEqual(books);
 });
 
 describe('on a new phone', () => {

@@ -12,14 +12,13 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 
-/** Takes three taps. */
 async function openBatchScan(options = {}) {
   const app = await openAddBook('Scan', options);
   await pressAsyncButton('Scan several books');
   return app;
 }
 
-it('adds ten books in four taps', async () => {
+it('adds ten books with no tap between the scans', async () => {
   const { services, readLibrary } = await openBatchScan();
   const isbns = Array.from({ length: 10 }, (_, index) => `978111111111${index}`);
   services.server.addCatalogueBooks(
@@ -45,7 +44,7 @@ it('shows the title of each scanned book', async () => {
 it.each([
   ['a new book', TEHANU_ISBN, NotificationFeedbackType.Success],
   ['a duplicate', SALT_ROADS_ISBN, NotificationFeedbackType.Warning],
-])('vibrates for %s', async (_description, isbn13, expectedFeedback) => {
+])('plays haptic feedback for %s', async (_description, isbn13, expectedFeedback) => {
   const { services } = await openBatchScan({ books: [buildBook()] });
   jest.mocked(notificationAsync).mockClear();
 
@@ -64,7 +63,7 @@ it.each([SALT_ROADS_ISBN, null])('flags a duplicate whose stored ISBN is %s', as
   expect(readLibrary()).toMatchObject({ books: [book], pendingIsbns: [] });
 });
 
-it('says that a duplicate is still on the wishlist', async () => {
+it('shows that a duplicate is still on the wishlist', async () => {
   const { services } = await openBatchScan({ books: [buildBook({ status: 'wishlist' })] });
 
   await scanBarcodes(services, SALT_ROADS_ISBN);

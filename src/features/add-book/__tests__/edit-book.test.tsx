@@ -21,7 +21,7 @@ it('changes the edited field and nothing else', async () => {
   ]);
 });
 
-it('refuses a page count below the logged position', async () => {
+it('rejects a page count below the logged position', async () => {
   const { readLibrary } = await openEditBook(STARTED_BOOK);
   await fillField('Pages', '197');
 

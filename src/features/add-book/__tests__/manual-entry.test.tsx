@@ -117,7 +117,7 @@ describe('a finished book', () => {
 });
 
 describe('details', () => {
-  it('puts the book on the ticked shelf', async () => {
+  it('puts the book on the checked shelf', async () => {
     const shelf = createCustomShelf(SYSTEM_SHELVES, 'Book club', buildChangeContext());
     const { readLibrary } = await enterSaltRoads({ shelves: [...SYSTEM_SHELVES, shelf] });
     await pressControl('checkbox', 'Book club');

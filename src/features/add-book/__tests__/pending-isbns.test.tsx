@@ -59,17 +59,25 @@ it('keeps only the missing ISBN after looking up all', async () => {
   expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
 });
 
-it('stops at the first request that fails, and offers Retry', async () => {
+it('stops at the first request that fails', async () => {
   const { services } = await openSavedScans(SALT_ROADS_ISBN, TEHANU_ISBN);
   services.server.setNetworkCondition('unreachable');
 
   await pressAsyncButton('Look up all');
 
   expect(services.server.requests).toHaveLength(1);
+});
+
+it('offers Retry after a failed request', async () => {
+  const { services } = await openSavedScans(SALT_ROADS_ISBN);
+  services.server.setNetworkCondition('unreachable');
+
+  await pressAsyncButton('Look up all');
+
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
-it('completes a scan by hand while offline', async () => {
+it('completes a scan manually while offline', async () => {
   const { services, readLibrary } = await openSavedScans(UNKNOWN_ISBN);
   await setOnline(services, false);
   await pressButton(`Add details for ${UNKNOWN_ISBN}`);

@@ -121,34 +121,41 @@ describe('the camera', () => {
     expect(events).toEqual(['create', 'destroy', 'create']);
   });
 
-  it('reports a failed start and offers ISBN entry', async () => {
+  it('reports a failed start', async () => {
     const { services } = await openAddBook('Scan');
 
     await services.barcodeScanner.emitMountError();
 
     expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
+  });
+
+  it('offers ISBN entry after a failed start', async () => {
+    const { services } = await openAddBook('Scan');
+
+    await services.barcodeScanner.emitMountError();
+
     expect(screen.getByRole('button', { name: 'Type the ISBN' })).toBeOnTheScreen();
   });
 
   it('is remounted by a retry after a failed start', async () => {
     const { services } = await openAddBook('Scan');
-    const failedPreview = screen.getByTestId('scanner-view');
+    const failedPreview = await screen.findByTestId('scanner-view');
     await services.barcodeScanner.emitMountError();
 
     await pressAsyncButton('Try again');
 
     expect(failedPreview).not.toBeOnTheScreen();
-    expect(screen.getByTestId('scanner-view')).toBeOnTheScreen();
+    expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
   });
 
   it('is released while the app is in the background', async () => {
     await openAddBook('Scan');
-    const preview = screen.getByTestId('scanner-view');
+    const preview = await screen.findByTestId('scanner-view');
 
     await suspendApp(5000);
 
     expect(preview).not.toBeOnTheScreen();
-    expect(screen.getByTestId('scanner-view')).toBeOnTheScreen();
+    expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
   });
 
   it('starts once the reader grants the permission', async () => {

@@ -101,7 +101,7 @@ describe('failures', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Harbour Lights');
   });
 
-  it('offers manual entry and sends no request while offline', async () => {
+  it('offers manual entry while offline', async () => {
     const { services } = await openAddBook('Search');
     await setOnline(services, false);
 
@@ -109,6 +109,14 @@ describe('failures', () => {
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add it manually' })).toBeOnTheScreen();
+  });
+
+  it('sends no request while offline', async () => {
+    const { services } = await openAddBook('Search');
+    await setOnline(services, false);
+
+    await searchCatalogue('salt');
+
     expect(services.server.requests).toEqual([]);
   });
 
@@ -174,7 +182,7 @@ describe('typed text', () => {
   });
 
   it.each([PHONE_SIZE, TABLET_LANDSCAPE_SIZE])(
-    'is not replaced by a result without a question at width $width',
+    'is not replaced by a result without confirmation at width $width',
     async (windowSize) => {
       await openAddBook('Manual', { windowSize });
       await fillField('Title', 'Harbour');

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
-import { setOnline } from '@test/device-events';
+import { refundPro, setOnline } from '@test/device-events';
 import { openAddBook } from '@test/journeys/add-book';
 import { UNKNOWN_ISBN } from '@test/sample-isbns';
 import { fillField, pressAsyncButton, pressButton, pressControl } from '@test/user-actions';
@@ -28,7 +28,7 @@ describe('access', () => {
 
   it('gives the reason during the grace period', async () => {
     const { services } = await openAddBook('Search', { isPro: true });
-    await act(async () => services.billing.refusePro());
+    await refundPro(services);
 
     await pressAsyncButton('Photograph a shelf');
 
@@ -61,13 +61,13 @@ describe('the photo', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('says when it has no text', async () => {
+  it('shows a notice when it has no text', async () => {
     await photographSpines([]);
 
     expect(screen.getByText('No titles found')).toBeOnTheScreen();
   });
 
-  it('says when recognition fails', async () => {
+  it('shows an error when recognition fails', async () => {
     const { services } = await openShelfPhoto();
     jest.spyOn(services.textRecognizer, 'recognizeLines').mockRejectedValue(new Error('Failed'));
 
@@ -78,7 +78,7 @@ describe('the photo', () => {
 });
 
 describe('the titles', () => {
-  it('are searched as edited, without the unticked ones', async () => {
+  it('are searched as edited, without the unchecked ones', async () => {
     const { services } = await photographSpines(['Sa1t Roads', 'Tehanu']);
     await fillField('Title 1', 'Salt Roads');
     await pressControl('checkbox', 'Include Tehanu');
@@ -120,7 +120,7 @@ describe('the matches', () => {
     expect(readLibrary().books).toMatchObject([{ title: 'Tehanu', source: 'photo' }]);
   });
 
-  it("start unticked for a spine that shows only an author's name", async () => {
+  it("start unchecked for a spine that shows only an author's name", async () => {
     await photographSpines(['Le Guin']);
 
     await pressAsyncButton('Add 1 title');
@@ -157,7 +157,7 @@ describe('the matches', () => {
     expect(screen.getByText('Skip 1 title?')).toBeOnTheScreen();
   });
 
-  it('leave an unmatched title to complete by hand', async () => {
+  it('leave an unmatched title to complete manually', async () => {
     const { readLibrary } = await photographSpines(['Salt Roads', 'Harbour Lights']);
     await pressAsyncButton('Add 2 titles');
     await pressButton('Add 1 book');

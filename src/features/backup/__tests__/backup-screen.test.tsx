@@ -122,7 +122,7 @@ describe('restore', () => {
   it.each([
     ['This backup is damaged', BACKUP_BYTES.slice(0, 200)],
     ["This isn't a Foxleaf backup", 'Title,Author'],
-  ])('says "%s" and changes nothing', async (expectedText, content) => {
+  ])('shows "%s" and changes nothing', async (expectedText, content) => {
     const { services, readLibrary } = await renderApp({ books: CURRENT_BOOKS });
 
     await pickBackupFile(services, content);
@@ -131,7 +131,7 @@ describe('restore', () => {
     expect(readLibrary().books).toEqual(CURRENT_BOOKS);
   });
 
-  it('refuses an oversized file without reading it', async () => {
+  it('rejects an oversized file without reading it', async () => {
     const { services } = await renderApp();
 
     await pickBackupFile(services, BACKUP_BYTES, 2 ** 30);
@@ -164,7 +164,7 @@ describe('restore', () => {
     expect(readLibrary().books).toEqual(BACKUP_BOOKS);
   });
 
-  it('says at launch when an interrupted restore still cannot finish', async () => {
+  it('shows an error at launch when an interrupted restore still cannot finish', async () => {
     const { services, restartApp } = await renderApp({ books: CURRENT_BOOKS });
     await pickBackupFile(services, BACKUP_BYTES);
     services.storage.failAfterWrites(3);

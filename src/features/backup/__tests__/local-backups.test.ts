@@ -70,7 +70,9 @@ it('replaces no copy with one that could not be restored', async () => {
   await saveBackups(files, [1], MS_PER_MINUTE);
   const books = [buildBook(), buildBook({ addedAt: 'garbled' })];
 
-  await expect(saveDailyBackup(files, { ...DEFAULT_RECORDS, books })).rejects.toThrow('corrupt');
+  await expect(saveDailyBackup(files, { ...DEFAULT_RECORDS, books })).rejects.toMatchObject({
+    code: 'corrupt',
+  });
 
   expect(listBookCounts(files)).toEqual([1]);
 });

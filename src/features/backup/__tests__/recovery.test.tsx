@@ -36,7 +36,7 @@ describe('daily backups', () => {
     expect(listLocalBackups(services.files)).toHaveLength(2);
   });
 
-  it("updates today's when the app is left after a change", async () => {
+  it("updates today's when the app enters the background after a change", async () => {
     const { services } = await renderBackedUpApp();
     await pickImportFile(services, 'Title\nStoner');
     await pressButton('Import 1 row');

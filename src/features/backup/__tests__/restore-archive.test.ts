@@ -11,6 +11,7 @@ import { bookArbitrary } from '@test/arbitraries/library';
 import { buildArchive } from '@test/builders/backup';
 import { buildBook } from '@test/builders/book';
 import { createTestId, NOW } from '@test/builders/change-context';
+import { buildEntitlement } from '@test/builders/entitlement';
 import { buildRunningTimer } from '@test/builders/reading';
 import { createTestStore } from '@test/create-test-store';
 import { FakeFiles } from '@test/fakes/fake-files';
@@ -70,13 +71,7 @@ it("keeps this phone's timer instead of the one that ran during the backup", asy
 });
 
 it("keeps this phone's entitlement", async () => {
-  const timestamp = NOW.toISOString();
-  const entitlement = {
-    pro: true,
-    purchasedAt: timestamp,
-    lastVerified: timestamp,
-    lastFailure: null,
-  };
+  const entitlement = buildEntitlement();
   const { store, storage } = createTestStore({ entitlement });
 
   await restoreArchive(store, new FakeFiles(), ARCHIVE);

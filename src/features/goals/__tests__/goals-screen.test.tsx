@@ -166,7 +166,18 @@ describe('limits', () => {
     expect(readLibrary().goals).toEqual(TWO_GOALS);
   });
 
-  it('blocks a second goal in the grace period and gives the reason', async () => {
+  it('blocks a second goal in the grace period', async () => {
+    const goals = [buildGoal()];
+    const { readLibrary } = await renderGoalsScreen({ goals, ...PRO_STATE_OPTIONS.gracePeriod });
+
+    await pressButton('New goal');
+
+    expect(await screen.findByText(/extra goals are paused/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save goal' })).not.toBeOnTheScreen();
+    expect(readLibrary().goals).toEqual(goals);
+  });
+
+  it('shows the reason for the grace period on request', async () => {
     await renderGoalsScreen({ goals: [buildGoal()], ...PRO_STATE_OPTIONS.gracePeriod });
     await pressButton('New goal');
 

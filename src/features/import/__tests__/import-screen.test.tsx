@@ -22,7 +22,7 @@ function buildTaggedCsv(rowCount: number) {
 }
 
 describe('picking a file', () => {
-  it('refuses one over 5 MB without reading it', async () => {
+  it('rejects one over 5 MB without reading it', async () => {
     const { services } = await renderPreview('Title\nEmma', 6_000_000);
 
     expect(await screen.findByText('This file is over 5 MB')).toBeOnTheScreen();
@@ -32,7 +32,7 @@ describe('picking a file', () => {
   it.each([
     ['This file has more than 10,000 rows', buildTaggedCsv(10_001)],
     ["This file isn't a table", '%PDF-1.7'],
-  ])('says "%s"', async (expectedText, content) => {
+  ])('shows "%s"', async (expectedText, content) => {
     await renderPreview(content);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
@@ -40,13 +40,30 @@ describe('picking a file', () => {
 });
 
 describe('the preview', () => {
-  it('shows the service, row count, columns and first rows, and adds nothing', async () => {
-    const { readLibrary } = await renderPreview(readFixtureBytes('import/storygraph.csv'));
+  it('shows the service and row count', async () => {
+    await renderPreview(readFixtureBytes('import/storygraph.csv'));
 
     expect(await screen.findByText('8 rows · export.csv')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'StoryGraph' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Rating: Star Rating' })).toBeOnTheScreen();
-    expect(screen.getByText('Finished 5 Aug 2023')).toBeOnTheScreen();
+  });
+
+  it('shows the detected columns', async () => {
+    await renderPreview(readFixtureBytes('import/storygraph.csv'));
+
+    expect(await screen.findByRole('button', { name: 'Rating: Star Rating' })).toBeOnTheScreen();
+  });
+
+  it('shows the first rows', async () => {
+    await renderPreview(readFixtureBytes('import/storygraph.csv'));
+
+    expect(await screen.findByText('Finished 5 Aug 2023')).toBeOnTheScreen();
+  });
+
+  it('adds no book', async () => {
+    const { readLibrary } = await renderPreview(readFixtureBytes('import/storygraph.csv'));
+
+    await screen.findByText('8 rows · export.csv');
+
     expect(readLibrary().books).toEqual([]);
   });
 
@@ -183,7 +200,7 @@ describe('importing', () => {
     expect(readLibrary().books).toEqual([]);
   });
 
-  it('says how many books a full disk left out', async () => {
+  it('shows how many books a full disk left out', async () => {
     const { services } = await renderPreview('Title\nEmma\nKim\nStoner');
     services.storage.failAfterWrites(1);
 
@@ -192,7 +209,7 @@ describe('importing', () => {
     expect(screen.getByText("2 books didn't save")).toBeOnTheScreen();
   });
 
-  it("keeps the reader's answers for another try", async () => {
+  it("keeps the reader's answers for a retry", async () => {
     const { services } = await renderPreview('Title,Status\nEmma,to-read');
     await pressControl('radio', 'Wishlist');
     services.storage.failAfterWrites(0);

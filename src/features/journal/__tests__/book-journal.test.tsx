@@ -149,12 +149,19 @@ describe('deletion', () => {
     expect(readBook()).toBeDefined();
   });
 
-  it('deletes the book and returns to the shelf', async () => {
+  it('deletes the book', async () => {
     const { readBook } = await renderJournal();
 
     await deleteBook();
 
     expect(readBook()).toBeUndefined();
+  });
+
+  it('returns to the shelf', async () => {
+    await renderJournal();
+
+    await deleteBook();
+
     expect(await screen.findByText('Add your first book')).toBeOnTheScreen();
   });
 

@@ -49,7 +49,7 @@ it('creates books as not owned by default', async () => {
   expect(readLibrary().books).toMatchObject([{ owned: false }]);
 });
 
-it('creates books as owned when the reader says so', async () => {
+it('creates books as owned when the reader chooses that', async () => {
   const { readLibrary } = await previewFile();
   await pressControl('radio', 'I own them');
 
@@ -76,13 +76,13 @@ it('finds nothing new in a second import', async () => {
   expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
 });
 
-it('refuses another kind of file', async () => {
+it('rejects another kind of file', async () => {
   await previewFile('Title,Author\nEmma,Jane Austen');
 
   expect(await screen.findByText('This file has no Kindle highlights')).toBeOnTheScreen();
 });
 
-it('refuses a file over the size limit without reading it', async () => {
+it('rejects a file over the size limit without reading it', async () => {
   const { services } = await previewFile(FILE_TEXT, 11 * 1024 * 1024);
 
   expect(await screen.findByText('This file is over 10 MB')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBook, buildSession } from '@test/builders/book';
+import { refundPro } from '@test/device-events';
 import { selectShelf } from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
 import { pressButton, pressControl } from '@test/user-actions';
@@ -86,7 +87,7 @@ describe('filters', () => {
 
   it('works in the grace period', async () => {
     const { services } = await openNextRead({ isPro: true });
-    await act(async () => services.billing.refusePro());
+    await refundPro(services);
 
     await selectFilter('Mood', 'Funny');
 

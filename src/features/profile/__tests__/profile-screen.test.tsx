@@ -29,7 +29,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it("says that the phone's own backup holds the library", async () => {
+it("shows that the phone's own backup holds the library", async () => {
   await renderApp();
   await selectTab('Profile');
 

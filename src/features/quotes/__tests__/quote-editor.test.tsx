@@ -89,7 +89,7 @@ it.each([
   ['Enter the quote first.', '  ', ''],
   ['A quote holds up to 2,000 characters.', 'a'.repeat(2001), ''],
   ['This book has 320 pages.', 'A line', '321'],
-])('refuses to save with the error "%s"', async (expectedError, text, page) => {
+])('rejects a save with the error "%s"', async (expectedError, text, page) => {
   const { readLibrary } = await openNewQuote();
   await fillField('Quote', text);
   await fillField('Page', page);

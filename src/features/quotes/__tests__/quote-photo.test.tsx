@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
+import { refundPro } from '@test/device-events';
 import { renderApp } from '@test/render-app';
 import { fillField, pressButton, pressControl, selectTab } from '@test/user-actions';
 
@@ -59,7 +60,7 @@ it('returns to the prompt when the camera is cancelled', async () => {
   expect(await screen.findByText('Snap the page')).toBeOnTheScreen();
 });
 
-it('says when the photo has no text', async () => {
+it('shows a notice when the photo has no text', async () => {
   const { services } = await openNewQuote();
   services.textRecognizer.lines = [];
 
@@ -78,7 +79,7 @@ it('opens the upgrade prompt on the free tier', async () => {
 
 it('gives the reason in the grace period', async () => {
   const { services } = await openNewQuote();
-  await act(async () => services.billing.refusePro());
+  await refundPro(services);
 
   await pressButton('From a photo');
 

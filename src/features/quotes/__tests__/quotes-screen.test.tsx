@@ -58,7 +58,7 @@ describe('search', () => {
     expect(screen.getByText('Café')).toHaveStyle({ backgroundColor: COLORS.light.accentContainer });
   });
 
-  it('says when nothing matches', async () => {
+  it('shows an empty state when nothing matches', async () => {
     await openQuotes();
 
     await fillField('Search quotes', 'zebra');

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSeries, buildVolume } from '@test/builders/journal';
+import { refundPro } from '@test/device-events';
 import { openSeries, openSeriesList } from '@test/journeys/series';
 import { renderApp } from '@test/render-app';
 import { fillField, pressButton } from '@test/user-actions';
@@ -99,7 +100,7 @@ describe('statistics', () => {
   it('stays visible in the grace period', async () => {
     const { services } = await renderSeries({}, { isPro: true });
 
-    await act(async () => services.billing.refusePro());
+    await refundPro(services);
 
     expect(screen.getByText('4.5')).toBeOnTheScreen();
   });

@@ -42,14 +42,22 @@ it("adds the shelf's QR code on request", async () => {
   expect(screen.getByLabelText('QR code of the link')).toBeOnTheScreen();
 });
 
-it('shares an image 1080 pixels wide without uploading it', async () => {
-  const { services, listUploads } = await renderWishlistCard();
+it('shares an image 1080 pixels wide', async () => {
+  const { services } = await renderWishlistCard();
 
   await pressButton('Share');
   await advanceTime(0);
 
   expect(services.viewCapture.captures).toMatchObject([{ width: 1080 }]);
   expect(services.shareSheet.sharedImages).toMatchObject([{ name: 'wishlist.png' }]);
+});
+
+it('does not upload a shared image', async () => {
+  const { listUploads } = await renderWishlistCard();
+
+  await pressButton('Share');
+  await advanceTime(0);
+
   expect(await listUploads()).toEqual([]);
 });
 

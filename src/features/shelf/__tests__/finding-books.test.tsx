@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import type { Book } from '@/domain/books/book';
 import { buildBook } from '@test/builders/book';
-import { NOW, TODAY } from '@test/builders/change-context';
+import { buildLoan, buildNote, buildSeries } from '@test/builders/journal';
 import { buildShelfBooks } from '@test/builders/shelf';
 import { listShelfTitles, searchLibrary, selectShelf } from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
 import { fillField, pressButton, pressControl } from '@test/user-actions';
 
-const SERIES = { id: 'series-1', name: 'Tide Cycle', totalVolumes: null, followed: false };
+const SERIES = buildSeries({ id: 'series-1', name: 'Tide Cycle' });
 
 /** Stores "Salt Roads" with `overrides`, and a plain "Emma" on TBR. */
 function renderTwoBooks(overrides: Partial<Book> = {}) {
@@ -25,12 +25,7 @@ async function chooseInFilterSheet(role: string, name: string) {
 }
 
 describe('search', () => {
-  const note = {
-    id: 'note-1',
-    body: 'Bought at the Café',
-    page: null,
-    createdAt: NOW.toISOString(),
-  };
+  const note = buildNote({ body: 'Bought at the Café' });
 
   it.each<[string, string, Partial<Book>]>([
     ['title', 'SALT', {}],
@@ -72,7 +67,7 @@ describe('search', () => {
     expect(listShelfTitles()).toEqual(['Salt Roads']);
   });
 
-  it('says when no shelf has a match', async () => {
+  it('shows an empty state when no shelf has a match', async () => {
     await renderTwoBooks();
 
     await searchLibrary('zzz');
@@ -91,7 +86,7 @@ describe('search', () => {
 });
 
 describe('filters', () => {
-  const loan = { id: 'loan-1', borrower: 'Mum', lentAt: TODAY, returnedAt: null };
+  const loan = buildLoan();
 
   it.each<[string, string, Partial<Book>]>([
     ['E-book', 'radio', { format: 'ebook' }],

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { buildBook, buildSession } from '@test/builders/book';
 import { NOW, TODAY } from '@test/builders/change-context';
+import { buildLoan } from '@test/builders/journal';
 import { buildShelves } from '@test/builders/shelf';
 import { listShelfTitles, selectShelf } from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
@@ -92,7 +93,7 @@ describe('segments', () => {
 
 describe('covers', () => {
   it('marks a lent book', async () => {
-    const loans = [{ id: 'loan-1', borrower: 'Mum', lentAt: TODAY, returnedAt: null }];
+    const loans = [buildLoan()];
 
     await renderApp({ books: [buildBook({ loans })] });
 
@@ -100,7 +101,7 @@ describe('covers', () => {
   });
 
   it('does not mark a returned book', async () => {
-    const loans = [{ id: 'loan-1', borrower: 'Mum', lentAt: TODAY, returnedAt: TODAY }];
+    const loans = [buildLoan({ returnedAt: TODAY })];
 
     await renderApp({ books: [buildBook({ loans })] });
 

@@ -26,7 +26,7 @@ it.each([
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 
-it('says what remains of a locked badge', async () => {
+it('shows what remains of a locked badge', async () => {
   await renderStatsTab({ books: [buildBookWithStreak(4)] });
 
   await pressButton(/^30-day streak/);
@@ -35,7 +35,7 @@ it('says what remains of a locked badge', async () => {
   expect(screen.getByText('26 to go')).toBeOnTheScreen();
 });
 
-it('says when a badge was earned', async () => {
+it('shows when a badge was earned', async () => {
   await renderStatsTab({ badges: [buildBadge()] });
 
   await pressButton(/^First book/);

@@ -4,6 +4,7 @@ import * as badgeProgress from '@/domain/badges/badge-progress';
 import * as yearStatistics from '@/domain/stats/year-statistics';
 import { buildSession } from '@test/builders/book';
 import { TODAY } from '@test/builders/change-context';
+import { buildSeries } from '@test/builders/journal';
 import { buildReadingBook } from '@test/builders/reading';
 import { buildFinishedBook } from '@test/builders/stats';
 import { logPage } from '@test/journeys/reading';
@@ -12,7 +13,7 @@ import { PRO_STATE_OPTIONS } from '@test/pro-state-options';
 import { pressButton, pressControl, selectTab } from '@test/user-actions';
 
 const LIBRARY = {
-  series: [{ id: 'tide', name: 'Tide Cycle', totalVolumes: 3, followed: false }],
+  series: [buildSeries({ id: 'tide', name: 'Tide Cycle', totalVolumes: 3 })],
   books: [
     buildFinishedBook(TODAY, {
       genre: 'Fantasy',
@@ -26,14 +27,14 @@ const LIBRARY = {
 };
 
 describe('free statistics', () => {
-  it('shows the all-time totals', async () => {
-    await renderStatsTab(LIBRARY);
+  it.each(['Books: 3', 'Pages: 1,020', 'Minutes: 45', 'Current streak: 1 day'])(
+    'shows the all-time total "%s"',
+    async (label) => {
+      await renderStatsTab(LIBRARY);
 
-    expect(screen.getByLabelText('Books: 3')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Pages: 1,020')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Minutes: 45')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Current streak: 1 day')).toBeOnTheScreen();
-  });
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    },
+  );
 
   it('navigates from the empty state to the Log tab', async () => {
     await renderStatsTab();
@@ -75,18 +76,22 @@ describe('Pro statistics', () => {
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
   });
 
-  it('says what each chart shows', () => {
-    expect(screen.getByText('September was your best month.')).toBeOnTheScreen();
-    expect(screen.getByText('You read 40 pages an hour on average.')).toBeOnTheScreen();
-    expect(screen.getByText('Fantasy was your most-read genre.')).toBeOnTheScreen();
-    expect(screen.getByText('N. Okoye was your most-read author.')).toBeOnTheScreen();
-    expect(screen.getByText('You read from 1 series.')).toBeOnTheScreen();
+  it.each([
+    'September was your best month.',
+    'You read 40 pages an hour on average.',
+    'Fantasy was your most-read genre.',
+    'N. Okoye was your most-read author.',
+    'You read from 1 series.',
+  ])('shows the chart summary "%s"', (text) => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  it('says how many books lack the data', () => {
-    expect(screen.getByText('1 finished book has no genre.')).toBeOnTheScreen();
-    expect(screen.getByText('1 finished book has no timed pages.')).toBeOnTheScreen();
-    expect(screen.getByText('1 finished book has no series.')).toBeOnTheScreen();
+  it.each([
+    '1 finished book has no genre.',
+    '1 finished book has no timed pages.',
+    '1 finished book has no series.',
+  ])('shows the missing-data note "%s"', (text) => {
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('compares the current month with the previous month and year', () => {

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSeries, buildVolume } from '@test/builders/journal';
-import { setOnline } from '@test/device-events';
+import { refundPro, setOnline } from '@test/device-events';
 import { openSeries } from '@test/journeys/series';
 import { renderApp } from '@test/render-app';
 import { pressButton } from '@test/user-actions';
@@ -79,7 +79,7 @@ it('loads the titles on Retry after a failed request', async () => {
 
 it('lists volumes but adds none in the grace period', async () => {
   const { services, readWishlist } = await renderSeries();
-  await act(async () => services.billing.refusePro());
+  await refundPro(services);
   await pressButton('Missing volumes');
 
   await pressButton('Add to wishlist: Tehanu');

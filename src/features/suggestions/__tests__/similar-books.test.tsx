@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBook } from '@test/builders/book';
-import { setOnline } from '@test/device-events';
+import { refundPro, setOnline } from '@test/device-events';
 import { renderJournal } from '@test/journeys/journal';
 import { pressButton, selectTab } from '@test/user-actions';
 
@@ -52,18 +52,25 @@ it('reports an unreachable catalogue', async () => {
 
 it('stays open in the grace period', async () => {
   const { services } = await renderBookWithMatch();
-  await act(async () => services.billing.refusePro());
+  await refundPro(services);
 
   await pressButton('Similar books');
 
   expect(await screen.findByRole('tab', { name: 'New to you, 1' })).toBeOnTheScreen();
 });
 
-it('shows an upgrade prompt and sends no request without Pro', async () => {
-  const { services } = await renderBookWithMatch(false);
+it('shows an upgrade prompt without Pro', async () => {
+  await renderBookWithMatch(false);
 
   await pressButton('Similar books');
 
   expect(screen.getByRole('button', { name: /^Unlock with Pro/ })).toBeOnTheScreen();
+});
+
+it('sends no request without Pro', async () => {
+  const { services } = await renderBookWithMatch(false);
+
+  await pressButton('Similar books');
+
   expect(services.server.requests).toEqual([]);
 });

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { COLORS } from '@/constants/colors';
 import { MS_PER_DAY } from '@/domain/local-date';
 import { buildBook } from '@test/builders/book';
 import { buildShelves } from '@test/builders/shelf';
+import { refundPro } from '@test/device-events';
 import { chooseShelfOption } from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
 import { pressButton, pressControl, selectTab } from '@test/user-actions';
@@ -72,9 +73,9 @@ describe('without Pro', () => {
     expect(readThemedShelves()).toEqual([]);
   });
 
-  it('refuses another premium theme in the grace period', async () => {
+  it('rejects another premium theme in the grace period', async () => {
     const { services, readThemedShelves } = await openThemes({ isPro: true, themeId: 'seaside' });
-    await act(async () => services.billing.refusePro());
+    await refundPro(services);
 
     await pressControl('radio', 'Loft');
 
@@ -85,7 +86,7 @@ describe('without Pro', () => {
   it('still draws a chosen theme after Pro has expired', async () => {
     const { services, restartApp } = await openThemes({ isPro: true });
     await pressControl('radio', 'Seaside');
-    await act(async () => services.billing.refusePro());
+    await refundPro(services);
 
     await restartApp(31 * MS_PER_DAY);
 

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MS_PER_MINUTE } from '@/domain/local-date';
 import { buildReadingBook, buildRunningTimer } from '@test/builders/reading';
+import { refundPro } from '@test/device-events';
 import { openTimer, renderLogTab, stopTimerAtPage } from '@test/journeys/reading';
 import { pressButton } from '@test/user-actions';
 
@@ -47,7 +48,7 @@ it('shows the elapsed time after a relaunch', async () => {
 
 it('continues in the grace period', async () => {
   const { restartApp, services } = await renderLogTab(timedLibrary);
-  await act(async () => services.billing.refusePro());
+  await refundPro(services);
 
   await restartApp();
 

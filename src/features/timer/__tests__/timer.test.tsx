@@ -73,7 +73,7 @@ describe('while timing', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
-  it('refuses a second timer', async () => {
+  it('rejects a second timer', async () => {
     const timer = buildRunningTimer(book, 24);
     const { readLibrary } = await renderLogTab({
       books: [book, buildReadingBook({}, { title: 'Walden' })],

@@ -123,7 +123,7 @@ it('downloads a shelf again when its cache is corrupt', async () => {
   expect(await screen.findByText('Salt Roads')).toBeOnTheScreen();
 });
 
-it('shows an update that a full disk cannot store, and says that it is not saved', async () => {
+it('shows an update that a full disk cannot store, marked as not saved', async () => {
   const { services, updateShare } = await renderSharedShelf();
   await advanceTime(1000);
   services.storage.failAfterWrites(0);

@@ -67,7 +67,7 @@ it("names the author's books when no title matches", async () => {
   expect(await screen.findByText(/has “Tides: Salt Roads” and 1 more/)).toBeOnTheScreen();
 });
 
-it('says that other editions were not checked while offline', async () => {
+it('shows that other editions were not checked while offline', async () => {
   const { services } = await renderSharedShelf([buildSnapshotBook({ isbn13: null })]);
   await setOnline(services, false);
 

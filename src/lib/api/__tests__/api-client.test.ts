@@ -148,10 +148,12 @@ describe('API errors', () => {
   });
 });
 
-it('uploads a file descriptor as form data', async () => {
+it('uploads an image as the form part named file', async () => {
   const token = server.createSessionToken('reader@example.com');
 
-  await server.createApiClient().uploadMedia(token, IMAGE);
+  // Node's FormData turns React Native's file descriptor into text, so this sends a Blob.
+  await server.createApiClient().uploadMedia(token, new Blob(['image'], { type: 'image/png' }));
 
-  expect(server.requests[0]?.body).toBeInstanceOf(FormData);
+  const body = server.requests[0]?.body as FormData;
+  expect(body.get('file')).toHaveProperty('type', 'image/png');
 });

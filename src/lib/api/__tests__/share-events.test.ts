@@ -46,7 +46,7 @@ it.each(['rate_limited', 'service_unavailable', 'websocket error'])(
   },
 );
 
-it('reconnects after the server refuses the connection', () => {
+it('reconnects after the server rejects the connection', () => {
   const { socket } = subscribeWithFakeSocket();
 
   socket.emit('connect_error', new Error('service_unavailable'));

@@ -19,12 +19,12 @@ it('shares the latest content under a reused name', async () => {
 });
 
 it.each([
-  ['Either/Or.md', 'Either-Or.md'],
-  ['../notes.md', '-notes.md'],
-  ['100% #1?.md', '100- -1-.md'],
-  ['三体.md', '三体.md'],
-  [`${'a'.repeat(300)}.md`, `${'a'.repeat(60)}.md`],
-])('makes a valid file name (case %#)', async (name, expected) => {
+  ['a slash', 'Either/Or.md', 'Either-Or.md'],
+  ['a parent path', '../notes.md', '-notes.md'],
+  ['URI characters', '100% #1?.md', '100- -1-.md'],
+  ['non-Latin letters', '三体.md', '三体.md'],
+  ['300 characters', `${'a'.repeat(300)}.md`, `${'a'.repeat(60)}.md`],
+])('sanitizes a file name with %s', async (_description, name, expected) => {
   await createExpoShareSheet().shareFile({ name, mimeType: 'text/markdown', content: '#' });
 
   expect(decodeURIComponent(getSharedFile().name)).toBe(expected);
