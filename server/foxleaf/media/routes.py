@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema, FileSchema
-from flask import Response, request, send_from_directory
+from flask import Response, abort, request, send_from_directory
 
 from foxleaf.auth.sessions import get_current_account_id, require_session
 from foxleaf.config import get_settings
@@ -81,4 +81,7 @@ def delete_media(id: UUID) -> str:
 @blueprint.doc(operation_id="getImage")
 def get_image(name: str) -> Response:
     """Download an image. No account is needed."""
+    # A file can outlive its row, as when the volume was unmounted during the deletion.
+    if not service.has_upload(name):
+        abort(404)
     return send_from_directory(get_settings().media_directory, name)

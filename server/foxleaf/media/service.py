@@ -23,6 +23,13 @@ def list_uploads(account_id: UUID) -> Sequence[Upload]:
     return db.session.scalars(query).all()
 
 
+def has_upload(file_name: str) -> bool:
+    # PostgreSQL rejects NUL in a text parameter.
+    if "\0" in file_name:
+        return False
+    return db.session.scalar(select(Upload.id).where(Upload.file_name == file_name)) is not None
+
+
 def create_upload(account_id: UUID, content: bytes) -> Upload:
     lock_account(account_id)
     max_count = get_settings().max_uploads_per_account

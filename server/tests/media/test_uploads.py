@@ -165,6 +165,15 @@ def test_deletion_removes_the_image(client, owner):
     assert owner.get("/media").json == []
 
 
+def test_file_that_outlives_its_deletion_is_not_served(client, owner):
+    item = upload_image(owner, build_image()).json
+
+    with patch("pathlib.Path.unlink"):
+        owner.delete(f"/media/{item['id']}")
+
+    assert client.get(item["url"]).status_code == 404
+
+
 @pytest.mark.parametrize("path", ["/media/{id}", "/account"])
 def test_failed_file_deletion_gives_503_and_keeps_the_image_listed(owner, path):
     item = upload_image(owner, build_image()).json
