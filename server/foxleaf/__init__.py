@@ -3,7 +3,7 @@
 from apiflask import APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from foxleaf import health
+from foxleaf import health, privacy_page
 from foxleaf.auth import routes as auth_routes
 from foxleaf.catalogue import routes as catalogue_routes
 from foxleaf.config import Settings, build_flask_config, load_settings
@@ -27,6 +27,7 @@ BLUEPRINTS = (
     share_routes.blueprint,
     share_page.blueprint,
     media_routes.blueprint,
+    privacy_page.blueprint,
 )
 
 

@@ -68,6 +68,7 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
     redis_key_prefix: str = "foxleaf"
     cover_url_template: str | None = None
+    operator_contact: str | None = None
 
     max_shares_per_account: int = Field(default=20, ge=1)
     max_uploads_per_account: int = Field(default=100, ge=1)

@@ -2,25 +2,23 @@
 
 import zlib
 
-from flask import Blueprint, Response, render_template, request
+from flask import Blueprint, render_template, request
 from flask_limiter import RateLimitExceeded
 
 from foxleaf.catalogue.text import ARTICLES
 from foxleaf.errors import DATABASE_OUTAGE_ERRORS, ApiError, log_database_outage
+from foxleaf.response_headers import add_content_security_policy
 from foxleaf.shares.lookup import get_stored_snapshot
 from foxleaf.shares.page_listing import MAX_QUERY_LENGTH, build_listing
 from foxleaf.shares.snapshots import decode_snapshot
 
-CONTENT_SECURITY_POLICY = (
-    "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; "
-    "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
-)
 # The numbers of .cover-color-N and .cover-motif-N rules in books.css.
 COVER_COLOR_COUNT = 9
 COVER_MOTIF_COUNT = 4
 WORDS_WITHOUT_INITIAL = ARTICLES | {"and", "in", "of", "to"}
 
 blueprint = Blueprint("share_page", __name__)
+blueprint.after_request(add_content_security_policy)
 
 
 @blueprint.app_template_filter("initials")
@@ -72,9 +70,3 @@ def show_unavailable(error: Exception) -> tuple[str, int]:
 
 for error_class in DATABASE_OUTAGE_ERRORS:
     blueprint.register_error_handler(error_class, show_unavailable)
-
-
-@blueprint.after_request
-def add_content_security_policy(response: Response) -> Response:
-    response.headers["Content-Security-Policy"] = CONTENT_SECURITY_POLICY
-    return response

@@ -1,4 +1,4 @@
-{% extends "share/layout.html" %}
+{% extends "layout.html" %}
 {% from "share/macros.html" import message %}
 
 {% block title %}This shelf is no longer shared{% endblock %}

@@ -1,4 +1,4 @@
-{% extends "share/layout.html" %}
+{% extends "layout.html" %}
 {% from "share/macros.html" import book_row, message %}
 
 {% set shelf_url = url_for(".show_share", code=snapshot.code) %}

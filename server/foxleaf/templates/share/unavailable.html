@@ -1,4 +1,4 @@
-{% extends "share/layout.html" %}
+{% extends "layout.html" %}
 {% from "share/macros.html" import message %}
 
 {% block title %}We can’t load this shelf right now{% endblock %}

@@ -12,6 +12,7 @@
     <link rel="stylesheet" href="{{ url_for('static', filename='theme.css') }}">
     <link rel="stylesheet" href="{{ url_for('static', filename='page.css') }}">
     <link rel="stylesheet" href="{{ url_for('static', filename='books.css') }}">
+    {% block stylesheets %}{% endblock %}
   </head>
   <body>
     <header class="top-bar">
