@@ -56,6 +56,13 @@ test('preview and summary', async ({ page }) => {
   await captureScreen(page, 'import-summary');
 });
 
+test('ownership from the file', async ({ page }) => {
+  await openImport(page);
+  await pickFile(page, 'Choose a file', 'books.csv', 'Title,Owned Copies\nEmma,1\nKim,0\nWalden,0');
+  await page.getByText(/^As in the file/).waitFor();
+  await captureScreen(page, 'import-preview-ownership');
+});
+
 test('failed rows and warnings', async ({ page }) => {
   await openImport(page);
   await pickFile(

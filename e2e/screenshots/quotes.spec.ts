@@ -99,4 +99,7 @@ test('Kindle import', async ({ page }) => {
     ),
   );
   await captureScreen(page, 'quotes-kindle-preview');
+  await pressControl(page, 'radio', 'Finished, no date');
+  await pressButton(page, 'Import');
+  await captureScreen(page, 'quotes-kindle-badge');
 });

@@ -60,6 +60,16 @@ test('log progress', async ({ page }) => {
   await captureScreen(page, 'progress-celebration');
 });
 
+test('start page of a book with a session', async ({ page }) => {
+  await openLogTab(page, { books: [buildReadingBook({ '2026-10-08': 210 })] });
+  await pressButton(page, /^Edit session/);
+  await captureScreen(page, 'progress-edit-first-session');
+  await pressButton(page, 'I was already on page…');
+  await fillField(page, 'I was already on page', '250');
+  await pressButton(page, 'Confirm');
+  await captureScreen(page, 'progress-start-page-error');
+});
+
 test('long titles, an audiobook and a badge', async ({ page }) => {
   const title = 'The Life and Opinions of Tristram Shandy, Gentleman: The Annotated Edition';
   const books = [

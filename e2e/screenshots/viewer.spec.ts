@@ -17,6 +17,8 @@ const BARCODES = {
   wishlist: '9780141439686',
   owned: '9780141441146',
   'other-edition': '9780000000017',
+  'wishlist-and-owned': '9780000000031',
+  'same-author': '9780441172696',
   'not-found': '9781234567897',
   'not-a-book': '0012345678905',
 };
@@ -30,6 +32,8 @@ const BOOKS = [
   }),
   buildBook({ title: 'Jane Eyre', authors: ['Charlotte Brontë'], isbn13: BARCODES.owned }),
   buildBook({ title: 'Salt Roads', isbn13: '9780000000024' }),
+  buildBook({ title: 'Salt Roads', isbn13: BARCODES['wishlist-and-owned'], status: 'wishlist' }),
+  buildBook({ title: 'Dune', authors: ['Frank Herbert'] }),
   buildBook({ title: '吾輩は猫である', authors: ['夏目漱石'], status: 'wishlist' }),
   buildBook({
     title: 'Narrative of the Life of Frederick Douglass, an American Slave, Written by Himself',
@@ -59,7 +63,8 @@ test('opening a shelf', async ({ page }) => {
 test('using a shelf', async ({ page, secondDevicePage: ownerPage }) => {
   await launchApp(ownerPage, { library: { books: BOOKS } });
   const code = await shareWholeLibrary(ownerPage);
-  await launchApp(page);
+  // The list's age is relative to the server's clock.
+  await launchApp(page, { now: new Date() });
   await openSharedShelves(page);
   await enterShareCode(page, code);
   await pressButton(page, 'Shelf options');
@@ -74,6 +79,8 @@ test('using a shelf', async ({ page, secondDevicePage: ownerPage }) => {
   await captureScan(page, 'wishlist');
   await captureScan(page, 'owned');
   await captureScan(page, 'other-edition');
+  await captureScan(page, 'wishlist-and-owned');
+  await captureScan(page, 'same-author');
   await captureScan(page, 'not-found');
   await captureScan(page, 'not-a-book');
   await page.context().setOffline(true);

@@ -1,3 +1,4 @@
+import { execSync } from 'node:child_process';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
@@ -18,6 +19,11 @@ export class FlaskBackend {
     this.healthUrl = `${this.baseUrl}/health`;
     this.mailDirectory = `.cache/mail-${port}`;
     this.command = `PYTHONPATH=. exec poetry -C server run python ../test/backend/run_backend.py ${port} ../${this.mailDirectory}`;
+  }
+
+  renderPage(templateName: string) {
+    const command = `PYTHONPATH=. poetry -C server run python ../test/backend/render_page.py ${templateName}`;
+    return execSync(command, { cwd: REPOSITORY_ROOT, encoding: 'utf8' });
   }
 
   /** Waits for a sign-in mail to `email` and deletes it, so that the next call reads a newer one. */
