@@ -7,6 +7,7 @@ from flask import request
 
 from foxleaf.auth.account_deletion import delete_account_data
 from foxleaf.auth.accounts import exchange_code_for_token
+from foxleaf.auth.commands import delete_account_by_email
 from foxleaf.auth.schemas import SessionToken, SignInCodeRequest, VerifyCodeRequest
 from foxleaf.auth.sessions import get_current_account_id, require_session, revoke_current_session
 from foxleaf.auth.sign_in_codes import record_code_request
@@ -16,6 +17,7 @@ from foxleaf.extensions import limiter
 from foxleaf.openapi import BEARER_SECURITY_SCHEME
 
 blueprint = APIBlueprint("auth", __name__)
+blueprint.cli.add_command(delete_account_by_email)
 
 
 def get_email_key() -> str:
