@@ -7,6 +7,10 @@ import sys
 
 from flask import Flask, render_template
 
+from foxleaf.shares import page
+
 if __name__ == "__main__":
-    with Flask("foxleaf").test_request_context():
+    app = Flask("foxleaf")
+    app.register_blueprint(page.blueprint)
+    with app.test_request_context():
         sys.stdout.write(render_template(sys.argv[1]))
