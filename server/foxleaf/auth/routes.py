@@ -16,7 +16,7 @@ from foxleaf.config import get_settings
 from foxleaf.extensions import limiter
 from foxleaf.openapi import BEARER_SECURITY_SCHEME
 
-blueprint = APIBlueprint("auth", __name__)
+blueprint = APIBlueprint("auth", __name__, cli_group="auth")
 blueprint.cli.add_command(delete_account_by_email)
 
 
