@@ -43,6 +43,7 @@ export async function createBrowserServices(apiUrl: string): Promise<Omit<Servic
     liveActivity: createBrowserLiveActivity(),
     network: createBrowserNetwork(),
     notifications: createBrowserNotifications(),
+    openPrivacyPolicy: () => Promise.resolve(window.open(`${apiUrl}/privacy`)),
     openSettings: grantBrowserPermissions,
     photos: createBrowserPhotos(),
     shareEvents: createSocketShareEvents(apiUrl),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
@@ -40,6 +40,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'billing'> 
         : createAndroidLiveActivity(),
     network: createNetInfoNetwork(),
     notifications: createExpoNotifications(),
+    openPrivacyPolicy: () => openURL(`${apiUrl}/privacy`),
     openSettings,
     photos: createExpoPhotos(),
     shareEvents: createSocketShareEvents(apiUrl),

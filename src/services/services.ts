@@ -32,6 +32,8 @@ export interface Services {
   liveActivity: LiveActivity;
   network: Network;
   notifications: Notifications;
+  /** Opens the server's privacy policy in the browser. */
+  openPrivacyPolicy: () => Promise<unknown>;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
   photos: Photos;

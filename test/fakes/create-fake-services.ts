@@ -34,6 +34,7 @@ export function createFakeServices(server = new InMemoryServer()) {
     liveActivity: new FakeLiveActivity(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
+    openPrivacyPolicy: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     photos: new FakePhotos(),
     shareEvents: server.shareEvents,

@@ -50,3 +50,13 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+it('opens the privacy policy from Your data', async () => {
+  const { services } = await renderApp();
+  await selectTab('Profile');
+  await pressButton('Your data');
+
+  await pressButton('Privacy policy');
+
+  expect(services.openPrivacyPolicy).toHaveBeenCalledTimes(1);
+});

@@ -1,14 +1,26 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListCard } from '@/components/ui/list-card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
+import { showErrorToast } from '@/lib/toast';
+import { useServices } from '@/providers/services-context';
 
 export function PrivacyScreen(): ReactNode {
+  const { openPrivacyPolicy } = useServices();
+
+  function showPolicy(): void {
+    openPrivacyPolicy().catch(() =>
+      showErrorToast("The policy didn't open", { message: 'Check that this phone has a browser.' }),
+    );
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Your data" />
@@ -49,6 +61,9 @@ export function PrivacyScreen(): ReactNode {
           </ListCard>
         </Section>
       </ScrollContent>
+      <ScreenFooter>
+        <Button label="Privacy policy" icon="open-outline" variant="tonal" onPress={showPolicy} />
+      </ScreenFooter>
     </Screen>
   );
 }
