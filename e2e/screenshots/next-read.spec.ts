@@ -31,6 +31,17 @@ test('Next Read filters', async ({ page }) => {
 });
 
 test('Next Read with an empty TBR', async ({ page }) => {
-  await openNextRead(page, { library: { books: [buildBook({ status: 'reading' })] } });
+  await launchApp(page, { library: { books: [buildBook({ status: 'finished' })] } });
+  await selectShelf(page, 'Reading');
+  await pressButton(page, 'Pick my next read');
   await captureScreen(page, 'next-read-empty');
+});
+
+test('Next Read without genres', async ({ page }) => {
+  await openNextRead(page, {
+    library: { books: [buildBook({ genre: null })] },
+    settings: { 'preview.billing': 'owned' },
+  });
+  await pressButton(page, 'Genre: Any');
+  await captureScreen(page, 'next-read-no-genres');
 });

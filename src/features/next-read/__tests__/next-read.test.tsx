@@ -48,7 +48,10 @@ it('shows every book before it repeats one', async () => {
 });
 
 it('prompts to add to an empty TBR', async () => {
-  await openNextRead({ books: [buildBook({ status: 'reading' })] });
+  await renderApp({ books: [buildBook({ status: 'finished' })] });
+  await selectShelf('Reading');
+
+  await pressButton('Pick my next read');
 
   expect(screen.getByRole('button', { name: 'Add to TBR' })).toBeOnTheScreen();
 });
@@ -92,6 +95,14 @@ describe('filters', () => {
     await selectFilter('Mood', 'Funny');
 
     expect(getPickedTitle()).toBe('Emma');
+  });
+
+  it('explains a filter for which no TBR book has a value', async () => {
+    await openNextRead({ books: [ORBITAL], isPro: true });
+
+    await pressButton('Mood: Any');
+
+    expect(screen.getByText('No moods on your TBR yet')).toBeOnTheScreen();
   });
 
   it('opens the paywall without Pro', async () => {

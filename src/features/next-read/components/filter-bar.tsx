@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ChipGroup } from '@/components/ui/chip-group';
-import type { IconName } from '@/components/ui/icon';
-import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
 import type { Book } from '@/domain/books/book';
 import {
@@ -15,11 +12,8 @@ import {
 import { ProTag, useProGate } from '@/features/pro';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 
-const FILTER_TEXTS: Record<FilterName, { label: string; question: string; icon: IconName }> = {
-  mood: { label: 'Mood', question: 'What are you in the mood for?', icon: 'happy-outline' },
-  time: { label: 'Time', question: 'How much time do you have?', icon: 'time-outline' },
-  genre: { label: 'Genre', question: 'Which genre?', icon: 'pricetag-outline' },
-};
+import { FilterSheet } from './filter-sheet';
+import { FILTER_TEXTS } from '../filter-texts';
 
 interface FilterBarProps {
   books: readonly Book[];
@@ -59,20 +53,13 @@ export function FilterBar({ books, pagesPerHour, filters, onChange }: FilterBarP
       ))}
       {!canViewPro && <ProTag />}
       {openName !== null && (
-        <Sheet title={FILTER_TEXTS[openName].question} onClose={() => setOpenName(null)}>
-          <ChipGroup
-            label={FILTER_TEXTS[openName].label}
-            options={[
-              { value: null, label: 'Any' },
-              ...listFilterOptions(books, openName, pagesPerHour).map((option) => ({
-                ...option,
-                value: option.label,
-              })),
-            ]}
-            value={filters[openName]}
-            onChange={(value) => selectValue(openName, value)}
-          />
-        </Sheet>
+        <FilterSheet
+          name={openName}
+          options={listFilterOptions(books, openName, pagesPerHour)}
+          value={filters[openName]}
+          onSelect={(value) => selectValue(openName, value)}
+          onClose={() => setOpenName(null)}
+        />
       )}
     </Row>
   );
