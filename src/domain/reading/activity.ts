@@ -65,6 +65,10 @@ export function findFirstActiveMonth(activity: Activity): PeriodKey | undefined 
   return Object.keys(activity.daysByMonth).sort()[0];
 }
 
+export function findLastActiveMonth(activity: Activity): PeriodKey | undefined {
+  return Object.keys(activity.daysByMonth).sort().at(-1);
+}
+
 function applyDailyTotals(activity: Activity, totalsByDate: TotalsByDate, sign: 1 | -1): Activity {
   const allTime = { ...activity.allTime };
   const changedMonths: Activity['daysByMonth'] = {};

@@ -3,7 +3,12 @@ import { listTopNames, rankAuthors, rankGenres } from './rankings';
 import type { Book } from '../books/book';
 import { getMonthKey, type LocalDate } from '../local-date';
 import { type PeriodKey, shiftPeriod } from '../period';
-import { type Activity, calculatePeriodTotals, listDayTotals } from '../reading/activity';
+import {
+  type Activity,
+  calculatePeriodTotals,
+  findLastActiveMonth,
+  listDayTotals,
+} from '../reading/activity';
 import { countTotalPages, type ReadingTotals } from '../reading/reading-totals';
 import { compareText } from '../text/compare-text';
 import { formatMinutes, formatNumber } from '../text/format-number';
@@ -64,13 +69,13 @@ export function listRecapFigures(recap: Recap): RecapFigure[] {
     .slice(0, MAX_FIGURE_COUNT);
 }
 
-/** Returns last month when it has a finished book and this month has none yet. */
+/** Prefers this month, then last month, if it has a finished book; else the latest active month. */
 export function findDefaultRecapMonth(activity: Activity, today: LocalDate): PeriodKey {
   const currentMonthKey = getMonthKey(today);
   const monthKey = [currentMonthKey, shiftPeriod(currentMonthKey, -1)].find(
     (periodKey) => calculatePeriodTotals(activity, periodKey).finishedCount > 0,
   );
-  return monthKey ?? currentMonthKey;
+  return monthKey ?? findLastActiveMonth(activity) ?? currentMonthKey;
 }
 
 function createCountFigure(count: number, singular: string, plural: string): RecapFigure | null {

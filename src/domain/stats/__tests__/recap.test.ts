@@ -65,7 +65,7 @@ it('carries no rating or quote', () => {
 it.each([
   ['2026-10-02', '2026-10'],
   ['2026-09-20', '2026-09'],
-  ['2026-03-01', '2026-10'],
+  ['2026-03-01', '2026-03'],
 ])('after a last finish on %s opens on %s', (endedOn, expectedMonthKey) => {
   const activity = buildActivity([buildFinishedBook(endedOn)]);
 

@@ -148,3 +148,9 @@ describe('while the tab is hidden', () => {
     expect(yearStatistics.calculateYearStatistics).toHaveBeenCalledTimes(1);
   });
 });
+
+it('opens the details on the latest year with reading', async () => {
+  await renderStatsTab({ books: [buildFinishedBook('2024-05-01')], isPro: true });
+
+  expect(await screen.findByText('2024 in detail')).toBeOnTheScreen();
+});

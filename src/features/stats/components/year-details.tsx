@@ -6,6 +6,7 @@ import { SplitColumns } from '@/components/ui/split-columns';
 import { Stepper } from '@/components/ui/stepper';
 import { GRADIENTS } from '@/constants/colors';
 import { getYearKey, type LocalDate } from '@/domain/local-date';
+import { findLastActiveMonth } from '@/domain/reading/activity';
 import { hasReading } from '@/domain/reading/reading-totals';
 import { listSelectableYears } from '@/domain/stats/selectable-years';
 import { calculateYearStatistics } from '@/domain/stats/year-statistics';
@@ -23,7 +24,7 @@ interface YearDetailsProps extends Pick<LibraryState, 'activity' | 'books' | 'se
 
 /** The Pro statistics of one year, below a control that selects the year. */
 export function YearDetails({ activity, books, series, today }: YearDetailsProps): ReactNode {
-  const [yearKey, setYearKey] = useState(getYearKey(today));
+  const [yearKey, setYearKey] = useState(() => getYearKey(findLastActiveMonth(activity) ?? today));
   const statistics = useMemo(
     () => calculateYearStatistics({ activity, books, series }, yearKey),
     [activity, books, series, yearKey],
