@@ -5,15 +5,13 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useDismissedKeyboard } from '@/hooks/use-dismissed-keyboard';
 import { createThemedStyles } from '@/providers/theme-context';
 
 import { IsInSheetContext, SetOpenSheetCountContext } from './sheet-context';
 import { Text } from './text';
-
-const MAX_WIDTH = 560;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -96,7 +94,7 @@ export function Sheet({
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACING.sm}
           onClose={handleDragClose}
-          style={{ marginHorizontal: isWide ? 0 : Math.max(0, (width - MAX_WIDTH) / 2) }}
+          style={{ marginHorizontal: isWide ? 0 : Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}>

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBook } from '@test/builders/book';
 import { buildShelfBooks } from '@test/builders/shelf';
 import { resizeWindow, TABLET_LANDSCAPE_SIZE, TABLET_PORTRAIT_SIZE } from '@test/device-events';
-import { chooseShelfOption, listShelfTitles, searchLibrary } from '@test/journeys/shelf';
+import {
+  chooseShelfOption,
+  listShelfTitles,
+  searchLibrary,
+  selectShelf,
+} from '@test/journeys/shelf';
 import { renderApp } from '@test/render-app';
 import { fillField, pressButton, pressControl } from '@test/user-actions';
 
@@ -26,6 +32,15 @@ it('shows the journal of a tapped book beside the shelf', async () => {
 
   expect(screen.getByRole('heading', { name: 'Circe' })).toBeOnTheScreen();
   expect(listShelfTitles()).toEqual(['Emma', 'Circe']);
+});
+
+it('shows the journal of the first book on a newly selected shelf', async () => {
+  const books = [buildBook({ title: 'Emma' }), buildBook({ title: 'Kim', status: 'wishlist' })];
+  await renderApp({ books, windowSize: TABLET_LANDSCAPE_SIZE });
+
+  await selectShelf('Wishlist');
+
+  expect(screen.getByRole('heading', { name: 'Kim' })).toBeOnTheScreen();
 });
 
 it('keeps the journal when its book moves to another shelf', async () => {

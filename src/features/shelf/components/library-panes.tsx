@@ -29,12 +29,17 @@ export function LibraryPanes({ library }: { library: LibraryState }): ReactNode 
     setJournalBookId(book.id);
   });
 
+  function selectShelf(shelfId: string): void {
+    view.selectShelf(shelfId);
+    setJournalBookId(null);
+  }
+
   return (
     <Row align="stretch" isFlexible>
       <View style={{ width: shelfPaneWidth }}>
         <ShelfPane
           library={library}
-          view={view}
+          view={{ ...view, selectShelf }}
           highlightedBookId={isTwoPane ? journalBookId : null}
           onOpenBook={openJournal}
         />

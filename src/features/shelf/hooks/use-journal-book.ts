@@ -8,7 +8,8 @@ import type { LibraryState } from '@/store/library-state';
 interface JournalBook {
   /** The book of the journal pane. It is kept in portrait, where the pane is hidden. */
   journalBookId: string | null;
-  setJournalBookId: (bookId: string) => void;
+  /** Null selects the default book. */
+  setJournalBookId: (bookId: string | null) => void;
   /** Shows the journal in the pane, or as a screen when there is no pane. */
   openJournal: (bookId: string) => void;
 }
