@@ -6,18 +6,12 @@ import { getPreviewSetting } from './preview-settings';
  * A covered screen keeps its layout on a phone, but has `display: none` in a browser, where
  * FlashList then measures each row as 0 pixels high and mounts all of them.
  */
-const COVERED_SCREEN_RULE = `[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}`;
-
-/** react-native-web's Switch ignores `focusable={false}`, and adds an input to its row. */
-const SWITCH_INPUT_RULE = `[role='switch'] input { display: none; }`;
-
-function addStyleRules(): void {
+function keepCoveredScreensLaidOut(): void {
   const styleSheet = new CSSStyleSheet();
-  styleSheet.insertRule(COVERED_SCREEN_RULE);
-  styleSheet.insertRule(SWITCH_INPUT_RULE);
+  styleSheet.replaceSync(`[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+  }`);
   document.adoptedStyleSheets = [styleSheet];
 }
 
@@ -37,7 +31,7 @@ function resetClippedScroll({ target }: Event): void {
 
 /** Adds the React Native behaviour that the app relies on and react-native-web lacks. */
 export function installBrowserShims(): void {
-  addStyleRules();
+  keepCoveredScreensLaidOut();
   applyFontScaleSetting();
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
   Appearance.setColorScheme = (colorScheme) => {

@@ -1,3 +1,6 @@
+import { BADGE_CODES } from '@/constants/badges';
+import { buildBadge } from '@test/builders/stats';
+
 import { captureScreen } from '../support/capture-screen';
 import { launchApp } from '../support/launch-app';
 import { selectShelf } from '../support/shelf-journeys';
@@ -6,6 +9,7 @@ import { pressButton, pressControl, selectTab } from '../support/user-actions';
 
 test('a library of 1,500 books', async ({ page }) => {
   await launchApp(page, {
+    library: { badges: BADGE_CODES.map((code) => buildBadge({ code })) },
     settings: {
       'preview.billing': 'owned',
       'preview.generatedBookCount': '1500',

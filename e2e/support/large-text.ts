@@ -29,8 +29,8 @@ function scaleTexts(texts: HTMLElement[], systemScale: number) {
     const fiberKey = Object.keys(text).find((key) => key.startsWith('__reactFiber'))!;
     let fiber = (Reflect.get(text, fiberKey) as Fiber).return;
     while (!('style' in fiber.memoizedProps)) fiber = fiber.return;
-    const { allowFontScaling = true, maxFontSizeMultiplier = systemScale } = fiber.memoizedProps;
-    return allowFontScaling ? maxFontSizeMultiplier : 1;
+    const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps;
+    return allowFontScaling ? (maxFontSizeMultiplier ?? systemScale) : 1;
   }
 
   // Nested texts come first, so that they have not yet inherited an enlarged size.

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { BUTTON_HEIGHT } from '@/constants/layout';
 import { useOpenSettings } from '@/hooks/use-open-settings';
 import type { PhotoRecognition } from '@/hooks/use-photo-recognition';
+import { useColors } from '@/providers/theme-context';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { ScrollContent } from '../ui/scroll-content';
-import { Skeleton } from '../ui/skeleton';
-import { Column } from '../ui/stack';
-import { Text } from '../ui/text';
-
-const SKELETON_ROW_COUNT = 6;
 
 const FAILURE_TEXTS = {
   permissionDenied: {
@@ -34,7 +30,7 @@ interface PhotoPromptProps {
 export function PhotoPrompt({ recognition, texts, loadingLabel }: PhotoPromptProps): ReactNode {
   const { status, requestPhoto } = recognition;
   const openSettings = useOpenSettings();
-  if (status === 'loading') return <RecognitionSkeleton label={loadingLabel} />;
+  if (status === 'loading') return <RecognitionProgress label={loadingLabel} />;
 
   const isDenied = status === 'permissionDenied';
   const { title, message } = { ...FAILURE_TEXTS, ...texts }[status];
@@ -65,15 +61,22 @@ export function PhotoPrompt({ recognition, texts, loadingLabel }: PhotoPromptPro
   );
 }
 
-function RecognitionSkeleton({ label }: { label: string }): ReactNode {
+function RecognitionProgress({ label }: { label: string }): ReactNode {
+  const colors = useColors();
   return (
     <ScrollContent>
-      <Column accessible role="progressbar" aria-label={label} gap="md">
-        <Text variant="heading">{label}…</Text>
-        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-          <Skeleton key={index} width="100%" height={BUTTON_HEIGHT} />
-        ))}
-      </Column>
+      <EmptyState
+        pose="reading"
+        title={`${label}…`}
+        message="This happens on your phone, and takes a few seconds."
+      >
+        <ActivityIndicator
+          role="progressbar"
+          aria-label={label}
+          size="large"
+          color={colors.primary}
+        />
+      </EmptyState>
     </ScrollContent>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, Switch, type SwitchProps, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { Colors } from '@/constants/colors';
-import { useColors } from '@/providers/theme-context';
+import { RADII } from '@/constants/layout';
+import { createThemedStyles } from '@/providers/theme-context';
 
 import { ListRow, type ListRowProps } from './list-row';
 import { Touchable } from './touchable';
@@ -14,10 +14,10 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing'> {
 
 /** The whole row is the control, because a platform switch is shorter than MIN_TOUCH_SIZE. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const colors = useColors();
+  const styles = useStyles();
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch value={isOn} focusable={false} {...getColorProps(colors, isOn)} />
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <View style={styles.thumb} />
     </View>
   );
   return (
@@ -34,15 +34,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   );
 }
 
-/** iOS tints the track. Android tints the thumb, over a paler track. */
-function getColorProps(colors: Colors, isOn: boolean): SwitchProps {
-  if (Platform.OS === 'ios') return { trackColor: { true: colors.primary } };
-  return {
-    trackColor: { false: colors.border, true: colors.selection },
-    thumbColor: isOn ? colors.primary : colors.outline,
-  };
-}
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  track: { width: 50, padding: 3, borderRadius: RADII.round, backgroundColor: colors.outline },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 24, height: 24, borderRadius: RADII.round, backgroundColor: colors.surface },
+}));

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useColors, useColorScheme } from '@/providers/theme-context';
 
 import { FieldError } from './field-error';
@@ -69,5 +69,9 @@ function renderSheetInput(inputProps: object): ReactNode {
 
 const styles = StyleSheet.create({
   outline: { borderRadius: RADII.iconButton, borderWidth: BORDER_WIDTH },
-  multilineContent: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
+  multilineContent: {
+    lineHeight: TEXT_VARIANTS.body.lineHeight,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.md,
+  },
 });

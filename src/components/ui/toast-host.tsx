@@ -8,6 +8,7 @@ import { SHADOWS } from '@/constants/colors';
 import { BORDER_WIDTH, RADII, SPACING } from '@/constants/layout';
 import type { ToastKind, ToastOptions } from '@/lib/toast';
 import { createThemedStyles } from '@/providers/theme-context';
+import { ThemeProvider } from '@/providers/theme-provider';
 
 import { Button } from './button';
 import { Icon } from './icon';
@@ -32,6 +33,7 @@ const TOAST_CONFIG: ToastConfig = {
   info: (params: ToastParams) => <ToastCard kind="info" params={params} />,
 };
 
+/** Toasts are dark in both colour schemes, so that they stand out from the cards beneath them. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -41,12 +43,14 @@ export function ToastHost(): ReactNode {
   const keyboardOverlap = Math.max(0, keyboardHeight + SPACING.md - bottomOffset);
   return (
     <View style={[styles.container, { bottom: keyboardOverlap }]}>
-      <Toast
-        avoidKeyboard={false}
-        config={TOAST_CONFIG}
-        topOffset={insets.top + SPACING.sm}
-        bottomOffset={bottomOffset}
-      />
+      <ThemeProvider appearance="dark">
+        <Toast
+          avoidKeyboard={false}
+          config={TOAST_CONFIG}
+          topOffset={insets.top + SPACING.sm}
+          bottomOffset={bottomOffset}
+        />
+      </ThemeProvider>
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function OtherSourcesSection(): ReactNode {
         <TouchableRow
           icon="archive"
           title="A Foxleaf backup"
-          description="Everything from your old phone"
+          description="The library on your old phone"
           onPress={() => navigation.navigate('Backup')}
         />
       </ListCard>

@@ -16,7 +16,7 @@ export function ReminderPreview({ time }: { time: string | null }): ReactNode {
   return (
     <LinearGradient colors={GRADIENTS.teal} style={styles.preview}>
       <Column align="center">
-        <Fox pose={time === null ? 'sleeping' : 'reading'} size={132} />
+        <Fox pose="reading" size={132} />
         <Text variant="headline" color="onGradient" align="center">
           {time === null ? 'A gentle nudge to read' : `See you at ${time}`}
         </Text>

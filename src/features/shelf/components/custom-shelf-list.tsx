@@ -33,7 +33,7 @@ export function CustomShelfList({ shelves }: { shelves: Shelf[] }): ReactNode {
         onMove={saveMove}
         header={
           <Text variant="caption" color="textMuted" align="center">
-            Drag to reorder. Tap to rename or delete.
+            Hold to drag. Tap to rename or delete.
           </Text>
         }
         renderRow={(shelf, index) => (

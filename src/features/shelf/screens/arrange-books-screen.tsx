@@ -39,7 +39,7 @@ export function ArrangeBooksScreen({ route }: ScreenProps<'ArrangeBooks'>): Reac
         onMove={moveBook}
         header={
           <Text variant="caption" color="textMuted" align="center">
-            Drag a book by its handle, or tap it to move it.
+            Hold a book to drag it, or tap it to move it.
             {!wasSortedManually && ' Moving one switches this shelf to My order.'}
           </Text>
         }

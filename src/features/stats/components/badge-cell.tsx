@@ -52,7 +52,7 @@ export function BadgeCell({ code, finish, progress = 0 }: BadgeCellProps): React
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%', alignItems: 'center', gap: SPACING.xs },
+  cell: { width: '25%', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
   singleRowCell: { width: '14.2%' },
   progressBar: { width: 56 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { RowContent } from '@/components/ui/row-content';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -28,20 +29,25 @@ export function CopyStatusBar({ code, copy, query }: CopyStatusBarProps): ReactN
   });
 
   return (
-    <Row gap="sm" justify="space-between">
-      <Column gap="xs" align="flex-start" isFlexible style={styles.status}>
-        <Tag icon={icon} tone={tone} label={text} style={styles.tag} />
-        {copy.updatedAt !== undefined && <LastChangeText updatedAt={copy.updatedAt} />}
-      </Column>
-      <Button
-        label="Refresh"
-        icon="refresh"
-        variant="text"
-        isCompact
-        isLoading={refresh.isPending}
-        onPress={() => refresh.mutate()}
-        style={styles.button}
-      />
+    <Row gap="sm">
+      <RowContent
+        accessory={
+          <Button
+            label="Refresh"
+            icon="refresh"
+            variant="text"
+            isCompact
+            isLoading={refresh.isPending}
+            onPress={() => refresh.mutate()}
+            style={styles.button}
+          />
+        }
+      >
+        <Column gap="xs" align="flex-start" style={styles.status}>
+          <Tag icon={icon} tone={tone} label={text} style={styles.tag} />
+          {copy.updatedAt !== undefined && <LastChangeText updatedAt={copy.updatedAt} />}
+        </Column>
+      </RowContent>
     </Row>
   );
 }
