@@ -10,6 +10,7 @@ import { journalScreens } from '@/features/journal';
 import { kindleScreens } from '@/features/kindle';
 import { loanScreens } from '@/features/loans';
 import { logScreens } from '@/features/log';
+import { missingDetailsScreens } from '@/features/missing-details';
 import { nextReadScreens } from '@/features/next-read';
 import { proScreens } from '@/features/pro';
 import { profileScreens } from '@/features/profile';
@@ -48,6 +49,7 @@ export const RootStack = createNativeStackNavigator({
     ...kindleScreens,
     ...loanScreens,
     ...logScreens,
+    ...missingDetailsScreens,
     ...nextReadScreens,
     ...proScreens,
     ...profileScreens,

@@ -28,6 +28,7 @@ export type RootRoutes = AddBookRoutes &
   StatsRoutes &
   TransferRoutes & {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    MissingDetails: undefined;
     /** `feature` is the Pro feature that led here. */
     Paywall: { feature?: ProFeature } | undefined;
     Privacy: undefined;

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/stack';
 import { GRADIENTS } from '@/constants/colors';
 import { formatCount } from '@/domain/text/format-number';
+import { MissingDetailsOffer } from '@/features/missing-details';
 import type { ImportResult } from '@/store/actions/import-actions';
 
 import { CountTile } from './count-tile';
@@ -51,6 +52,7 @@ export function SummaryHeader({ result, onRetry }: SummaryHeaderProps): ReactNod
           <Button label="Try again" variant="outlined" isCompact onPress={onRetry} />
         </Notice>
       )}
+      {unsavedCount === 0 && <MissingDetailsOffer bookIds={addedBookIds} />}
       {earnedBadgeCodes.length > 0 && <EarnedBadges codes={earnedBadgeCodes} />}
     </>
   );

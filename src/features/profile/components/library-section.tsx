@@ -31,6 +31,12 @@ export function LibrarySection({
           onPress={() => navigation.navigate('Import')}
         />
         <TouchableRow
+          icon="sparkles"
+          title="Fill in details"
+          description="Genres, page counts and covers"
+          onPress={() => navigation.navigate('MissingDetails')}
+        />
+        <TouchableRow
           icon="archive"
           title="Export and backup"
           description={describeLastBackup(lastExportedAt, today)}
