@@ -32,7 +32,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const colorScheme = useColorScheme();
-  const sheetProps = use(IsInSheetContext) ? { render: renderSheetInput } : {};
+  const isInSheet = use(IsInSheetContext);
+  const sheetProps = isInSheet ? { render: renderSheetInput } : {};
   const hasError = errorMessage !== undefined;
   return (
     <Column gap="xs" isFlexible={isFlexible}>
@@ -45,7 +46,8 @@ export function TextField({
         error={hasError}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        outlineColor={colors.border}
+        // A sheet has the field's own background colour.
+        outlineColor={isInSheet ? colors.outline : colors.border}
         outlineStyle={styles.outline}
         placeholderTextColor={colors.placeholder}
         contentStyle={inputProps.multiline && styles.multilineContent}

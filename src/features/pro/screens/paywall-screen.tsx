@@ -6,10 +6,8 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
-import { SplitColumns } from '@/components/ui/split-columns';
 import { Text } from '@/components/ui/text';
 import { PRO_FEATURES } from '@/constants/pro-features';
-import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import type { ScreenProps } from '@/types/navigation';
 
 import { PaywallFooter } from '../components/paywall-footer';
@@ -19,28 +17,19 @@ import { useProGate } from '../hooks/use-pro-gate';
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
   const { canCreatePro } = useProGate();
-  const isTwoPane = useIsTwoPane();
   return (
     <Screen>
       <ScreenHeader title="Foxleaf Pro" backKind="close" />
-      <ScrollContent isWide={isTwoPane}>
-        <SplitColumns
-          left={
-            <>
-              <PaywallReason feature={route.params?.feature} />
-              <PaywallHero isUnlocked={canCreatePro} />
-            </>
-          }
-          right={
-            <Section title="What Pro unlocks">
-              <ListCard>
-                {Object.entries(PRO_FEATURES).map(([feature, rowProps]) => (
-                  <ListRow key={feature} {...rowProps} />
-                ))}
-              </ListCard>
-            </Section>
-          }
-        />
+      <ScrollContent>
+        <PaywallReason feature={route.params?.feature} />
+        <PaywallHero isUnlocked={canCreatePro} />
+        <Section title="What Pro unlocks">
+          <ListCard>
+            {Object.entries(PRO_FEATURES).map(([feature, rowProps]) => (
+              <ListRow key={feature} {...rowProps} />
+            ))}
+          </ListCard>
+        </Section>
         <Text variant="caption" color="textMuted" align="center">
           Your library, reading log, timer, quotes and backups are free, and nothing you save is
           ever locked.

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { BADGE_RULES, type BadgeCode } from '@/constants/badges';
 import { SPACING } from '@/constants/layout';
 import type { BadgeFinish } from '@/domain/badges/badge';
+import { formatBadgeAmount } from '@/domain/badges/badge-labels';
 import { formatNumber } from '@/domain/text/format-number';
 import { useIsTwoPane } from '@/hooks/use-is-two-pane';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -23,7 +24,7 @@ interface BadgeCellProps {
 export function BadgeCell({ code, finish, progress = 0 }: BadgeCellProps): ReactNode {
   const navigation = useRootNavigation();
   const isTwoPane = useIsTwoPane();
-  const { name, target } = BADGE_RULES[code];
+  const { name, metric, target } = BADGE_RULES[code];
   const isLocked = finish === undefined;
   const progressText = `${formatNumber(progress)} of ${formatNumber(target)}`;
   const statusText = isLocked ? `locked, ${progressText}` : `earned, ${finish} finish`;
@@ -35,7 +36,7 @@ export function BadgeCell({ code, finish, progress = 0 }: BadgeCellProps): React
     >
       <BadgeMedal code={code} finish={finish} isLocked={isLocked} size={isTwoPane ? 88 : 72} />
       <Text variant="footnote" align="center">
-        {name}
+        {metric === 'streakDays' ? formatBadgeAmount(code, target) : name}
       </Text>
       {isLocked && (
         <>
@@ -52,7 +53,7 @@ export function BadgeCell({ code, finish, progress = 0 }: BadgeCellProps): React
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '25%', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  cell: { width: '25%', alignItems: 'center', gap: SPACING.xs },
   singleRowCell: { width: '14.2%' },
   progressBar: { width: 56 },
 });
