@@ -5,6 +5,7 @@ import { areCompatibleTitles } from '../books/title-match';
 import { reorderInvertedName } from '../text/inverted-name';
 import { normalizeSearchText } from '../text/normalize-search-text';
 
+const EXTERNAL_ID_PREFIX = 'kindle:';
 const TITLE_LINE_PATTERN = /^(.+)\(([^()]*)\)$/;
 const UNKNOWN_AUTHOR_PATTERN = /^(unknown|unbekannt|desconocido|inconnu)?$/i;
 
@@ -17,7 +18,11 @@ export function parseTitleLine(titleLine: string): KindleBook {
     .split(';')
     .map(reorderInvertedName)
     .filter((name) => !UNKNOWN_AUTHOR_PATTERN.test(name));
-  return { title: title.trim(), authors, externalId: `kindle:${titleLine}` };
+  return { title: title.trim(), authors, externalId: EXTERNAL_ID_PREFIX + titleLine };
+}
+
+export function isCreatedByKindleImport({ externalId }: Book): boolean {
+  return externalId?.startsWith(EXTERNAL_ID_PREFIX) ?? false;
 }
 
 /** Returns a function that finds a Kindle book in `books`. */

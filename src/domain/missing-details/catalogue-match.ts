@@ -2,6 +2,7 @@ import { haveCompatibleAuthors } from '../books/author-match';
 import type { Book } from '../books/book';
 import type { BookIdentity } from '../books/duplicates';
 import { isSameWork } from '../books/editions';
+import { isCreatedByKindleImport } from '../kindle/match-books';
 
 /** The server rejects a longer `q` or `author`. */
 const MAX_QUERY_LENGTH = 300;
@@ -17,7 +18,7 @@ export function listLookupQueries(book: Book): LookupQuery[] {
 
   const queries: LookupQuery[] = isbn13 === null ? [] : [{ isbn: isbn13 }];
   // A personal document on a Kindle can have its sender's name or email address as its author.
-  const isFromKindle = book.externalId?.startsWith('kindle:') ?? false;
+  const isFromKindle = isCreatedByKindleImport(book);
   if (!isFromKindle && title.length <= MAX_QUERY_LENGTH && author.length <= MAX_QUERY_LENGTH) {
     queries.push({ q: title, author, limit: TITLE_RESULT_LIMIT });
   }
