@@ -42,15 +42,20 @@ export function startReading(book: Book, context: ChangeContext): Book {
   return moveToStatus(hasEnded ? moveToStatus(book, 'tbr', context) : book, 'reading', context);
 }
 
-/** Like `startReading`, but a book with the status `dnf` continues from its last position. */
+/** Like `startReading`, but an abandoned read-through continues from its last position. */
 export function resumeReading(book: Book, context: ChangeContext): Book {
   const readThrough = getLatestReadThrough(book);
-  if (book.status !== 'dnf' || readThrough?.outcome !== 'dnf') return startReading(book, context);
+  if (readThrough?.outcome !== 'dnf') return startReading(book, context);
   const reopened = updateReadThrough(book, readThrough.id, {
     outcome: 'inProgress',
     endedOn: null,
   });
   return startReading(reopened, context);
+}
+
+/** True for an abandoned book that was moved to TBR and has not been started since. */
+export function isResumePending(book: Book): boolean {
+  return book.status === 'tbr' && getLatestReadThrough(book)?.outcome === 'dnf';
 }
 
 /** True for a finished book that was moved to TBR and has not been started since. */

@@ -1,7 +1,8 @@
 import type { Book, BookStatus } from './book';
 import {
-  moveToFinished,
   getNextStatuses,
+  isResumePending,
+  moveToFinished,
   moveToStatus,
   resumeReading,
   startReading,
@@ -22,15 +23,16 @@ const SHORTCUTS_BY_STATUS: Record<BookStatus, readonly StatusShortcut[]> = {
   dnf: ['resume', 'readAgain', 'markFinished'],
 };
 
-export function listStatusActions(status: BookStatus): StatusAction[] {
-  return [...getNextStatuses(status), ...SHORTCUTS_BY_STATUS[status]];
+export function listStatusActions(book: Book): StatusAction[] {
+  const actions = [...getNextStatuses(book.status), ...SHORTCUTS_BY_STATUS[book.status]];
+  return isResumePending(book) ? [...actions, 'readAgain'] : actions;
 }
 
 export function applyStatusAction(book: Book, action: StatusAction, context: ChangeContext): Book {
   switch (action) {
-    case 'reading':
     case 'readAgain':
       return startReading(book, context);
+    case 'reading':
     case 'resume':
       return resumeReading(book, context);
     case 'markFinished':

@@ -10,11 +10,11 @@ export interface Progress {
   fraction: number | null;
 }
 
-/** Returns undefined for an unread book, and for a finished or abandoned one moved back to TBR. */
+/** Returns undefined for an unread book, and for a finished one moved back to TBR. */
 export function getCurrentReadThrough(book: Book): ReadThrough | undefined {
   const readThrough = getLatestReadThrough(book);
-  const isCurrent = readThrough?.outcome === 'inProgress' || readThrough?.outcome === book.status;
-  return isCurrent ? readThrough : undefined;
+  const isRereadPending = readThrough?.outcome === 'finished' && book.status !== 'finished';
+  return isRereadPending ? undefined : readThrough;
 }
 
 /** Returns the sessions of the current read-through, oldest first. */

@@ -45,9 +45,12 @@ export function createSessionDraft(
   editedSession?: Session,
 ): SessionDraft {
   const bounds = findPageBounds(book, values.date, editedSession);
+  const endPage = calculateEndPage(book, values, bounds.startPage, editedSession);
+  const isPositionEntered = values.unit !== 'pagesRead' && values.amount !== '';
   return {
     ...bounds,
-    endPage: calculateEndPage(book, values, bounds.startPage, editedSession),
+    endPage,
+    hasEnteredEndPage: isPositionEntered && endPage === bounds.startPage ? true : undefined,
     minutes: Number(values.minutes) || null,
     date: values.date,
   };

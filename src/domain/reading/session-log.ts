@@ -12,14 +12,16 @@ import { compareText } from '../text/compare-text';
 /** What the reader states about a session. Its start page is derived. */
 export interface SessionEntry {
   endPage: number;
+  hasEnteredEndPage?: Session['hasEnteredEndPage'];
   minutes: number | null;
   date: LocalDate;
 }
 
 export function logSession(book: Book, entry: SessionEntry, context: ChangeContext): Book {
-  const { endPage, minutes, date } = entry;
+  const { endPage, hasEnteredEndPage, minutes, date } = entry;
   const times = createSessionTimes(date, minutes, context.now);
-  return addSession(book, { id: context.createId(), endPage, minutes, ...times }, context);
+  const fields = { id: context.createId(), endPage, hasEnteredEndPage, minutes, ...times };
+  return addSession(book, fields, context);
 }
 
 type SessionFields = Omit<Session, 'readThroughId' | 'startPage'>;
@@ -44,7 +46,7 @@ export function addSessionToReadThrough(
 export function editSession(
   book: Book,
   sessionId: string,
-  { endPage, minutes, date }: SessionEntry,
+  { endPage, hasEnteredEndPage, minutes, date }: SessionEntry,
   context: ChangeContext,
 ): Book {
   const session = book.sessions.find(({ id }) => id === sessionId);
@@ -54,7 +56,7 @@ export function editSession(
       ? shortenSessionTimes(session, minutes)
       : createSessionTimes(date, minutes, context.now);
   const { startPage } = findPageBounds(book, date, session);
-  const editedSession = { ...session, ...times, startPage, endPage, minutes };
+  const editedSession = { ...session, ...times, startPage, endPage, hasEnteredEndPage, minutes };
   const editedBook = setSessions(
     extendStartDate(book, editedSession),
     book.sessions.map((other) => (other === session ? editedSession : other)),
@@ -118,11 +120,15 @@ function extendStartDate(book: Book, { readThroughId, startLocalDate }: Session)
   return updateReadThrough(book, readThroughId, { startedOn: startLocalDate });
 }
 
-/** True for the last session of a read-through that ended on the same date. */
+/** True for a last session that reached the last page on the date that its read-through ended. */
 function endsReadThrough(book: Book, session: Session): boolean {
   const readThrough = book.readThroughs.find(({ id }) => id === session.readThroughId);
   const lastSession = listReadThroughSessions(book, session.readThroughId).at(-1);
-  return session === lastSession && readThrough?.endedOn === session.endLocalDate;
+  return (
+    session === lastSession &&
+    session.endPage === book.pageCount &&
+    readThrough?.endedOn === session.endLocalDate
+  );
 }
 
 /** Sets the read-through's `endedOn` to the end date of its last session. */
@@ -140,14 +146,22 @@ function setSessions(book: Book, sessions: readonly Session[]): Book {
     ...book,
     sessions: sortSessions(sessions).map((session) => {
       const startPage = pageByReadThroughId.get(session.readThroughId) ?? 0;
-      const endPage = isMinutesOnly(session) ? startPage : session.endPage;
-      if (endPage < startPage) {
-        throw new RangeError(`endPage ${endPage} is below startPage ${startPage}`);
+      const movedSession = moveStartPage(session, startPage);
+      if (movedSession.endPage < startPage) {
+        throw new RangeError(`endPage ${movedSession.endPage} is below startPage ${startPage}`);
       }
-      pageByReadThroughId.set(session.readThroughId, endPage);
-      return session.startPage === startPage ? session : { ...session, startPage, endPage };
+      pageByReadThroughId.set(session.readThroughId, movedSession.endPage);
+      return movedSession;
     }),
   };
+}
+
+function moveStartPage(session: Session, startPage: number): Session {
+  if (session.startPage === startPage) return session;
+  if (isMinutesOnly(session)) return { ...session, startPage, endPage: startPage };
+  // Without the flag, a session that is left with zero pages would count as minutes-only.
+  if (session.endPage === startPage) return { ...session, startPage, hasEnteredEndPage: true };
+  return { ...session, startPage };
 }
 
 /** Sorts by date. The index breaks ties, so the order within a day does not depend on the engine. */

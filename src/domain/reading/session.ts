@@ -18,6 +18,8 @@ export const sessionSchema = z.object({
   readThroughId: z.string(),
   startPage: z.int().nonnegative(),
   endPage: z.int().nonnegative(),
+  /** Set on a session of zero pages whose `endPage` the reader entered. */
+  hasEnteredEndPage: z.literal(true).optional(),
   minutes: z.int().nonnegative().nullable(),
   startedAt: timestampSchema,
   endedAt: timestampSchema,
@@ -27,6 +29,7 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 /** Such a session states no position of its own, so it follows the session before it. */
-export function isMinutesOnly({ startPage, endPage, minutes }: Session): boolean {
-  return minutes !== null && endPage === startPage;
+export function isMinutesOnly(session: Session): boolean {
+  const { startPage, endPage, minutes, hasEnteredEndPage } = session;
+  return minutes !== null && endPage === startPage && !hasEnteredEndPage;
 }

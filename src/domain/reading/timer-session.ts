@@ -21,14 +21,14 @@ export function getTimerStartDate(timer: TimerState): LocalDate {
 export function logTimerSession(
   book: Book,
   timer: TimerState,
-  { endPage, minutes, date }: SessionEntry,
+  { endPage, hasEnteredEndPage, minutes, date }: SessionEntry,
   context: ChangeContext,
 ): Book {
   const times =
     date === getTimerStartDate(timer)
       ? createTimerTimes(timer, minutes ?? 0, context.now)
       : createSessionTimes(date, minutes, context.now);
-  const fields = { id: getSessionId(timer), endPage, minutes, ...times };
+  const fields = { id: getSessionId(timer), endPage, hasEnteredEndPage, minutes, ...times };
   const readThrough = getCurrentReadThrough(book);
   return readThrough === undefined
     ? addSession(book, fields, context)

@@ -49,12 +49,12 @@ it('rejects an undo over a later change', () => {
   expect(store.getState().books).toMatchObject([{ status: 'reading', format: 'ebook' }]);
 });
 
-it('starts an abandoned book from TBR at page 0', () => {
+it('resumes an abandoned book from TBR at its last page', () => {
   const book = buildBook({ status: 'dnf', sessions: [buildSession({ endPage: 150 })] });
   const { store } = createTestStore({ books: [book] });
   editBooks(store, [book.id], createStatusEdit('tbr'));
 
   editBooks(store, [book.id], createStatusEdit('reading'));
 
-  expect(calculateProgress(store.getState().books[0]).currentPage).toBe(0);
+  expect(calculateProgress(store.getState().books[0]).currentPage).toBe(150);
 });

@@ -111,14 +111,14 @@ describe('an abandoned book that was moved to TBR', () => {
   const sessions = [buildSession({ endPage: 70 })];
   const book = buildBook({ status: 'tbr', readThroughs: [abandonedRead], sessions });
 
-  it('keeps the abandoned read-through when it is started', () => {
-    expect(resumeReading(book, context).readThroughs).toMatchObject([
+  it('keeps the abandoned read-through when it is started again', () => {
+    expect(startReading(book, context).readThroughs).toMatchObject([
       abandonedRead,
       { outcome: 'inProgress', startedOn: TODAY },
     ]);
   });
 
-  it('is at page 0', () => {
-    expect(calculateProgress(book).currentPage).toBe(0);
+  it('resumes at its last page', () => {
+    expect(calculateProgress(resumeReading(book, context)).currentPage).toBe(70);
   });
 });

@@ -7,6 +7,7 @@ import { startReading } from '../../books/book-status';
 import { buildActivity } from '../activity';
 import { finishBook } from '../finish-book';
 import { calculateProgress } from '../progress';
+import { createSessionDraft } from '../session-form';
 import {
   correctCurrentPage,
   correctStartPage,
@@ -162,6 +163,35 @@ describe('a minutes-only session', () => {
   });
 });
 
+describe('a timed session with an entered page', () => {
+  it('keeps its page after an earlier session that reached it is deleted', () => {
+    const timedBook = logSession(
+      buildReadingBook({}),
+      { endPage: 160, minutes: 30, date: WEDNESDAY },
+      context,
+    );
+    const loggedBook = logSession(timedBook, buildEntry(160, TUESDAY), context);
+
+    const editedBook = deleteSession(loggedBook, loggedBook.sessions[0].id);
+
+    expect(listPageRanges(editedBook)).toEqual(['0-160']);
+  });
+
+  it('keeps a page that equalled the previous position', () => {
+    const startedBook = buildReadingBook({ [MONDAY]: 100 });
+    const draft = createSessionDraft(startedBook, {
+      unit: 'currentPage',
+      amount: '100',
+      minutes: '20',
+      date: TUESDAY,
+    });
+
+    const editedBook = deleteSession(logSession(startedBook, draft, context), MONDAY);
+
+    expect(listPageRanges(editedBook)).toEqual(['0-100']);
+  });
+});
+
 describe('redating a session of a finished book', () => {
   const finishedBook = finishBook(buildReadingBook({ [MONDAY]: 100, [WEDNESDAY]: 320 }), context);
 
@@ -175,6 +205,14 @@ describe('redating a session of a finished book', () => {
     const editedBook = editSession(finishedBook, MONDAY, buildEntry(100, TUESDAY), context);
 
     expect(editedBook.finishedAt).toBe(WEDNESDAY);
+  });
+
+  it('keeps the finish date when a last session before the last page moves', () => {
+    const partlyLoggedBook = finishBook(buildReadingBook({ [TODAY]: 40 }), context);
+
+    const editedBook = editSession(partlyLoggedBook, TODAY, buildEntry(40, MONDAY), context);
+
+    expect(editedBook.finishedAt).toBe(TODAY);
   });
 
   it('keeps a finish date that differs from the date of the last session', () => {

@@ -72,6 +72,15 @@ it('leaves startedOn null when a TBR book is finished', async () => {
   expect(readBook()?.readThroughs).toMatchObject([{ outcome: 'finished', startedOn: null }]);
 });
 
+it('starts an abandoned book afresh from TBR with Read again', async () => {
+  const { readBook } = await renderJournal({ status: 'dnf' });
+  await selectStatusAction('TBR');
+
+  await selectStatusAction('Read again');
+
+  expect(readBook().readThroughs).toMatchObject([{ outcome: 'dnf' }, { outcome: 'inProgress' }]);
+});
+
 it('returns a finished book from TBR without adding a read', async () => {
   const { readBook } = await renderJournal({ status: 'finished' });
   await selectStatusAction('TBR');

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/layout';
 import type { Book, BookStatus } from '@/domain/books/book';
 import { STATUS_LABELS } from '@/domain/books/book-labels';
-import { isRereadPending } from '@/domain/books/book-status';
+import { isRereadPending, isResumePending } from '@/domain/books/book-status';
 import { listStatusActions, type StatusAction } from '@/domain/books/status-actions';
 
 import { useStatusAction } from '../hooks/use-status-action';
@@ -39,7 +39,7 @@ export function StatusSelector({ book }: { book: Book }): ReactNode {
   const { outlined } = useButtonVariantStyles();
   const runStatusAction = useStatusAction(book.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const actions = listStatusActions(book.status).map((action) => ({
+  const actions = listStatusActions(book).map((action) => ({
     ...getActionRow(book, action),
     onPress: () => runStatusAction(action),
   }));
@@ -70,9 +70,13 @@ export function StatusSelector({ book }: { book: Book }): ReactNode {
 }
 
 function getActionRow(book: Book, action: StatusAction): ListRowProps {
-  return action === 'markFinished' && isRereadPending(book)
-    ? { ...ACTION_ROWS.markFinished, description: 'Put it back without adding a read' }
-    : ACTION_ROWS[action];
+  if (action === 'markFinished' && isRereadPending(book)) {
+    return { ...ACTION_ROWS.markFinished, description: 'Put it back without adding a read' };
+  }
+  if (action === 'reading' && isResumePending(book)) {
+    return { ...ACTION_ROWS.reading, description: ACTION_ROWS.resume.description };
+  }
+  return ACTION_ROWS[action];
 }
 
 function buildStatusRow(status: BookStatus, description: string): ListRowProps {
