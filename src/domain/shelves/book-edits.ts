@@ -18,10 +18,13 @@ export function createStatusEdit(status: BookStatus): BookEdit {
   };
 }
 
-/** The Edit screen's correction, for books without reading history. A finish is undated. */
+/** The Edit screen's correction, for books without history or an end date. A finish is undated. */
 export function createStatusCorrectionEdit(status: 'wishlist' | 'finished'): BookEdit {
   return {
-    canApply: (book) => book.status !== status && !hasReadingHistory(book),
+    canApply: (book) =>
+      book.status !== status &&
+      !hasReadingHistory(book) &&
+      book.readThroughs.every(({ endedOn }) => endedOn === null),
     apply: (book, context) => ({
       ...correctStatus(book, { status, finishedOn: null }, context),
       owned: status !== 'wishlist' && (book.owned || book.status === 'wishlist'),

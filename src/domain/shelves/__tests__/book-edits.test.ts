@@ -1,4 +1,4 @@
-import { buildBook, buildSession } from '@test/builders/book';
+import { buildBook, buildReadThrough, buildSession } from '@test/builders/book';
 import { buildChangeContext } from '@test/builders/change-context';
 
 import { createStatusCorrectionEdit } from '../book-edits';
@@ -25,6 +25,15 @@ describe('createStatusCorrectionEdit', () => {
       expect(createStatusCorrectionEdit(nextStatus).apply(book, context).owned).toBe(expectedOwned);
     },
   );
+
+  it('does not apply to a book with a finish date', () => {
+    const readThroughs = [
+      buildReadThrough({ outcome: 'finished', startedOn: null, endedOn: '2021-05-01' }),
+    ];
+    const book = buildBook({ status: 'finished', readThroughs });
+
+    expect(createStatusCorrectionEdit('wishlist').canApply(book)).toBe(false);
+  });
 
   it('does not apply to a book with reading history', () => {
     const book = buildBook({ status: 'reading', sessions: [buildSession()] });
