@@ -5,6 +5,7 @@ import { areCompatibleTitles } from '../books/title-match';
 import { normalizeWords, splitWords } from '../text/split-words';
 
 const PARENTHESES_PATTERN = / \([^()]*\)/g;
+const EDITION_SUBTITLE_PATTERN = /: (a novel|a memoir|[^:]*\b(edition|tie-in))$/i;
 const SUBTITLE_SEPARATOR_PATTERN = /[:;,] or,? |[:;] /i;
 const IGNORED_TITLE_WORDS = new Set(['a', 'an', 'and', 'the']);
 
@@ -55,10 +56,11 @@ function selectBestMatch(matches: readonly SnapshotBook[]): SnapshotBook | undef
   return matches.find((book) => book.status === 'owned') ?? matches[0];
 }
 
-/** Gives `main title: subtitle`, without the series or imprint in parentheses. */
+/** Gives `main title: subtitle`, without text in parentheses or a subtitle that names an edition. */
 function getTitleKey(title: string): string {
   return title
     .replace(PARENTHESES_PATTERN, '')
+    .replace(EDITION_SUBTITLE_PATTERN, '')
     .split(SUBTITLE_SEPARATOR_PATTERN)
     .map((part) => listTitleWords(part).join(' '))
     .join(': ');

@@ -46,6 +46,18 @@ describe('findOtherEdition', () => {
     expect(findOtherEdition([ownedBook], scannedBook)).toBeUndefined();
   });
 
+  it.each([
+    ['The Hobbit, or There and Back Again', 'The Hobbit: 75th Anniversary Edition'],
+    ['Gone Girl: A Novel', 'Gone Girl: Movie Tie-In'],
+    ['Sapiens: A Brief History', 'Sapiens: A Brief History: Tenth Anniversary Edition'],
+  ])('matches %s with %s', (ownedTitle, scannedTitle) => {
+    const ownedBook = buildSnapshotBook({ title: ownedTitle });
+
+    expect(findOtherEdition([ownedBook], buildSnapshotBook({ title: scannedTitle }))).toBe(
+      ownedBook,
+    );
+  });
+
   it('matches a subtitle after a different separator', () => {
     const ownedBook = buildSnapshotBook({ title: 'Frankenstein; or, The Modern Prometheus' });
     const scannedBook = buildSnapshotBook({ title: 'Frankenstein: The Modern Prometheus' });
