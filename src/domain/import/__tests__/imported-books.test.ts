@@ -68,6 +68,9 @@ describe('details', () => {
     ['Liu Cixin (刘慈欣)', ['Liu Cixin (刘慈欣)']],
     ['E. M. Forster (Edward Morgan)', ['E. M. Forster (Edward Morgan)']],
     ['Ken Liu (Translator)', []],
+    ['Ken Liu (Übersetzer)', []],
+    ['Ken Liu (Editors)', []],
+    ['Ken Liu (trans.)', []],
     ['Ken Liu (editor/Foreword)', []],
   ])('reads the author %s as %j', (name, expectedAuthors) => {
     const { books } = importLibrary(`Title,Author\nEmma,${name}`);

@@ -3,12 +3,14 @@ import { splitWords } from '../../text/split-words';
 
 const SUFFIX_ONLY_PATTERN = new RegExp(`^${NAME_SUFFIX_PATTERN.source}$`, 'i');
 const FINAL_PARENTHESES_PATTERN = /\([^()]+\)$/;
+// Singular forms.
 const ROLE_WORDS = new Set(
   splitWords(`
-    adaptation adapted adapter afterword annotations annotator artist colorist colourist commentary
-    compiler contributor cover designer ed edited editor eds epilogue foreword illustrated
-    illustrations illustrator inker introduction letterer narrated narrator notes penciler penciller
+    adaptation adapted adapter afterword annotation annotator artist colorist colourist commentary
+    compiler contributor cover designer ed edited editor epilogue foreword illustrated
+    illustration illustrator inker introduction letterer narrated narrator note penciler penciller
     performer photographer preface prologue reader reading trans translated translation translator
+    traducteur traductor tradutor traduttore ubersetzer ubersetzerin vertaler
   `),
 );
 
@@ -30,5 +32,7 @@ export function isAuthorName(name: string): boolean {
 /** Parentheses can also hold another form of the name, as in `Liu Cixin (刘慈欣)`. */
 function hasRole(name: string): boolean {
   const annotation = FINAL_PARENTHESES_PATTERN.exec(name)?.[0] ?? '';
-  return splitWords(annotation).some((word) => ROLE_WORDS.has(word));
+  return splitWords(annotation).some(
+    (word) => ROLE_WORDS.has(word) || ROLE_WORDS.has(word.replace(/s$/, '')),
+  );
 }
