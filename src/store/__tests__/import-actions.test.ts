@@ -1,8 +1,11 @@
+import { BADGE_CODES } from '@/constants/badges';
 import { importText } from '@dev/import/import-text';
 import { buildBook } from '@test/builders/book';
+import { buildBadge } from '@test/builders/stats';
 import { createTestStore } from '@test/create-test-store';
 
 import { undoImport } from '../actions/import-actions';
+import { writeRecord } from '../library-writes';
 import { loadLibrary } from '../load-library';
 
 const CSV = `Title,Author,Status,Tags
@@ -47,6 +50,20 @@ describe.each(WRITE_INDEXES)('when write %i fails', (writeIndex) => {
     expect(shelves.filter(({ kind }) => kind === 'custom')).toHaveLength(2);
     expect(badges).toMatchObject([{ code: 'firstBook' }]);
   });
+});
+
+it('removes a badge that was earned after the import on undo', () => {
+  const { store } = createTestStore();
+  const result = importText(store, CSV);
+  writeRecord(
+    store,
+    'badges',
+    BADGE_CODES.map((code) => buildBadge({ code })),
+  );
+
+  undoImport(store, result);
+
+  expect(store.getState().badges).toEqual([]);
 });
 
 it('returns the library to its earlier state on undo', () => {

@@ -29,6 +29,8 @@ export interface ImportResult extends Omit<ImportPlan, 'newRows'> {
   addedBookIds: string[];
   /** The series and shelves that the import created. */
   addedRecordIds: string[];
+  /** The badges that were earned before the import. */
+  previousBadgeCodes: BadgeCode[];
   /** The books that a failed write left out. Importing the file again adds them. */
   unsavedCount: number;
   earnedBadgeCodes: BadgeCode[];
@@ -74,13 +76,19 @@ export function* importInSteps(
     addedBookIds,
     addedRecordIds: [...records.newSeries, ...records.newShelves].map(({ id }) => id),
     unsavedCount: newRows.length - addedBookIds.length,
+    previousBadgeCodes: store.getState().badges.map(({ code }) => code),
     earnedBadgeCodes: awardBadges(store),
   };
 }
 
 /** Removes what the import added. A series or shelf that another book now uses stays. */
 export function undoImport(store: LibraryStore, result: ImportResult): void {
-  removeBadges(store, result.earnedBadgeCodes);
+  // Filling in the imported books' page counts can earn a badge after `earnedBadgeCodes`.
+  const badgeCodes = store.getState().badges.map(({ code }) => code);
+  removeBadges(
+    store,
+    badgeCodes.filter((code) => !result.previousBadgeCodes.includes(code)),
+  );
   deleteBooks(store, result.addedBookIds);
 
   const { books, series, shelves } = store.getState();
