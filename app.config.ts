@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Foxleaf',
   slug: 'foxleaf',
   scheme: 'foxleaf',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   primaryColor: PRIMARY_COLOR,

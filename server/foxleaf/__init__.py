@@ -35,7 +35,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     """Build the application from `settings`, or from the environment when it is None."""
     settings = settings or load_settings()
     # docs_path is None because the documentation page loads scripts from a CDN.
-    app = APIFlask(__name__, title="Foxleaf API", version="1.0.0", docs_path=None)
+    app = APIFlask(__name__, title="Foxleaf API", version="1.1.0", docs_path=None)
     app.config.from_mapping(build_flask_config(settings))
     app.json = StrictJsonProvider(app)
     app.request_class = SizeLimitedRequest

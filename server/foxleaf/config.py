@@ -76,7 +76,7 @@ class Settings(BaseSettings):
     rate_limit_code_per_email: RateLimit = "5 per hour; 15 per day"
     rate_limit_verify_per_ip: RateLimit = "30 per 10 minutes"
     rate_limit_unknown_share_per_ip: RateLimit = "30 per 10 minutes"
-    # Five phones that each look up 500 barcodes, 60 spines and 300 typed queries stay below it.
+    # Enough to fill in the details of 2,500 books, at two searches each.
     rate_limit_search_per_ip: RateLimit = "5000 per 5 minutes"
     rate_limit_upload_per_account: RateLimit = "60 per hour"
 

@@ -71,7 +71,7 @@
       <h2>Contact</h2>
       <p>
         {% if operator_name %}This service is run by {{ operator_name }}.{% endif %}
-        Write with any question, or for a copy of your data.
+        Write with any question about your data.
       </p>
       <a class="button" href="mailto:{{ operator_email }}">{{ operator_email }}</a>
     </section>
