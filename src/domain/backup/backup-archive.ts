@@ -1,4 +1,5 @@
-import { strFromU8, strToU8, type Unzipped, unzipSync, ZipPassThrough, zipSync } from 'fflate';
+import CRC32 from 'crc-32';
+import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
 import { type Backup, parseBackup, validateBackup } from './backup';
 import { BackupError } from './backup-error';
@@ -81,14 +82,12 @@ function createUnreadableError(archive: Uint8Array, cause?: unknown): BackupErro
 /** `unzipSync` does not verify the ZIP format's own CRC-32 values, so the archive lists them. */
 function formatChecksums(entries: Unzipped): string {
   return Object.entries(entries)
-    .map(([path, bytes]) => `${path} ${calculateCrc32(bytes).toString(16).padStart(8, '0')}\n`)
+    .map(([path, bytes]) => `${path} ${formatCrc32(bytes)}\n`)
     .sort()
     .join('');
 }
 
-function calculateCrc32(bytes: Uint8Array): number {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => undefined;
-  stream.push(bytes, true);
-  return stream.crc >>> 0;
+function formatCrc32(bytes: Uint8Array): string {
+  // CRC32.buf returns a signed integer.
+  return (CRC32.buf(bytes) >>> 0).toString(16).padStart(8, '0');
 }
