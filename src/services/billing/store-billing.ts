@@ -38,8 +38,10 @@ export function createStoreBilling(store: StoreBillingModule, network: Network):
     return { status: 'owned', purchasedAt: new Date(purchase.purchasedAtMs).toISOString() };
   }
 
-  function getEntitlement(): Promise<EntitlementResult> {
-    return store.getPurchase(PRO_PRODUCT_ID).then(processPurchase, toFailureResult);
+  async function getEntitlement(): Promise<EntitlementResult> {
+    const result = await store.getPurchase(PRO_PRODUCT_ID).then(processPurchase, toFailureResult);
+    // Offline, a store may answer from a cache that lacks the purchase, which is not a refusal.
+    return result.status === 'notOwned' && !network.isOnline() ? { status: 'offline' } : result;
   }
 
   return {
@@ -53,9 +55,7 @@ export function createStoreBilling(store: StoreBillingModule, network: Network):
         // Offline, AppStore.sync() is reported to throw userCancelled.
         return network.isOnline() ? toPromptFailureResult(error) : { status: 'offline' };
       }
-      const result = await getEntitlement();
-      // Offline, Google Play may answer from a cache that lacks a purchase made on another device.
-      return result.status === 'notOwned' && !network.isOnline() ? { status: 'offline' } : result;
+      return getEntitlement();
     },
     async getPrice() {
       try {

@@ -41,6 +41,14 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toEqual(OWNED);
   });
 
+  it('does not treat an empty answer without a connection as a refusal', async () => {
+    const { store, network, billing } = setUpBilling();
+    store.getPurchase.mockResolvedValue({ state: 'none' });
+    network.setOnline(false);
+
+    expect(await billing.getEntitlement()).toEqual({ status: 'offline' });
+  });
+
   it.each([
     [true, 'unavailable'],
     [false, 'offline'],
