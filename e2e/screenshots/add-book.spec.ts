@@ -120,6 +120,8 @@ test('unavailable camera', async ({ page }) => {
   await openAddBook(page, { 'preview.camera': 'unavailable' });
   await selectTab(page, 'Scan');
   await captureAfterText(page, 'Try again', 'add-book-scan-camera-failed');
+  await pressButton(page, 'Scan several books');
+  await captureAfterText(page, 'Ready when you are', 'add-book-batch-camera-failed');
 });
 
 test('blocked camera', async ({ page }) => {

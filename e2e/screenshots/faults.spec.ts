@@ -46,3 +46,11 @@ test('a full disk during a restore', async ({ page }) => {
   await page.getByText('Nothing was restored').waitFor();
   await captureScreen(page, 'fault-full-disk-restore');
 });
+
+test('an unreadable record without a daily copy', async ({ page }) => {
+  await launchApp(page, {
+    settings: { 'preview.library': JSON.stringify({ goals: 'unreadable' }) },
+  });
+  await page.getByText("1 record can't be read").waitFor();
+  await captureScreen(page, 'fault-unreadable-record');
+});

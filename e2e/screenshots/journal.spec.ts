@@ -109,3 +109,14 @@ test('an audiobook with a cover image', async ({ page }) => {
   });
   await captureScreen(page, 'journal-audiobook');
 });
+
+for (const outcome of ['finished', 'dnf'] as const) {
+  test(`status of a TBR book whose last outcome is ${outcome}`, async ({ page }) => {
+    await openBook(page, {
+      status: 'tbr',
+      readThroughs: [buildReadThrough({ outcome, endedOn: '2021-05-01' })],
+    });
+    await pressButton(page, 'Status: TBR');
+    await captureScreen(page, `journal-status-after-${outcome}`);
+  });
+}

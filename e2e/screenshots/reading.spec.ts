@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import type { LibrarySeed } from '@dev/sample-library/library-seed';
 import { buildBook, buildSession } from '@test/builders/book';
 import { buildReadingBook, buildRunningTimer } from '@test/builders/reading';
@@ -172,4 +173,15 @@ test('reminder', async ({ page }) => {
   await captureScreen(page, 'reminder-blocked');
   await pressButton(page, 'Open settings');
   await captureScreen(page, 'reminder');
+});
+
+test('reminder with a denied permission', async ({ page }) => {
+  await launchApp(page, {
+    library: { preferences: { ...DEFAULT_PREFERENCES, reminderTime: '20:00' } },
+    settings: { 'preview.notificationPermission': 'denied' },
+  });
+  await selectTab(page, 'Profile');
+  await pressButton(page, 'Reading reminder');
+  await page.getByRole('button', { name: 'Continue' }).waitFor();
+  await captureScreen(page, 'reminder-denied');
 });
