@@ -13,8 +13,8 @@ export interface Progress {
 /** Returns undefined for an unread book, and for a finished one moved back to TBR. */
 export function getCurrentReadThrough(book: Book): ReadThrough | undefined {
   const readThrough = getLatestReadThrough(book);
-  const isRereadPending = readThrough?.outcome === 'finished' && book.status !== 'finished';
-  return isRereadPending ? undefined : readThrough;
+  const isEarlierFinish = readThrough?.outcome === 'finished' && book.status !== 'finished';
+  return isEarlierFinish ? undefined : readThrough;
 }
 
 /** Returns the sessions of the current read-through, oldest first. */
